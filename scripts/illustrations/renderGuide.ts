@@ -1,0 +1,67 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { GUIDES_DIRECTORY } from './constants';
+import {
+  formatStepLocation,
+  getImageFileName,
+  loadStepSources,
+  type RenderedStep,
+  setImageFields,
+  type StepSource,
+} from './guideFiles';
+import { captureMarkup, measureTarget } from './page';
+import { assertGuideSize, assertLabelsQuoted, computeHighlight } from './rules';
+import { renderScreen } from './templates/screen';
+
+/** In cascade order. */
+const STYLESHEET_NAMES = [
+  'frame',
+  'layers',
+  'text',
+  'forms',
+  'lists',
+  'phone',
+  'themes',
+  'variants',
+];
+const WEBP_OPTIONS = { quality: 75, effort: 6 };
+
+/** Writes a guide's images and highlights. Writes nothing if any step breaks a rule. */
+export async function renderGuide(page: Page, slug: string): Promise<RenderedStep[]> {
+  const steps: RenderedStep[] = [];
+  for (const [index, source] of loadStepSources(slug).entries()) {
+    try {
+      steps.push(await renderStep(page, source));
+    } catch (error) {
+      const message = error instanceof Error ? error.message : String(error);
+      throw new Error(`${formatStepLocation(slug, index)}: ${message}`, { cause: error });
+    }
+  }
+  const byteCount = steps.reduce((total, step) => total + step.image.length, 0);
+  assertGuideSize(slug, byteCount);
+  writeSteps(slug, steps);
+  console.log(`${slug}: ${steps.length} steps, ${Math.round(byteCount / 1000)} kB`);
+  return steps;
+}
+
+async function renderStep(page: Page, { text, screen }: StepSource): Promise<RenderedStep> {
+  assertLabelsQuoted(text, screen.mark);
+  const png = await captureMarkup(page, renderScreen(screen), STYLESHEET_NAMES);
+  const rects = await Promise.all(screen.mark.map((target) => measureTarget(page, target)));
+  const image = await sharp(png).removeAlpha().webp(WEBP_OPTIONS).toBuffer();
+  return { text, image, highlight: computeHighlight(rects) };
+}
+
+function writeSteps(slug: string, steps: RenderedStep[]): void {
+  const guideDirectory = path.join(GUIDES_DIRECTORY, slug);
+  steps.forEach(({ image }, index) => {
+    writeFileSync(path.join(guideDirectory, getImageFileName(index)), image);
+  });
+  const guidePath = path.join(guideDirectory, 'guide.yaml');
+  const highlights = steps.map((step) => step.highlight);
+  writeFileSync(guidePath, setImageFields(readFileSync(guidePath, 'utf8'), highlights));
+}

@@ -1,0 +1,97 @@
+import type { AppView, Header, Screen } from '../screenSchema';
+import { renderBlocks } from './blocks';
+import { renderTextButton } from './formBlocks';
+import { renderArtwork, renderGlyph, renderIcon, renderIconButton } from './graphics';
+import { html, type Markup } from './html';
+
+type Device = Screen['device'];
+
+const BROWSER_ICONS = [
+  'chevron-back',
+  'chevron-forward',
+  'share-outline',
+  'book-outline',
+  'copy-outline',
+];
+const NAVIGATION_ICONS = ['caret-back', 'ellipse', 'square'];
+const STATUS_ICONS = ['cellular', 'wifi', 'battery-full'];
+
+export function renderScreen(screen: Screen): Markup {
+  const { theme, device, url, backdrop, overlay, recentApps, gesture } = screen;
+  const platform = device === 'ios' ? 'ios' : 'android';
+  return html`<div class="screen ${platform} theme-${theme} ${url && 'website'}">
+    ${backdrop.map((name) => html`<div class="backdrop">${renderArtwork(name)}</div>`)}
+    ${renderStatusBar()} ${url && renderAddressBar(url)} ${renderAppView(screen, device)}
+    ${url && renderBlocks([{ toolbar: BROWSER_ICONS }])}
+    ${recentApps && renderRecentApps(recentApps, device)} ${overlay && renderOverlay(overlay)}
+    ${renderSystemNavigation(device)} ${gesture && renderGesture(gesture)}
+  </div>`;
+}
+
+function renderAppView({ header, body, footer }: AppView, device: Device): Markup {
+  return html`${header && renderHeader(header, device)}
+    <main>${renderBlocks(body)}</main>
+    ${footer.length > 0 && html`<footer>${renderBlocks(footer)}</footer>`}`;
+}
+
+function renderStatusBar(): Markup {
+  return html`<div class="status-bar">
+    <p>10:24</p>
+    <div class="camera-cutout"></div>
+    <div class="status-icons">${STATUS_ICONS.map(renderIcon)}</div>
+  </div>`;
+}
+
+function renderAddressBar(url: string): Markup {
+  return html`<div class="address-bar">
+    <div class="address" data-control="address">
+      ${renderIcon('lock-closed')}
+      <p>${url}</p>
+      ${renderIcon('refresh')}
+    </div>
+  </div>`;
+}
+
+function renderHeader(header: Header, device: Device): Markup {
+  const { title, back, startLabel, avatar, icons, endLabel } = header;
+  const backIcon = renderIcon(device === 'ios' ? 'chevron-back' : 'arrow-back');
+  const backLabel = back === true ? undefined : back;
+  return html`<header>
+    <div class="header-start">
+      ${back && html`<div class="back" data-label="${backLabel}">${backIcon}${backLabel}</div>`}
+      ${startLabel && renderTextButton(startLabel)}
+    </div>
+    <div class="header-title">${avatar && html`<div class="avatar">${avatar}</div>`}${title}</div>
+    <div class="header-end">
+      ${icons.map(renderIconButton)}${endLabel && renderTextButton(endLabel)}
+    </div>
+  </header>`;
+}
+
+function renderOverlay({ kind, body }: NonNullable<Screen['overlay']>): Markup {
+  return html`<div class="scrim"><div class="overlay ${kind}">${renderBlocks(body)}</div></div>`;
+}
+
+function renderRecentApps(apps: NonNullable<Screen['recentApps']>, device: Device): Markup {
+  const cards = apps.map(
+    (app) =>
+      html`<div class="recent-app">
+        <div class="recent-app-title">${renderGlyph(app)}${app.label}</div>
+        <div class="screen theme-${app.view.theme}">${renderAppView(app.view, device)}</div>
+        <div class="recent-app-target" data-label="${app.label}"></div>
+      </div>`,
+  );
+  return html`<div class="recent-apps">${cards}</div>`;
+}
+
+function renderSystemNavigation(device: Device): Markup {
+  return device === 'android-buttons'
+    ? html`<div class="navigation-bar">${NAVIGATION_ICONS.map(renderIconButton)}</div>`
+    : html`<div class="home-indicator"></div>`;
+}
+
+function renderGesture(gesture: NonNullable<Screen['gesture']>): Markup {
+  return html`<div class="gesture ${gesture}" data-control="gesture">
+    ${renderArtwork(`gesture-${gesture}`)}
+  </div>`;
+}
