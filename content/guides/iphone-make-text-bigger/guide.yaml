@@ -1,0 +1,64 @@
+formatVersion: 1
+title: Make text bigger
+organisation: iphone
+platform: ios
+minutes: 2
+summary: Make the words on your iPhone easier to read.
+prerequisites:
+  - An iPhone. There is a separate guide for Android phones
+completionText: Words should now be bigger in most apps. For even larger sizes, open “Settings”, then “Accessibility”, “Display & Text Size” and “Larger Text”.
+keywords:
+  - text size
+  - bigger text
+  - large print
+  - font
+  - small writing
+  - enlarge
+  - letters
+  - eyesight
+  - hard to read
+  - magnify
+  - tiny words
+  - Apple
+exampleQueries:
+  - The writing on my iPhone is too small
+  - I can’t read my phone without my glasses
+  - How do I get large print
+  - The letters are tiny
+  - My eyes are not what they were and I struggle with the screen
+  - Make the words larger on my Apple phone
+  - I have to squint at my messages
+  - Can I change the size of the type
+  - I need a magnifying glass to see my phone
+  - Everything has gone small on the screen
+  - I have cataracts and can’t make out the words
+  - Increase the font on my iPhone
+sourceReferences:
+  - https://github.com/jonbrownorg/jobrown.io/blob/161807b776eaedaf12ede97af8c893bf7fdba846/_posts/2020-08-20-Want-to-Make-Your-iPhone-and-Apple-Watch-Easier-to-Read-.rtf.md
+  - https://github.com/DropTheOrg/facil-guide/blob/HEAD/src/content/guides/en/increase-text-size-iphone.md
+  - https://github.com/freee/a11y-guidelines/blob/2effe845c3b2824a779cd74bafdd1e2b765abf29/en/source/explanations/magnification.rst
+steps:
+  - text: Go to your home screen and tap “Settings”.
+    altText: The home screen is where all your apps are. Slide a finger up from the bottom edge, or press the round Home button. Then touch the grey square with a cog on it.
+    imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.5076, y: 0.3368, w: 0.2179, h: 0.1103 }
+  - text: Move down the list and tap “Display & Brightness”.
+    altText: Rest a finger on the list and slide it upwards to see more. Stop when you see “Display & Brightness”. Touch those words once.
+    imageAlt: The Settings list. “Display & Brightness” is marked, low on the screen.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.7728, w: 0.9179, h: 0.0568 }
+  - text: Tap “Text Size”.
+    altText: It is a white row next to “Bold Text”, with a small arrow at its end. Touching it opens a page with a slider. Nothing changes yet.
+    imageAlt: The Display and Brightness screen. The “Text Size” row is marked, above Bold Text.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3797, w: 0.9179, h: 0.0568 }
+  - text: Drag the round handle to the right, towards the big A.
+    altText: Rest your finger on the white circle and keep it on the glass. Slide it slowly right and watch the words grow. Slide it left if they get too big.
+    imageAlt: The Text Size screen. A slider is marked, with a small A at the left and a big A at the right.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.5529, w: 0.9179, h: 0.0805 }

@@ -1,0 +1,104 @@
+formatVersion: 1
+title: Book a GP appointment
+organisation: nhs-app
+platform: any
+minutes: 8
+summary: Choose a time to see your doctor or nurse.
+prerequisites:
+  - The NHS App on your phone, logged in
+  - A GP surgery in England or the Isle of Man
+  - A surgery that takes bookings or requests online
+  - A problem that can wait. In an emergency, call 999
+completionText: You are booked if the NHS App says “Appointment confirmed”. Write down the day and time. If you sent a form instead, your surgery will reply to you.
+keywords:
+  - book appointment
+  - GP
+  - doctor
+  - surgery
+  - nurse
+  - see a doctor
+  - check-up
+  - consultation
+  - health centre
+  - make an appointment
+  - practice
+  - slot
+exampleQueries:
+  - I want to see a doctor
+  - I can never get through to the surgery on the phone
+  - How do I get an appointment with my GP
+  - I need the nurse to look at my leg next week
+  - The doctor told me to come back in a month
+  - Can I arrange a check-up without ringing at eight
+  - I need to book a blood test
+  - I would like the doctor to ring me
+  - Get me in at the health centre
+  - My knee has been bad for weeks and I want it looked at
+  - The receptionist said to book on the app
+  - When is the doctor free to see me
+sourceReferences:
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages
+  - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
+  - https://nhsdigital.github.io/design-history-nhsapp/gp-services/2025/10/appointment-booking-guidance
+  - https://www.england.nhs.uk/long-read/nhs-app/
+steps:
+  - text: Open the NHS App and tap “Appointments”.
+    altText: Leave Tapalong for a moment and open the NHS App. Its first screen has a list, with “Appointments” near the top. Touch that word once, then come back here.
+    imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2503, w: 0.9179, h: 0.0592 }
+  - text: Tap “Book an appointment”.
+    altText: Look under the heading “GP surgery” for the first white row. Touching it only shows your choices. Nothing is booked yet.
+    imageAlt: The Appointments screen. “Book an appointment” is marked, first under GP surgery.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+  - text: Tap “Check for available GP appointments”. If it is missing, use “Ask about a health problem” instead.
+    altText: Only some surgeries let you pick a time. For the others, touch “Ask about a health problem”, then “Start now”. Fill in their form and skip the rest of this guide.
+    imageAlt: The Book an appointment screen with two choices. The second, “Check for available GP appointments”, is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2696, w: 0.9179, h: 0.0796 }
+  - text: Tap “Start now”.
+    altText: It is the wide green button below the writing. Touch it once to begin. If your surgery’s own form opens, fill that in and skip the rest of this guide.
+    imageAlt: A page about booking. The green “Start now” button is marked, below a link to tips from your GP.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3772, w: 0.9179, h: 0.0592 }
+  - text: Choose the type of appointment you need. Then tap “Continue” in the NHS App.
+    altText: Each type has a circle beside it. Touch one and a dot fills it. Then touch the NHS App’s green button underneath, not the one here in Tapalong.
+    imageAlt: A list of appointment types with round buttons. The list and the green “Continue” button are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.2393 }
+  - text: Tap a time that suits you.
+    altText: Free times are listed under each date. Slide your finger up the screen to see later days. If there are none, ring your surgery.
+    imageAlt: Appointment times grouped by date. The first time is marked as an example.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2885, w: 0.9179, h: 0.0784 }
+  - text: Type why you need the appointment. Then tap “Continue” in the NHS App.
+    altText: Touch inside the big box and the keyboard appears. A few words are enough. If the keyboard hides the green button, slide the page up.
+    imageAlt: A large box with a short reason typed in. The box and the green “Continue” button are marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.1943 }
+  - text: Choose your phone number, if you are asked. Then tap “Continue” in the NHS App.
+    altText: You only see this when the doctor will ring you. Touch the circle beside the number that ends like yours. If you were not asked, go to the next step.
+    imageAlt: Two phone number choices with round buttons. They are marked with the green “Continue” button.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2282, w: 0.9179, h: 0.1824 }
+  - text: Check the day and time, then tap “Confirm appointment”. This books it.
+    altText: Read the details slowly, and touch “Change” beside anything wrong. The green button at the bottom makes the booking. You may need to slide the page up to see it.
+    imageAlt: A summary of the appointment. The green “Confirm appointment” button below it is marked.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.5139, w: 0.9179, h: 0.0592 }
+  - text: Look for “Appointment confirmed”. Write down the day and time.
+    altText: A green box at the top means the surgery has your booking. Below it you can read when and where to go. There is nothing more to press.
+    imageAlt: A green box at the top says “Appointment confirmed”. The time, place and doctor are below it.
+    image: step-10.webp
+    imageKind: illustration
