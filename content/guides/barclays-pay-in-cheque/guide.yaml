@@ -1,0 +1,83 @@
+formatVersion: 1
+title: Pay in a cheque
+organisation: barclays
+platform: any
+minutes: 6
+summary: Photograph a cheque to pay it into Barclays from home.
+prerequisites:
+  - The Barclays app, and your usual way to log in
+  - A cheque in pounds, made out to you
+  - A plain table or tray, darker than the cheque
+  - A current or savings account, not an ISA or bond
+completionText: Write “paid in” on the back of the cheque. Keep it for at least 10 days. Look for the money in your account in two working days.
+keywords:
+  - cheque
+  - pay in
+  - deposit
+  - bank a cheque
+  - cash a cheque
+  - photograph cheque
+  - scan cheque
+  - paying-in slip
+  - branch closed
+  - cheque imaging
+  - Barclays cheque
+exampleQueries:
+  - I have been sent a cheque and I bank with Barclays
+  - My Barclays branch has shut and I have a cheque
+  - How do I put a cheque in without going to town
+  - Can I take a picture of a cheque for Barclays
+  - My sister gave me a cheque for my birthday
+  - I want to bank a cheque from home
+  - What do I do with this refund cheque
+  - I can’t get to the bank to cash a cheque
+  - Put a check into my Barclays account
+  - How do I get the money from a cheque into my account
+sourceReferences:
+  - https://www.barclays.co.uk/help/payments/cheques/pay-in-a-cheque-app-only/
+  - https://barclays.co.uk/ways-to-bank/mobile-banking-services/mobile-cheque-imaging
+  - https://www.barclays.co.uk/ways-to-bank/mobile-banking-services/paying-in-a-cheque/
+steps:
+  - text: Open the Barclays app. Log in the way you usually do.
+    altText: Leave Tapalong for a moment and find Barclays among your apps. Touch it once and log in there. Then come back here, where your place is kept.
+    imageAlt: A bank log-in screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+  - text: Tap “Transfer”.
+    altText: Look on the first screen after you log in. It may say “Pay & Transfer” and be at the bottom. Touching it does not move any money.
+    imageAlt: The Barclays home screen. “Transfer” is marked, in the middle below the balance.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.3675, y: 0.3228, w: 0.2649, h: 0.1 }
+  - text: Tap “Pay in a cheque”.
+    altText: You should see a list of ways to move money. Find the row about cheques and touch it once. A short form opens.
+    imageAlt: A list of ways to move money. The row “Pay in a cheque” is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3726, w: 0.9179, h: 0.0639 }
+  - text: Choose your account, then type the amount written on the cheque.
+    altText: Pick the account that the money should go into. Touch the amount box to bring up the number keys. Copy the pounds and pence exactly.
+    imageAlt: A cheque form. The account box and the amount box are marked, at the top.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1445, w: 0.9179, h: 0.1953 }
+  - text: Lay the cheque on a dark surface. Tap “Take photo”.
+    altText: Smooth the cheque flat, with the writing facing up. The button under the form opens your camera. If the phone asks to use the camera, allow it.
+    imageAlt: The filled-in cheque form. The “Take photo” button below it is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4695, w: 0.9179, h: 0.0592 }
+  - text: Hold your phone still above the cheque. It takes the photo by itself.
+    altText: Fit the whole cheque inside the frame and wait for the corners to turn green. Resting your elbows on the table helps. If asked, do the back as well.
+    imageAlt: The camera shows a cheque on a dark table. The frame around it, with green corners, is marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0512, y: 0.3744, w: 0.8974, h: 0.218 }
+  - text: Check the amount, then tap “Pay in cheque”. This sends it to the bank.
+    altText: Compare the screen with your paper cheque. If anything is wrong, go back and change it. When it matches, touch the button under the details.
+    imageAlt: A summary of the account and amount. The “Pay in cheque” button below it is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4621, w: 0.9179, h: 0.0592 }

@@ -1,0 +1,93 @@
+formatVersion: 1
+title: Pay in a cheque
+organisation: halifax
+platform: any
+minutes: 7
+summary: Photograph a cheque to pay it into Halifax from home.
+prerequisites:
+  - The Halifax app, and your usual way to log in
+  - A cheque in pounds, made out to you
+  - A flat, dark surface, such as a table or tray
+completionText: Your cheque should now be listed in “Deposit History”. Keep the paper cheque until it says “Funds available” there.
+keywords:
+  - cheque
+  - pay in
+  - deposit
+  - bank a cheque
+  - cash a cheque
+  - photograph cheque
+  - scan cheque
+  - paying-in slip
+  - branch closed
+  - deposit history
+  - Halifax cheque
+exampleQueries:
+  - I have a cheque to go into the Halifax
+  - The Halifax in our town has closed and I have a cheque
+  - Can I bank a cheque with my phone camera
+  - A cheque came in the post and I can’t get out
+  - How do I deposit a cheque with Halifax
+  - The gas company sent me a cheque
+  - I used to take cheques to the Halifax counter
+  - Has my Halifax cheque cleared yet
+  - I want to cash a cheque without queuing
+  - Put a check in my Halifax account
+sourceReferences:
+  - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
+  - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp
+steps:
+  - text: Open the Halifax app. Log in the way you usually do.
+    altText: Leave Tapalong for a moment and find Halifax among your apps. Touch it once and log in there. Then come back here, where your place is kept.
+    imageAlt: A bank log-in screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+  - text: Tap the three dots on the account that the money should go into.
+    altText: Each account has its own box, with three small dots in it. The dots are a button. Touch them to open a list of choices.
+    imageAlt: Two accounts with their balances. The three dots at the right of the first account are marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.8307, y: 0.2148, w: 0.1025, h: 0.0473 }
+  - text: Tap “Deposit cheque & view deposit history”.
+    altText: Deposit means pay in. Look down the list that has opened for words starting “Deposit cheque”. Touch them once to open a short form.
+    imageAlt: A menu over the accounts. The row “Deposit cheque & view deposit history” is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.8058, w: 0.9179, h: 0.0827 }
+  - text: Type the exact amount written on the cheque.
+    altText: Touch the amount box to bring up the number keys. Copy the pounds and pence from the cheque. You can leave the reference box empty.
+    imageAlt: The cheque form. The amount box near the top is marked, with an example amount in it.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2168, w: 0.9179, h: 0.087 }
+  - text: Tap “Front of cheque”. If your phone asks to use the camera, tap “OK”.
+    altText: First lay the cheque on a dark surface, with the writing facing up. This button opens your camera. The first time, your phone may ask you to allow that.
+    imageAlt: The cheque form with two camera buttons. The upper one, “Front of cheque”, is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4335, w: 0.9179, h: 0.109 }
+  - text: Hold your phone level and still above the cheque. It takes the photo by itself.
+    altText: Fit the whole cheque on the screen and wait for a green border. Resting your elbows on the table helps. There is no button to press.
+    imageAlt: The camera shows a cheque on a dark table. The green border around it is marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0512, y: 0.3744, w: 0.8974, h: 0.218 }
+  - text: Turn the cheque over and tap “Back of cheque”. Hold your phone still again.
+    altText: The bank needs a photo of the back, even when it is blank. The camera works just as it did for the front.
+    imageAlt: The cheque form, with a tick for the front. The “Back of cheque” button is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.5638, w: 0.9179, h: 0.109 }
+  - text: Check the amount, then tap “Confirm”. This sends it to the bank.
+    altText: If you see a button to review your deposit, touch that first. Compare the screen with your paper cheque. Only confirm when they match.
+    imageAlt: A summary of the account and amount. The “Confirm” button below it is marked.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4621, w: 0.9179, h: 0.0592 }
+  - text: Tap “Deposit History” to see when the money will arrive.
+    altText: This shows the cheques you have paid in and how far each has got. It is only for looking. Your cheque has already been sent.
+    imageAlt: A screen saying the cheque has been sent. The “Deposit History” tab is marked, at the top right.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.5, y: 0.1445, w: 0.4589, h: 0.0497 }

@@ -1,0 +1,63 @@
+formatVersion: 1
+title: Freeze a lost card
+organisation: hsbc-uk
+platform: any
+minutes: 3
+summary: Pause your HSBC card so that nobody can spend with it.
+prerequisites:
+  - The HSBC UK Mobile Banking app on your phone
+  - Your usual way to log on to it
+completionText: Your card is frozen if the app now offers “Unfreeze card”. Tap that if you find it. If it stays lost, tap “More”, then “Report a card issue”.
+keywords:
+  - freeze card
+  - lost card
+  - missing card
+  - stolen card
+  - block card
+  - stop card
+  - debit card
+  - credit card
+  - mislaid
+  - purse
+  - wallet
+  - unfreeze
+exampleQueries:
+  - I have lost my HSBC card
+  - My HSBC credit card is not in my wallet
+  - I can’t think where I put my bank card
+  - Stop my HSBC card being used
+  - I left my card on the bus
+  - Someone may have taken my credit card
+  - Can I block my card until I find it
+  - My purse was stolen and I am with HSBC
+  - I have mislaid my debit card
+  - How do I unblock my HSBC card now it has turned up
+sourceReferences:
+  - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
+  - https://www.hsbc.co.uk/help/card-support/block-unblock/
+steps:
+  - text: Open the HSBC UK app. Log on the way you usually do.
+    altText: Leave Tapalong for a moment and find HSBC among your apps. Touch it once and log on there. Then come back here, where your place is kept.
+    imageAlt: A bank log-on screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+  - text: Tap “Cards” at the top of the screen.
+    altText: Look above your list of accounts and touch the word once. If it is missing, touch your account, then “View more”, then “Manage cards”.
+    imageAlt: The HSBC home screen. “Cards” is marked, at the top above the accounts.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.3675, y: 0.1587, w: 0.2649, h: 0.1 }
+  - text: Slide the cards sideways until you see the missing one. Tap it.
+    altText: Put a finger on the card picture and move it left, like turning a page. Each slide shows another card. Stop at the one you cannot find and touch it.
+    imageAlt: The Cards screen. A debit card is marked, the first of two cards.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0897, y: 0.194, w: 0.8205, h: 0.2322 }
+  - text: Tap “Freeze card”. You can undo this later.
+    altText: Look near the picture of your card and touch the words once. Some versions show a switch instead. Freezing pauses the card and does not cancel it.
+    imageAlt: A debit card with round buttons below it. “Freeze card” is marked, on the left.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0717, y: 0.4123, w: 0.2649, h: 0.1 }

@@ -1,0 +1,94 @@
+formatVersion: 1
+title: Pay in a cheque
+organisation: lloyds-bank
+platform: any
+minutes: 7
+summary: Photograph a cheque to pay it into Lloyds from home.
+prerequisites:
+  - The Lloyds app, and your usual way to log on
+  - A cheque in your name, less than 6 months old
+  - A flat, dark surface, such as a table or tray
+completionText: Look in “Deposit History” to see how your cheque is getting on. Keep the paper cheque until the money is in your account.
+keywords:
+  - cheque
+  - pay in
+  - deposit
+  - bank a cheque
+  - cash a cheque
+  - photograph cheque
+  - scan cheque
+  - paying-in slip
+  - branch closed
+  - deposit history
+  - Lloyds cheque
+exampleQueries:
+  - I have a cheque for my Lloyds account
+  - There is no Lloyds near me any more and I have a cheque
+  - How do I bank a cheque on my phone
+  - My son wrote me a cheque
+  - Can Lloyds take a photo of a cheque
+  - I got a tax rebate cheque and want it in the bank
+  - I am housebound and need to put a cheque in
+  - Do I have to go to Lloyds to cash a cheque
+  - Deposit a check at Lloyds
+  - How long until my Lloyds cheque goes through
+sourceReferences:
+  - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
+  - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html
+  - https://www.lloydsbank.com/business/help-and-support/online-banking/deposit-cheques-in-business-mobile-banking-app.html
+steps:
+  - text: Open the Lloyds app. Log on the way you usually do.
+    altText: Leave Tapalong for a moment and find Lloyds among your apps. Touch it once and log on there. Then come back here, where your place is kept.
+    imageAlt: A bank log-on screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+  - text: Find the account that the money should go into. Tap its three dots.
+    altText: The three small dots are a button that opens a list of choices. If you cannot see them, touch the account’s name first.
+    imageAlt: Two accounts with their balances. The three dots at the right of the first account are marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.8307, y: 0.2148, w: 0.1025, h: 0.0473 }
+  - text: Tap “Deposit cheque”.
+    altText: Deposit means pay in. In some versions the row says “Deposit cheque & view deposit history”. Touch it once to open a short form.
+    imageAlt: A menu over the accounts. The row “Deposit cheque” is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.8246, w: 0.9179, h: 0.0639 }
+  - text: Type the exact amount written on the cheque.
+    altText: Touch the amount box to bring up the number keys. Copy the pounds and pence from the cheque. You can leave the reference box empty.
+    imageAlt: The cheque form. The amount box near the top is marked, with an example amount in it.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2168, w: 0.9179, h: 0.087 }
+  - text: Tap “Front of cheque”. If your phone asks to use the camera, allow it.
+    altText: First lay the cheque on a dark surface, with the writing facing up. This button opens your camera. Nothing is sent to the bank yet.
+    imageAlt: The cheque form with two camera buttons. The upper one, “Front of cheque”, is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4335, w: 0.9179, h: 0.109 }
+  - text: Hold your phone level and still above the cheque. It takes the photo by itself.
+    altText: Fit the whole cheque on the screen and wait for a green border. Resting your elbows on the table helps. There is no button to press.
+    imageAlt: The camera shows a cheque on a dark table. The green border around it is marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0512, y: 0.3744, w: 0.8974, h: 0.218 }
+  - text: Turn the cheque over and tap “Back of cheque”. Hold your phone still again.
+    altText: The bank needs a photo of the back, even when it is blank. The camera works just as it did for the front.
+    imageAlt: The cheque form, with a tick for the front. The “Back of cheque” button is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.5638, w: 0.9179, h: 0.109 }
+  - text: Tap “Review your deposit”.
+    altText: Look below your two photos. This button lets you check everything before it is sent. If you already see a summary, go to the next step.
+    imageAlt: The cheque form with both photos ticked. The “Review your deposit” button below them is marked.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.6941, w: 0.9179, h: 0.0592 }
+  - text: Check the amount, then tap the button that confirms it. This sends it to the bank.
+    altText: Compare the screen with your paper cheque, and go back if anything is wrong. The button may say “Confirm”. Touch it once and wait.
+    imageAlt: A summary of the account and amount. The button below it, which confirms the deposit, is marked.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4621, w: 0.9179, h: 0.0592 }

@@ -1,0 +1,76 @@
+formatVersion: 1
+title: See your card’s PIN
+organisation: natwest
+platform: any
+minutes: 3
+summary: Get a private reminder of your debit card’s four numbers.
+prerequisites:
+  - The NatWest app, and your usual way to log in
+  - A NatWest debit card. Credit cards have different steps
+  - A place where nobody can see your screen
+completionText: You have seen your PIN, and it has not changed. Close the NatWest app now. Never tell anyone your PIN, even if they say they are the bank or police.
+keywords:
+  - PIN
+  - forgotten PIN
+  - PIN number
+  - PIN reminder
+  - see PIN
+  - four digits
+  - card number code
+  - cash machine
+  - chip and PIN
+  - cashpoint
+  - secret number
+exampleQueries:
+  - I have forgotten my PIN
+  - I can’t remember the four numbers for my card
+  - What is my NatWest PIN number
+  - My mind went blank at the till
+  - The cash machine says my number is wrong
+  - I lost the letter with my PIN on it
+  - Can the app remind me of my PIN
+  - I only ever tap my card and now it wants the number
+  - What do I type in at the hole in the wall
+  - Where can I look up the code for my debit card
+sourceReferences:
+  - https://supportcentre.natwest.com/Help-with-your-card/PIN/913231512/How-do-I-change-the-PIN-for-my-debit-card.htm
+  - https://www.natwestinternational.com/global/fraud-and-security/freeze-debit-card.html
+steps:
+  - text: Open the NatWest app. Log in the way you usually do.
+    altText: Leave Tapalong for a moment and find NatWest among your apps. Touch it once and log in there. If someone has asked you for your PIN, stop, because that is a scam.
+    imageAlt: A bank log-in screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+  - text: Tap the account that your card belongs to.
+    altText: Each account has its own box showing a balance. Your card usually belongs to your everyday current account. Touch anywhere in that box.
+    imageAlt: The NatWest home screen with two accounts. The current account at the top is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.1427 }
+  - text: Tap “Manage my card”.
+    altText: Look down the list of choices for this account. The words may go on to mention Apple Pay or Google Pay. Touching them changes nothing.
+    imageAlt: An account with a list of choices below it. The row “Manage my card” is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4366, w: 0.9179, h: 0.0639 }
+  - text: Tap “See PIN”.
+    altText: First make sure nobody can look over your shoulder. Then touch those words once. This only shows your PIN and does not change it.
+    imageAlt: A debit card above a list of choices. The row “See PIN” is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3981, w: 0.9179, h: 0.0639 }
+  - text: Do what the NatWest app asks, to prove it is you.
+    altText: The bank checks who you are before it shows your PIN. Read its screen and take your time. Only answer in the NatWest app, never here.
+    imageAlt: An example of a security check, with a shield and a request to confirm who you are.
+    passwordWarning: true
+    image: step-5.webp
+    imageKind: illustration
+  - text: Read your PIN to yourself. Never tell it to anyone.
+    altText: The four numbers in the NatWest app are the ones for shops and cash machines. Do not keep them written down with your card. Your bank will never ask for them.
+    imageAlt: The PIN screen. The place where your four numbers appear is marked, shown here as dots.
+    passwordWarning: true
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4475, w: 0.9179, h: 0.0853 }
