@@ -71,6 +71,7 @@ const blockPropsSchema = z.strictObject({
     tone: z.enum(['success', 'warning', 'info', 'plain']),
     title: text.optional(),
     text: text.optional(),
+    entries: z.array(z.strictObject({ label: text, value: text })).default([]),
     link: text.optional(),
   }),
   /** Height in CSS pixels. */

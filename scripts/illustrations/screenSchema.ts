@@ -17,7 +17,7 @@ const themeSchema = z.enum([
   'ios-plain',
   'lloyds',
   'natwest',
-  'nhs-111',
+  'nhs-web',
   'nhs-app',
   'paybyphone',
   'railcard',

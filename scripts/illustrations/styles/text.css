@@ -105,7 +105,7 @@ h2 {
 
 .panel {
   display: grid;
-  gap: 8px;
+  gap: 12px;
   padding: 16px;
   border-radius: var(--radius);
 

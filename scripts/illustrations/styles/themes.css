@@ -38,7 +38,7 @@
 }
 
 .theme-nhs-app,
-.theme-nhs-111 {
+.theme-nhs-web {
   --page: #f0f4f5;
   --text: #212b32;
   --accent: #0a5cb0;
@@ -51,7 +51,7 @@
   --tint: #d9e9f8;
 }
 
-.theme-nhs-111 {
+.theme-nhs-web {
   --bar: #0a5cb0;
   --on-bar: #fff;
 }

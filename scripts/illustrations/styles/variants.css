@@ -73,7 +73,7 @@
 }
 
 .theme-nhs-app,
-.theme-nhs-111,
+.theme-nhs-web,
 .theme-gov,
 .theme-council {
   .button:not(.secondary) {

@@ -24,8 +24,12 @@ export function renderHero(hero: BlockProps['hero']): Markup {
   </div>`;
 }
 
-export function renderPanel({ tone, title, text, link }: BlockProps['panel']): Markup {
-  return html`<div class="panel ${tone}" data-label="${title}">
-    ${title && html`<h2>${title}</h2>`} ${text && html`<p>${text}</p>`} ${link && renderLink(link)}
-  </div>`;
+export function renderPanel({ tone, title, text, entries, link }: BlockProps['panel']): Markup {
+  const children = [
+    title && html`<h2>${title}</h2>`,
+    text && html`<p>${text}</p>`,
+    entries.map(({ label, value }) => html`<p data-label="${label}"><b>${label}</b> ${value}</p>`),
+    link && renderLink(link),
+  ];
+  return html`<div class="panel ${tone}" data-label="${title}">${children}</div>`;
 }

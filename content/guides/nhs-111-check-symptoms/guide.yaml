@@ -1,0 +1,84 @@
+formatVersion: 1
+title: Check your symptoms
+organisation: nhs-111-online
+platform: any
+minutes: 10
+summary: Find out what to do when you feel unwell and it cannot wait.
+prerequisites:
+  - In an emergency, call 999 now instead
+  - The person who is unwell is in England, and aged 5 or over
+  - The postcode of where they are now
+  - For a complex ongoing illness or end-of-life care, ring 111 instead
+completionText: Keep answering until 111 online tells you what to do, then follow its advice. If you get stuck or feel worse, ring 111. In an emergency, call 999.
+keywords:
+  - '111'
+  - symptoms
+  - unwell
+  - poorly
+  - urgent advice
+  - out of hours
+  - feel ill
+  - pain
+  - injury
+  - dizzy
+  - fever
+  - surgery closed
+exampleQueries:
+  - I feel poorly and the surgery is shut
+  - Should I go to hospital or wait
+  - I have been dizzy since this morning
+  - I need medical advice at the weekend
+  - My husband has a temperature and I don’t know what to do
+  - I have hurt my wrist
+  - Is this rash anything to worry about
+  - I am not well but it is not a 999 matter
+  - I keep being sick
+  - Who can I ask about a pain in the night
+  - How do I use 111 on my phone
+sourceReferences:
+  - https://github.com/NHS-DUEC/111-prototype-kit/tree/9b58ce8/app
+  - https://111.nhs.uk/
+steps:
+  - text: Call 999 in an emergency. Otherwise, open the website and tap “help for my symptoms or injury”.
+    altText: If a life may be at risk, stop and ring 999. If not, touch “Open the website” here in Tapalong to reach 111.nhs.uk. The words you need are first in its list.
+    imageAlt: The 111 online home page with a list of links. The first, “help for my symptoms or injury”, is marked.
+    linkUrl: https://111.nhs.uk/
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3187, w: 0.6238, h: 0.0265 }
+  - text: Tap “Start now”.
+    altText: Slide the page up until you see a green button. Touch it once and the questions begin.
+    imageAlt: A page headed Check your symptoms. The green “Start now” button is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3704, w: 0.9179, h: 0.0592 }
+  - text: Read the website’s emergency signs, and call 999 if any apply. Otherwise, tap “I have none of these”.
+    altText: Read every line on the website itself, as our picture does not show the list. If even one is true, ring 999 now. Only touch the button when none is true.
+    imageAlt: A page headed Check it’s not an emergency. The place where the signs are listed is marked, above the button.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1405 }
+  - text: Choose “Me” or “Someone else”. Then tap “Next”.
+    altText: The website wants to know who is unwell. Touch the circle beside your answer and a dot fills it. Then touch the green button.
+    imageAlt: The question Who needs help? Both answers and the “Next” button are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1824 }
+  - text: Type where you are now into “Postcode”. Then tap “Next”.
+    altText: This finds help nearby, so it may not be your home postcode. If you do not know it, touch “Use my current location”.
+    imageAlt: The question Where are you now? The “Postcode” box and the “Next” button are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.2154 }
+  - text: Type the age of the person who is unwell. Then tap “Next”.
+    altText: Touch the box to bring up the keys. Put the age in years, not a date of birth. Then touch the green button.
+    imageAlt: The question What is your age? The box and the “Next” button are marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.135 }
+  - text: Choose “Female” or “Male”. Then tap “Next”.
+    altText: This asks about sex at birth, so that later questions fit the person. Touch one circle, then the green button.
+    imageAlt: The question What was your sex at birth? Both answers and the “Next” button are marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1824 }

@@ -1,0 +1,63 @@
+formatVersion: 1
+title: Cancel a GP appointment
+organisation: nhs-app
+platform: any
+minutes: 3
+summary: Tell your surgery that you cannot come.
+prerequisites:
+  - The NHS App on your phone, logged in
+  - A GP surgery in England or the Isle of Man
+  - An appointment that shows in the NHS App
+completionText: Check that it has gone from “Upcoming appointments”. If the app will not let you cancel, ring your surgery. To change the time, book a new appointment.
+keywords:
+  - cancel appointment
+  - cannot attend
+  - call off
+  - change appointment
+  - rearrange
+  - reschedule
+  - move appointment
+  - postpone
+  - upcoming appointments
+  - manage appointments
+  - no longer needed
+exampleQueries:
+  - I can’t make it to the doctor on Tuesday
+  - I feel better and don’t need my appointment
+  - How do I tell the surgery I am not coming
+  - I need to change the day I see the nurse
+  - My lift has fallen through for the doctor’s
+  - I booked the wrong time at the GP
+  - Call off my doctor’s visit
+  - Let someone else have my slot
+  - I will be away when my check-up is due
+  - When is my next appointment at the surgery
+sourceReferences:
+  - https://www.nhs.uk/nhs-app/help/appointments/managing-gp-appointments
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
+steps:
+  - text: Open the NHS App and tap “Appointments”.
+    altText: Leave Tapalong for a moment and open the NHS App. Its first screen has a list, with “Appointments” near the top. Touch that word once, then come back here.
+    imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2503, w: 0.9179, h: 0.0592 }
+  - text: Tap “Manage GP appointments”.
+    altText: Look under the heading “GP surgery” for the second white row. It shows what you have booked. Nothing is cancelled yet.
+    imageAlt: The Appointments screen. The second row, “Manage GP appointments”, is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2998, w: 0.9179, h: 0.0592 }
+  - text: Tap the appointment that you want to cancel.
+    altText: Look under “Upcoming appointments” for the right day and time. Touch that row once. If it is not listed, ring your surgery instead.
+    imageAlt: Lists of upcoming and past appointments. The upcoming one is marked as an example.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.1019 }
+  - text: Check the date, as you cannot undo this. Then tap “Cancel this appointment”.
+    altText: Cancelling frees your time for someone else. You may be asked for a reason, or if you are sure. Keep answering until the app says it is cancelled.
+    imageAlt: The details of one appointment. “Cancel this appointment” is marked, below them.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4502, w: 0.9179, h: 0.0592 }

@@ -1,0 +1,48 @@
+formatVersion: 1
+title: Find your NHS number
+organisation: nhs-app
+platform: any
+minutes: 2
+summary: Look up the number that hospitals and forms ask for.
+prerequisites:
+  - The NHS App on your phone, logged in as yourself
+  - A GP surgery in England or the Isle of Man
+completionText: Your NHS number has 10 digits. Keep it somewhere safe for forms and phone calls. You can always find it again under “Profile”.
+keywords:
+  - NHS number
+  - patient number
+  - health number
+  - medical number
+  - ten digits
+  - medical card
+  - NHS profile
+  - national health number
+  - NHS ID
+  - patient details
+exampleQueries:
+  - What is my NHS number
+  - The hospital asked for my health number
+  - A form wants a ten digit NHS number
+  - I have lost my medical card
+  - Where is my patient number written
+  - The optician needs my national health number
+  - I don’t have any letters with my NHS number on
+  - The clinic wants a number to find my records
+  - Look up my medical number
+  - I need my NHS number to book a jab
+sourceReferences:
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views
+steps:
+  - text: Open the NHS App and tap “Profile” at the bottom right.
+    altText: A blue bar runs along the bottom of the NHS App. Touch the last word on it. Profile means the page about you.
+    imageAlt: The NHS App home screen. “Profile” is marked, at the right of the blue bar at the bottom.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.7349, y: 0.9038, w: 0.1641, h: 0.0629 }
+  - text: Find “NHS number:” under your name. Write down the 10 digits.
+    altText: Look in the pale blue box near the top, by your date of birth. Copy the number from the NHS App. The one in our picture is made up.
+    imageAlt: The Profile screen. A pale blue box shows a name and date of birth. The “NHS number:” line is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.082, y: 0.2932, w: 0.8358, h: 0.0265 }

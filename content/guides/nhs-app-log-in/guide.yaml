@@ -1,0 +1,89 @@
+formatVersion: 1
+title: Log in to the app
+organisation: nhs-app
+platform: any
+minutes: 6
+summary: Get into the NHS App with your email, password and a texted code.
+prerequisites:
+  - The NHS App on your phone
+  - A GP surgery in England or the Isle of Man
+  - An NHS login that is already set up
+  - Its email address and password, and your mobile phone
+completionText: You are logged in when the NHS App shows “Home”. You can now use our other NHS App guides. Never tell anyone your password or a security code.
+keywords:
+  - NHS login
+  - log in
+  - sign in
+  - log on
+  - NHS password
+  - security code
+  - NHS account
+  - logged out
+  - get into NHS App
+  - passkey
+  - email and password
+exampleQueries:
+  - I can’t get into the NHS App
+  - The NHS App is asking for my email and password
+  - How do I sign in to the health app
+  - It has logged me out of the NHS
+  - Where do I put the code the NHS texted me
+  - My daughter set up the NHS App and now it wants me to log on
+  - What is a security code for the NHS
+  - The doctor’s app won’t let me in
+  - It keeps asking about a passkey
+  - I have a new phone and need my NHS account on it
+sourceReferences:
+  - https://github.com/NHSDigital/vaccinations-app/blob/3dd0630c/e2e/auth.ts
+  - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+steps:
+  - text: Open the NHS App and tap its “Continue” button.
+    altText: Leave Tapalong for a moment and find the NHS App among your apps. Touch the main button on its first screen. If you already see “Home”, you are logged in.
+    imageAlt: A page headed Access your NHS services. The green “Continue” button is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3661, w: 0.9179, h: 0.0592 }
+  - text: Choose “Log in using my password instead”, if you see it. Then tap “Continue” in the NHS App.
+    altText: This page only appears when a quicker way of logging in has not worked. Nothing is wrong. If you are asked for your email, go to the next step.
+    imageAlt: A choice to log in using a password. It is marked with the green “Continue” button.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2508, w: 0.9179, h: 0.1255 }
+  - text: Fill in “Email address” and “Password” in the NHS App. Then tap its “Continue” button.
+    altText: Touch each box to bring up the keyboard. Your password shows as dots to keep it private. The two boxes may be on separate pages.
+    imageAlt: Boxes for an email address and a password. Both are marked with the green “Continue” button.
+    passwordWarning: true
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.2759 }
+  - text: Choose to get a code by text message, if asked. Then tap “Continue” in the NHS App.
+    altText: The NHS sends a code to check that it is really you. Touch the circle beside the text message choice. If you were not asked, go to the next step.
+    imageAlt: An example choice of how to get a code. The text message choice and the “Continue” button are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2969, w: 0.9179, h: 0.1255 }
+  - text: Type the code from the NHS text into “Security code”. Then tap “Continue” in the NHS App.
+    altText: Open your text messages and write down the six numbers from the NHS. They go in the NHS App only. A code from Tapalong is different and will not work there.
+    imageAlt: A page headed Check your mobile phone. The “Security code” box and the “Continue” button are marked.
+    passwordWarning: true
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2774, w: 0.9179, h: 0.1675 }
+  - text: Choose whether the NHS should trust this phone. Then tap “Continue” in the NHS App.
+    altText: Trusting a phone can make logging in quicker next time. Only agree if the phone is your own. Either answer lets you carry on.
+    imageAlt: An example question about trusting this phone. The answers and the “Continue” button are marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.1824 }
+  - text: Tap “Skip passkey setup and continue to NHS App”, if you see it.
+    altText: A passkey is another way to log in, and you do not need one today. Touch the underlined words to go past it. If they are not there, go to the next step.
+    imageAlt: A page about passkeys. The link “Skip passkey setup and continue to NHS App” is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4192, w: 0.9098, h: 0.0265 }
+  - text: Look for “Home” at the top. It means you are logged in.
+    altText: You may first see a page of news, or terms to agree to. Read it and use the NHS App’s “Continue” button. Home is the list that starts with “Prescriptions”.
+    imageAlt: The NHS App home screen, with a list that starts with Prescriptions and Appointments.
+    image: step-8.webp
+    imageKind: illustration

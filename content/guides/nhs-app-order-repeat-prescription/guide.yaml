@@ -1,0 +1,85 @@
+formatVersion: 1
+title: Order a repeat prescription
+organisation: nhs-app
+platform: any
+minutes: 6
+summary: Ask your surgery for more of your regular medicine.
+prerequisites:
+  - The NHS App on your phone, logged in
+  - A GP surgery in England or the Isle of Man
+  - Medicine that your doctor has put on repeat, not a one-off
+  - A pharmacy already chosen in the NHS App
+completionText: Your request has gone if the app says “Your medicines have been requested”. Your surgery must approve it. The pharmacy may then need 3 to 5 working days.
+keywords:
+  - repeat prescription
+  - medicine
+  - tablets
+  - pills
+  - medication
+  - pharmacy
+  - chemist
+  - reorder
+  - running out
+  - inhaler
+  - refill
+  - eye drops
+exampleQueries:
+  - I am running out of my tablets
+  - I need more of my blood pressure pills
+  - How do I order my medicine
+  - The surgery won’t take prescriptions over the phone now
+  - I only have a week of tablets left
+  - Get my usual medication sent to the chemist
+  - I need another inhaler
+  - Can I put my repeat in without going down there
+  - My eye drops are nearly finished
+  - Reorder my statins
+  - I used to drop the paper slip in the box
+  - It is time for next month’s pills
+sourceReferences:
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
+  - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages
+  - https://www.england.nhs.uk/long-read/nhs-app/
+steps:
+  - text: Open the NHS App and tap “Prescriptions”.
+    altText: Leave Tapalong for a moment and open the NHS App. Its first screen has a list, with “Prescriptions” at the top. Touch that word once, then come back here.
+    imageAlt: The NHS App home screen. “Prescriptions”, first in the list, is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0592 }
+  - text: Tap “Request a repeat prescription”.
+    altText: Look under the heading “GP surgery” for the first white row. Touch it once. You will choose your medicines before anything is sent.
+    imageAlt: The Prescriptions screen. The first row, “Request a repeat prescription”, is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+  - text: Check that this is your pharmacy. Then tap “Continue” in the NHS App.
+    altText: This is the chemist that will get your medicine ready. If it is wrong, touch “Change your chosen pharmacy”. If it is right, touch the NHS App’s green button.
+    imageAlt: A pharmacy’s name and address. The green “Continue” button below them is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4546, w: 0.9179, h: 0.0592 }
+  - text: Tick each medicine that you need. Then tap “Continue” in the NHS App.
+    altText: Touch the square beside a medicine and a tick appears. Touch it again to take the tick away. The green button is below the list.
+    imageAlt: A list of medicines with tick boxes. The list and the green “Continue” button are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2776, w: 0.9179, h: 0.2393 }
+  - text: Add a note if you want to. Then tap “Continue” in the NHS App.
+    altText: You can usually leave the box empty, but some surgeries ask for a reason. In some versions this page comes later. Touch the green button to move on.
+    imageAlt: An empty box for notes to your surgery. The green “Continue” button below it is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4065, w: 0.9179, h: 0.0592 }
+  - text: Check your list. To send it, tap the green button at the bottom that starts with “Request”.
+    altText: Slide the page up to reach the button. It may say “Request prescription” or “Request medicines”. If the list is wrong, touch “Change” first.
+    imageAlt: A summary of the medicines and pharmacy. The green request button below it is marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.4873, w: 0.9179, h: 0.0592 }
+  - text: Look for “Your medicines have been requested”.
+    altText: A green box at the top means your surgery has the request. The writing below says what happens next. You do not need to send it again.
+    imageAlt: A green box says “Your medicines have been requested”. Below it is a section called What happens next.
+    image: step-7.webp
+    imageKind: illustration

@@ -1,0 +1,61 @@
+formatVersion: 1
+title: Read your messages
+organisation: nhs-app
+platform: any
+minutes: 3
+summary: Open a message from your surgery or hospital.
+prerequisites:
+  - The NHS App on your phone, logged in
+  - A GP surgery in England or the Isle of Man
+completionText: The message stays in the NHS App, so you can read it again. If it asks you to do something, make a note. Ring the sender if it is not clear.
+keywords:
+  - NHS message
+  - surgery message
+  - hospital letter
+  - inbox
+  - unread
+  - doctor’s reply
+  - NHS notification
+  - red dot
+  - GP message
+  - clinic letter
+  - consultant
+exampleQueries:
+  - It says I have a new message from the NHS
+  - The surgery said they would write to me on the app
+  - Where is the letter from the hospital
+  - Has the doctor replied to me
+  - There is a red dot on my NHS App
+  - Something popped up from the NHS and then vanished
+  - How do I see what my GP sent me
+  - I want to read that note from the surgery again
+  - Has the consultant been in touch
+  - Where is my NHS inbox
+sourceReferences:
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views
+steps:
+  - text: Open the NHS App and tap “Messages” at the bottom.
+    altText: A blue bar runs along the bottom of the NHS App. Touch the word in the middle of it. A red dot there means something new has arrived.
+    imageAlt: The NHS App home screen. “Messages” is marked, in the middle of the blue bar at the bottom.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.4051, y: 0.9038, w: 0.1896, h: 0.0629 }
+  - text: Tap “Your NHS healthcare services”. If you already see your messages, skip this step.
+    altText: Some people’s messages are sorted into groups. Try this group first. For hospital messages, also try “Your hospital and specialist doctors”.
+    imageAlt: The Messages screen with three groups. The first, “Your NHS healthcare services”, is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0592 }
+  - text: Tap the message that you want to read.
+    altText: The newest is at the top. Each row shows who sent it and its first few words. Touch anywhere on the row to see it all.
+    imageAlt: A list of messages. The newest, at the top, has an unread dot and is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0784 }
+  - text: Read your message. When you have finished, tap “Back” in the NHS App.
+    altText: Slide the page up if the message is long. The small word at the top left returns you to your list. It does not delete anything.
+    imageAlt: An open message from a surgery. “Back” is marked, at the top left.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.0734, w: 0.1766, h: 0.0426 }

@@ -1,0 +1,64 @@
+formatVersion: 1
+title: See your test results
+organisation: nhs-app
+platform: any
+minutes: 3
+summary: Read the results of tests that your GP asked for.
+prerequisites:
+  - The NHS App on your phone, logged in
+  - A GP surgery in England or the Isle of Man
+  - A surgery that shares results in the app
+completionText: Your result should now be open. If it is missing, it may not be ready yet. Ask your surgery about anything that worries you or is not clear.
+keywords:
+  - test results
+  - blood test
+  - results
+  - bloods
+  - sample
+  - urine test
+  - cholesterol
+  - lab report
+  - scan result
+  - X-ray
+  - blood sugar
+  - swab
+exampleQueries:
+  - Have my blood results come back
+  - I had a test last week and have heard nothing
+  - What was my cholesterol
+  - I want to know how my blood test went
+  - Is my water sample all right
+  - Where do I find what the lab said
+  - The nurse took blood and said look on the app
+  - Can I see my X-ray result
+  - Were my sugar levels normal
+  - I don’t want to ring up for my results
+sourceReferences:
+  - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
+  - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
+  - https://github.com/NHSDigital/native-nhsapp-ios-prototype/tree/3e55449
+steps:
+  - text: Open the NHS App and tap “Test results”.
+    altText: Leave Tapalong for a moment and open the NHS App. Look just below “Appointments” in its first list. Touch “Test results” once, then come back here.
+    imageAlt: The NHS App home screen. “Test results”, third in the list, is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.3096, w: 0.9179, h: 0.0592 }
+  - text: Tap “GP-ordered test results”.
+    altText: These are tests that your own surgery asked for. If a hospital asked for yours, touch “Hospital-ordered test results” instead.
+    imageAlt: The Test results screen with two rows. The first, “GP-ordered test results”, is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+  - text: Read the notice. If you are ready to see your results, tap “Continue” in the NHS App.
+    altText: You may see a result before a doctor has talked to you about it. The green button takes you on. If you would rather wait, touch “Back to home”.
+    imageAlt: A yellow notice headed Sensitive information. The green “Continue” button below it is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2945, w: 0.9179, h: 0.0592 }
+  - text: Tap the test that you want to read.
+    altText: Tests are grouped by month, each with its name and date. Touch a name to open it. For older ones, touch “View all test results”.
+    imageAlt: A list of tests grouped by month. The first test is marked as an example.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0784 }
