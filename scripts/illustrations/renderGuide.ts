@@ -28,6 +28,8 @@ const STYLESHEET_NAMES = [
   'themes',
   'variants',
 ];
+/** In CSS pixels. Keeps the app's ring clear of text at the edge of a marked element. */
+const HIGHLIGHT_PADDING = 4;
 const WEBP_OPTIONS = { quality: 75, effort: 6 };
 
 /** Writes a guide's images and highlights. Writes nothing if any step breaks a rule. */
@@ -53,7 +55,7 @@ async function renderStep(page: Page, { text, screen }: StepSource): Promise<Ren
   const png = await captureMarkup(page, renderScreen(screen), STYLESHEET_NAMES);
   const rects = await Promise.all(screen.mark.map((target) => measureTarget(page, target)));
   const image = await sharp(png).removeAlpha().webp(WEBP_OPTIONS).toBuffer();
-  return { text, image, highlight: computeHighlight(rects) };
+  return { text, image, highlight: computeHighlight(rects, HIGHLIGHT_PADDING) };
 }
 
 function writeSteps(slug: string, steps: RenderedStep[]): void {

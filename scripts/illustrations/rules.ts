@@ -35,15 +35,15 @@ export function assertGuideSize(slug: string, byteCount: number): void {
   }
 }
 
-/** Returns the bounding box of `rects`, or undefined if there are none. */
-export function computeHighlight(rects: Rect[]): Highlight | undefined {
+/** Returns the bounding box of `rects` plus `padding` pixels, or undefined if there are none. */
+export function computeHighlight(rects: Rect[], padding: number = 0): Highlight | undefined {
   if (rects.length === 0) {
     return undefined;
   }
-  const left = Math.min(...rects.map((rect) => rect.x));
-  const top = Math.min(...rects.map((rect) => rect.y));
-  const right = Math.max(...rects.map((rect) => rect.x + rect.width));
-  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height));
+  const left = Math.min(...rects.map((rect) => rect.x)) - padding;
+  const top = Math.min(...rects.map((rect) => rect.y)) - padding;
+  const right = Math.max(...rects.map((rect) => rect.x + rect.width)) + padding;
+  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height)) + padding;
   if (left < 0 || top < 0 || right > SCREEN_SIZE.width || bottom > SCREEN_SIZE.height) {
     throw new Error(
       `mark is off screen: left=${left}, top=${top}, right=${right}, bottom=${bottom}`,

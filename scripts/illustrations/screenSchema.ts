@@ -66,8 +66,8 @@ const appViewSchema = z.strictObject({
 
 export const screenSchema = appViewSchema.extend({
   device: z.enum(['ios', 'android', 'android-buttons']).default('ios'),
-  /** Draws the browser's address bar and toolbar. */
-  url: z.string().optional(),
+  /** Draws the browser's address bar and toolbar. `null` overrides a default. */
+  url: z.string().nullish(),
   /** Artwork names, drawn in order behind the blocks. */
   backdrop: z.array(z.string()).default([]),
   overlay: z

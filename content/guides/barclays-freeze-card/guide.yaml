@@ -46,28 +46,28 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap “Your cards”.
     altText: Look on the first screen after you log in, near your balance. It may just say “Cards”, or be under “Quick links”. Touch it once to see your cards.
     imageAlt: The Barclays home screen. “Your cards” is marked, on the right below the balance.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.6632, y: 0.3228, w: 0.2649, h: 0.1 }
+    highlight: { x: 0.6529, y: 0.3181, w: 0.2854, h: 0.1095 }
   - text: Tap the card that is missing. If you only have one card, skip this step.
     altText: Each card has its own picture. Check the last four numbers against any cards you still have. Touch the one you cannot find.
     imageAlt: A screen with two bank cards. The top one, a debit card, is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0897, y: 0.194, w: 0.8205, h: 0.2322 }
+    highlight: { x: 0.0794, y: 0.1892, w: 0.841, h: 0.2417 }
   - text: Tap “Temporary freeze”. You can undo this later.
     altText: Look for the words “Temporary freeze” and touch them once, lightly. A freeze pauses your card. It does not cancel it.
     imageAlt: A debit card above three choices. The row “Temporary freeze” is marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3981, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.0734 }
   - text: Tap the switch to turn the freeze on.
     altText: The switch is a small oval with a circle inside. One touch moves it from “Off” to “On”. Your card then stops working in shops, online and at cash machines.
     imageAlt: The freeze screen, with the card above a switch. The switch, on the right, is marked and turned on.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.7948, y: 0.4111, w: 0.1333, h: 0.0379 }
+    highlight: { x: 0.7846, y: 0.4063, w: 0.1538, h: 0.0473 }

@@ -44,40 +44,40 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap “Transfer”.
     altText: Look on the first screen after you log in. It may say “Pay & Transfer” and be at the bottom. Touching it does not move any money.
     imageAlt: The Barclays home screen. “Transfer” is marked, in the middle below the balance.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.3675, y: 0.3228, w: 0.2649, h: 0.1 }
+    highlight: { x: 0.3572, y: 0.3181, w: 0.2854, h: 0.1095 }
   - text: Tap “Pay in a cheque”.
     altText: You should see a list of ways to move money. Find the row about cheques and touch it once. A short form opens.
     imageAlt: A list of ways to move money. The row “Pay in a cheque” is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3726, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.3678, w: 0.9384, h: 0.0734 }
   - text: Choose your account, then type the amount written on the cheque.
     altText: Pick the account that the money should go into. Touch the amount box to bring up the number keys. Copy the pounds and pence exactly.
     imageAlt: A cheque form. The account box and the amount box are marked, at the top.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1445, w: 0.9179, h: 0.1953 }
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2048 }
   - text: Lay the cheque on a dark surface. Tap “Take photo”.
     altText: Smooth the cheque flat, with the writing facing up. The button under the form opens your camera. If the phone asks to use the camera, allow it.
     imageAlt: The filled-in cheque form. The “Take photo” button below it is marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4695, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4648, w: 0.9384, h: 0.0687 }
   - text: Hold your phone still above the cheque. It takes the photo by itself.
     altText: Fit the whole cheque inside the frame and wait for the corners to turn green. Resting your elbows on the table helps. If asked, do the back as well.
     imageAlt: The camera shows a cheque on a dark table. The frame around it, with green corners, is marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0512, y: 0.3744, w: 0.8974, h: 0.218 }
+    highlight: { x: 0.041, y: 0.3696, w: 0.9179, h: 0.2274 }
   - text: Check the amount, then tap “Pay in cheque”. This sends it to the bank.
     altText: Compare the screen with your paper cheque. If anything is wrong, go back and change it. When it matches, touch the button under the details.
     imageAlt: A summary of the account and amount. The “Pay in cheque” button below it is marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4621, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4573, w: 0.9384, h: 0.0687 }

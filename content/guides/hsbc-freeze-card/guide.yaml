@@ -42,22 +42,22 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap “Cards” at the top of the screen.
     altText: Look above your list of accounts and touch the word once. If it is missing, touch your account, then “View more”, then “Manage cards”.
     imageAlt: The HSBC home screen. “Cards” is marked, at the top above the accounts.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.3675, y: 0.1587, w: 0.2649, h: 0.1 }
+    highlight: { x: 0.3572, y: 0.154, w: 0.2854, h: 0.1095 }
   - text: Slide the cards sideways until you see the missing one. Tap it.
     altText: Put a finger on the card picture and move it left, like turning a page. Each slide shows another card. Stop at the one you cannot find and touch it.
     imageAlt: The Cards screen. A debit card is marked, the first of two cards.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0897, y: 0.194, w: 0.8205, h: 0.2322 }
+    highlight: { x: 0.0794, y: 0.1892, w: 0.841, h: 0.2417 }
   - text: Tap “Freeze card”. You can undo this later.
     altText: Look near the picture of your card and touch the words once. Some versions show a switch instead. Freezing pauses the card and does not cancel it.
     imageAlt: A debit card with round buttons below it. “Freeze card” is marked, on the left.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0717, y: 0.4123, w: 0.2649, h: 0.1 }
+    highlight: { x: 0.0615, y: 0.4075, w: 0.2854, h: 0.1095 }

@@ -43,22 +43,22 @@ steps:
     imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.5076, y: 0.3368, w: 0.2179, h: 0.1103 }
+    highlight: { x: 0.4974, y: 0.3321, w: 0.2384, h: 0.1198 }
   - text: Move down the list and tap “Display & Brightness”.
     altText: Rest a finger on the list and slide it upwards to see more. Stop when you see “Display & Brightness”. Touch those words once.
     imageAlt: The Settings list. “Display & Brightness” is marked, low on the screen.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.7728, w: 0.9179, h: 0.0568 }
+    highlight: { x: 0.0307, y: 0.768, w: 0.9384, h: 0.0663 }
   - text: Tap “Text Size”.
     altText: It is a white row next to “Bold Text”, with a small arrow at its end. Touching it opens a page with a slider. Nothing changes yet.
     imageAlt: The Display and Brightness screen. The “Text Size” row is marked, above Bold Text.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3797, w: 0.9179, h: 0.0568 }
+    highlight: { x: 0.0307, y: 0.3749, w: 0.9384, h: 0.0663 }
   - text: Drag the round handle to the right, towards the big A.
     altText: Rest your finger on the white circle and keep it on the glass. Slide it slowly right and watch the words grow. Slide it left if they get too big.
     imageAlt: The Text Size screen. A slider is marked, with a small A at the left and a big A at the right.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.5529, w: 0.9179, h: 0.0805 }
+    highlight: { x: 0.0307, y: 0.5482, w: 0.9384, h: 0.09 }

@@ -43,52 +43,52 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Find the account that the money should go into. Tap its three dots.
     altText: The three small dots are a button that opens a list of choices. If you cannot see them, touch the account’s name first.
     imageAlt: Two accounts with their balances. The three dots at the right of the first account are marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.8307, y: 0.2148, w: 0.1025, h: 0.0473 }
+    highlight: { x: 0.8205, y: 0.21, w: 0.123, h: 0.0568 }
   - text: Tap “Deposit cheque”.
     altText: Deposit means pay in. In some versions the row says “Deposit cheque & view deposit history”. Touch it once to open a short form.
     imageAlt: A menu over the accounts. The row “Deposit cheque” is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.8246, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.8199, w: 0.9384, h: 0.0734 }
   - text: Type the exact amount written on the cheque.
     altText: Touch the amount box to bring up the number keys. Copy the pounds and pence from the cheque. You can leave the reference box empty.
     imageAlt: The cheque form. The amount box near the top is marked, with an example amount in it.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2168, w: 0.9179, h: 0.087 }
+    highlight: { x: 0.0307, y: 0.212, w: 0.9384, h: 0.0964 }
   - text: Tap “Front of cheque”. If your phone asks to use the camera, allow it.
     altText: First lay the cheque on a dark surface, with the writing facing up. This button opens your camera. Nothing is sent to the bank yet.
     imageAlt: The cheque form with two camera buttons. The upper one, “Front of cheque”, is marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4335, w: 0.9179, h: 0.109 }
+    highlight: { x: 0.0307, y: 0.4287, w: 0.9384, h: 0.1184 }
   - text: Hold your phone level and still above the cheque. It takes the photo by itself.
     altText: Fit the whole cheque on the screen and wait for a green border. Resting your elbows on the table helps. There is no button to press.
     imageAlt: The camera shows a cheque on a dark table. The green border around it is marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0512, y: 0.3744, w: 0.8974, h: 0.218 }
+    highlight: { x: 0.041, y: 0.3696, w: 0.9179, h: 0.2274 }
   - text: Turn the cheque over and tap “Back of cheque”. Hold your phone still again.
     altText: The bank needs a photo of the back, even when it is blank. The camera works just as it did for the front.
     imageAlt: The cheque form, with a tick for the front. The “Back of cheque” button is marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.5638, w: 0.9179, h: 0.109 }
+    highlight: { x: 0.0307, y: 0.559, w: 0.9384, h: 0.1184 }
   - text: Tap “Review your deposit”.
     altText: Look below your two photos. This button lets you check everything before it is sent. If you already see a summary, go to the next step.
     imageAlt: The cheque form with both photos ticked. The “Review your deposit” button below them is marked.
     image: step-8.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.6941, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.6894, w: 0.9384, h: 0.0687 }
   - text: Check the amount, then tap the button that confirms it. This sends it to the bank.
     altText: Compare the screen with your paper cheque, and go back if anything is wrong. The button may say “Confirm”. Touch it once and wait.
     imageAlt: A summary of the account and amount. The button below it, which confirms the deposit, is marked.
     image: step-9.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4621, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4573, w: 0.9384, h: 0.0687 }

@@ -44,34 +44,34 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap “Payments” at the bottom of the screen.
     altText: A row of small pictures runs along the bottom edge, each with a word. Touch the one for payments. This does not pay anyone.
     imageAlt: The NatWest home screen. “Payments” is marked, in the bar along the bottom.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.288, y: 0.9038, w: 0.1836, h: 0.0629 }
+    highlight: { x: 0.2778, y: 0.8991, w: 0.2041, h: 0.0724 }
   - text: Check that the right account is shown. Then tap “Regular payments”.
     altText: Regular payments are those that go out again and again. If the wrong account is shown, look for words like “Change account” first.
     imageAlt: The Payments screen with an account at the top. The row “Regular payments” is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4205, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.4158, w: 0.9384, h: 0.0734 }
   - text: Tap “Direct Debits”.
     altText: Touch those words once to see the companies that collect money from you. Nothing is cancelled yet.
     imageAlt: The Regular payments screen. The row “Direct Debits” is marked, at the top.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.194, w: 0.9179, h: 0.0784 }
+    highlight: { x: 0.0307, y: 0.1892, w: 0.9384, h: 0.0879 }
   - text: Tap the company that you want to stop paying.
     altText: Each row is one company. Slide the list up to see more. A new Direct Debit may only appear after its first payment.
     imageAlt: A list of Direct Debits with amounts. One company is marked as an example.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2724, w: 0.9179, h: 0.0796 }
+    highlight: { x: 0.0307, y: 0.2677, w: 0.9384, h: 0.0891 }
   - text: Check the name, as you may not be able to undo this. Tap the cancel button at the bottom.
     altText: The button may say “Cancel Direct debit”, and you may be asked if you are sure. To start paying again, you would need to contact the company.
     imageAlt: The details of one Direct Debit. The button that cancels it is marked, at the bottom.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.9052, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.9004, w: 0.9384, h: 0.0687 }

@@ -42,25 +42,25 @@ steps:
     passwordWarning: true
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4339, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap the account that your card belongs to.
     altText: Each account has its own box showing a balance. Your card usually belongs to your everyday current account. Touch anywhere in that box.
     imageAlt: The NatWest home screen with two accounts. The current account at the top is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.1427 }
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.1522 }
   - text: Tap “Manage my card”.
     altText: Look down the list of choices for this account. The words may go on to mention Apple Pay or Google Pay. Touching them changes nothing.
     imageAlt: An account with a list of choices below it. The row “Manage my card” is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4366, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.4318, w: 0.9384, h: 0.0734 }
   - text: Tap “See PIN”.
     altText: First make sure nobody can look over your shoulder. Then touch those words once. This only shows your PIN and does not change it.
     imageAlt: A debit card above a list of choices. The row “See PIN” is marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3981, w: 0.9179, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.0734 }
   - text: Do what the NatWest app asks, to prove it is you.
     altText: The bank checks who you are before it shows your PIN. Read its screen and take your time. Only answer in the NatWest app, never here.
     imageAlt: An example of a security check, with a shield and a request to confirm who you are.
@@ -73,4 +73,4 @@ steps:
     passwordWarning: true
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4475, w: 0.9179, h: 0.0853 }
+    highlight: { x: 0.0307, y: 0.4428, w: 0.9384, h: 0.0947 }

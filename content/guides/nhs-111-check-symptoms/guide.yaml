@@ -45,40 +45,40 @@ steps:
     linkUrl: https://111.nhs.uk/
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3187, w: 0.6238, h: 0.0265 }
+    highlight: { x: 0.0307, y: 0.314, w: 0.6443, h: 0.036 }
   - text: Tap “Start now”.
     altText: Slide the page up until you see a green button. Touch it once and the questions begin.
     imageAlt: A page headed Check your symptoms. The green “Start now” button is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3704, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.3656, w: 0.9384, h: 0.0687 }
   - text: Read the website’s emergency signs, and call 999 if any apply. Otherwise, tap “I have none of these”.
     altText: Read every line on the website itself, as our picture does not show the list. If even one is true, ring 999 now. Only touch the button when none is true.
     imageAlt: A page headed Check it’s not an emergency. The place where the signs are listed is marked, above the button.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1405 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.15 }
   - text: Choose “Me” or “Someone else”. Then tap “Next”.
     altText: The website wants to know who is unwell. Touch the circle beside your answer and a dot fills it. Then touch the green button.
     imageAlt: The question Who needs help? Both answers and the “Next” button are marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1824 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1919 }
   - text: Type where you are now into “Postcode”. Then tap “Next”.
     altText: This finds help nearby, so it may not be your home postcode. If you do not know it, touch “Use my current location”.
     imageAlt: The question Where are you now? The “Postcode” box and the “Next” button are marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.2154 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2249 }
   - text: Type the age of the person who is unwell. Then tap “Next”.
     altText: Touch the box to bring up the keys. Put the age in years, not a date of birth. Then touch the green button.
     imageAlt: The question What is your age? The box and the “Next” button are marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.135 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1445 }
   - text: Choose “Female” or “Male”. Then tap “Next”.
     altText: This asks about sex at birth, so that later questions fit the person. Touch one circle, then the green button.
     imageAlt: The question What was your sex at birth? Both answers and the “Next” button are marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2693, w: 0.9179, h: 0.1824 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1919 }

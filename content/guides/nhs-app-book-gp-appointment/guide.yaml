@@ -48,55 +48,55 @@ steps:
     imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2503, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2456, w: 0.9384, h: 0.0687 }
   - text: Tap “Book an appointment”.
     altText: Look under the heading “GP surgery” for the first white row. Touching it only shows your choices. Nothing is booked yet.
     imageAlt: The Appointments screen. “Book an appointment” is marked, first under GP surgery.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0687 }
   - text: Tap “Check for available GP appointments”. If it is missing, use “Ask about a health problem” instead.
     altText: Only some surgeries let you pick a time. For the others, touch “Ask about a health problem”, then “Start now”. Fill in their form and skip the rest of this guide.
     imageAlt: The Book an appointment screen with two choices. The second, “Check for available GP appointments”, is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2696, w: 0.9179, h: 0.0796 }
+    highlight: { x: 0.0307, y: 0.2648, w: 0.9384, h: 0.0891 }
   - text: Tap “Start now”.
     altText: It is the wide green button below the writing. Touch it once to begin. If your surgery’s own form opens, fill that in and skip the rest of this guide.
     imageAlt: A page about booking. The green “Start now” button is marked, below a link to tips from your GP.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3772, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.3724, w: 0.9384, h: 0.0687 }
   - text: Choose the type of appointment you need. Then tap “Continue” in the NHS App.
     altText: Each type has a circle beside it. Touch one and a dot fills it. Then touch the NHS App’s green button underneath, not the one here in Tapalong.
     imageAlt: A list of appointment types with round buttons. The list and the green “Continue” button are marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.2393 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.2488 }
   - text: Tap a time that suits you.
     altText: Free times are listed under each date. Slide your finger up the screen to see later days. If there are none, ring your surgery.
     imageAlt: Appointment times grouped by date. The first time is marked as an example.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2885, w: 0.9179, h: 0.0784 }
+    highlight: { x: 0.0307, y: 0.2837, w: 0.9384, h: 0.0879 }
   - text: Type why you need the appointment. Then tap “Continue” in the NHS App.
     altText: Touch inside the big box and the keyboard appears. A few words are enough. If the keyboard hides the green button, slide the page up.
     imageAlt: A large box with a short reason typed in. The box and the green “Continue” button are marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.1943 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.2037 }
   - text: Choose your phone number, if you are asked. Then tap “Continue” in the NHS App.
     altText: You only see this when the doctor will ring you. Touch the circle beside the number that ends like yours. If you were not asked, go to the next step.
     imageAlt: Two phone number choices with round buttons. They are marked with the green “Continue” button.
     image: step-8.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2282, w: 0.9179, h: 0.1824 }
+    highlight: { x: 0.0307, y: 0.2234, w: 0.9384, h: 0.1919 }
   - text: Check the day and time, then tap “Confirm appointment”. This books it.
     altText: Read the details slowly, and touch “Change” beside anything wrong. The green button at the bottom makes the booking. You may need to slide the page up to see it.
     imageAlt: A summary of the appointment. The green “Confirm appointment” button below it is marked.
     image: step-9.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.5139, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.5092, w: 0.9384, h: 0.0687 }
   - text: Look for “Appointment confirmed”. Write down the day and time.
     altText: A green box at the top means the surgery has your booking. Below it you can read when and where to go. There is nothing more to press.
     imageAlt: A green box at the top says “Appointment confirmed”. The time, place and doctor are below it.

@@ -42,22 +42,22 @@ steps:
     imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2503, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2456, w: 0.9384, h: 0.0687 }
   - text: Tap “Manage GP appointments”.
     altText: Look under the heading “GP surgery” for the second white row. It shows what you have booked. Nothing is cancelled yet.
     imageAlt: The Appointments screen. The second row, “Manage GP appointments”, is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2998, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.295, w: 0.9384, h: 0.0687 }
   - text: Tap the appointment that you want to cancel.
     altText: Look under “Upcoming appointments” for the right day and time. Touch that row once. If it is not listed, ring your surgery instead.
     imageAlt: Lists of upcoming and past appointments. The upcoming one is marked as an example.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.1019 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.1114 }
   - text: Check the date, as you cannot undo this. Then tap “Cancel this appointment”.
     altText: Cancelling frees your time for someone else. You may be asked for a reason, or if you are sure. Keep answering until the app says it is cancelled.
     imageAlt: The details of one appointment. “Cancel this appointment” is marked, below them.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4502, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4455, w: 0.9384, h: 0.0687 }

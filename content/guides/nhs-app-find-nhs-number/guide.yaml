@@ -39,10 +39,10 @@ steps:
     imageAlt: The NHS App home screen. “Profile” is marked, at the right of the blue bar at the bottom.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.7349, y: 0.9038, w: 0.1641, h: 0.0629 }
+    highlight: { x: 0.7247, y: 0.8991, w: 0.1846, h: 0.0724 }
   - text: Find “NHS number:” under your name. Write down the 10 digits.
     altText: Look in the pale blue box near the top, by your date of birth. Copy the number from the NHS App. The one in our picture is made up.
     imageAlt: The Profile screen. A pale blue box shows a name and date of birth. The “NHS number:” line is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.082, y: 0.2932, w: 0.8358, h: 0.0265 }
+    highlight: { x: 0.0717, y: 0.2885, w: 0.8564, h: 0.036 }

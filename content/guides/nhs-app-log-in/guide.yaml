@@ -43,45 +43,45 @@ steps:
     imageAlt: A page headed Access your NHS services. The green “Continue” button is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3661, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.3614, w: 0.9384, h: 0.0687 }
   - text: Choose “Log in using my password instead”, if you see it. Then tap “Continue” in the NHS App.
     altText: This page only appears when a quicker way of logging in has not worked. Nothing is wrong. If you are asked for your email, go to the next step.
     imageAlt: A choice to log in using a password. It is marked with the green “Continue” button.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2508, w: 0.9179, h: 0.1255 }
+    highlight: { x: 0.0307, y: 0.2461, w: 0.9384, h: 0.135 }
   - text: Fill in “Email address” and “Password” in the NHS App. Then tap its “Continue” button.
     altText: Touch each box to bring up the keyboard. Your password shows as dots to keep it private. The two boxes may be on separate pages.
     imageAlt: Boxes for an email address and a password. Both are marked with the green “Continue” button.
     passwordWarning: true
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.2759 }
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2853 }
   - text: Choose to get a code by text message, if asked. Then tap “Continue” in the NHS App.
     altText: The NHS sends a code to check that it is really you. Touch the circle beside the text message choice. If you were not asked, go to the next step.
     imageAlt: An example choice of how to get a code. The text message choice and the “Continue” button are marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2969, w: 0.9179, h: 0.1255 }
+    highlight: { x: 0.0307, y: 0.2922, w: 0.9384, h: 0.135 }
   - text: Type the code from the NHS text into “Security code”. Then tap “Continue” in the NHS App.
     altText: Open your text messages and write down the six numbers from the NHS. They go in the NHS App only. A code from Tapalong is different and will not work there.
     imageAlt: A page headed Check your mobile phone. The “Security code” box and the “Continue” button are marked.
     passwordWarning: true
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2774, w: 0.9179, h: 0.1675 }
+    highlight: { x: 0.0307, y: 0.2727, w: 0.9384, h: 0.177 }
   - text: Choose whether the NHS should trust this phone. Then tap “Continue” in the NHS App.
     altText: Trusting a phone can make logging in quicker next time. Only agree if the phone is your own. Either answer lets you carry on.
     imageAlt: An example question about trusting this phone. The answers and the “Continue” button are marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2029, w: 0.9179, h: 0.1824 }
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.1919 }
   - text: Tap “Skip passkey setup and continue to NHS App”, if you see it.
     altText: A passkey is another way to log in, and you do not need one today. Touch the underlined words to go past it. If they are not there, go to the next step.
     imageAlt: A page about passkeys. The link “Skip passkey setup and continue to NHS App” is marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4192, w: 0.9098, h: 0.0265 }
+    highlight: { x: 0.0307, y: 0.4144, w: 0.9303, h: 0.036 }
   - text: Look for “Home” at the top. It means you are logged in.
     altText: You may first see a page of news, or terms to agree to. Read it and use the NHS App’s “Continue” button. Home is the list that starts with “Prescriptions”.
     imageAlt: The NHS App home screen, with a list that starts with Prescriptions and Appointments.

@@ -47,37 +47,37 @@ steps:
     imageAlt: The NHS App home screen. “Prescriptions”, first in the list, is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.0687 }
   - text: Tap “Request a repeat prescription”.
     altText: Look under the heading “GP surgery” for the first white row. Touch it once. You will choose your medicines before anything is sent.
     imageAlt: The Prescriptions screen. The first row, “Request a repeat prescription”, is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0687 }
   - text: Check that this is your pharmacy. Then tap “Continue” in the NHS App.
     altText: This is the chemist that will get your medicine ready. If it is wrong, touch “Change your chosen pharmacy”. If it is right, touch the NHS App’s green button.
     imageAlt: A pharmacy’s name and address. The green “Continue” button below them is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4546, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4498, w: 0.9384, h: 0.0687 }
   - text: Tick each medicine that you need. Then tap “Continue” in the NHS App.
     altText: Touch the square beside a medicine and a tick appears. Touch it again to take the tick away. The green button is below the list.
     imageAlt: A list of medicines with tick boxes. The list and the green “Continue” button are marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2776, w: 0.9179, h: 0.2393 }
+    highlight: { x: 0.0307, y: 0.2729, w: 0.9384, h: 0.2488 }
   - text: Add a note if you want to. Then tap “Continue” in the NHS App.
     altText: You can usually leave the box empty, but some surgeries ask for a reason. In some versions this page comes later. Touch the green button to move on.
     imageAlt: An empty box for notes to your surgery. The green “Continue” button below it is marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4065, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4017, w: 0.9384, h: 0.0687 }
   - text: Check your list. To send it, tap the green button at the bottom that starts with “Request”.
     altText: Slide the page up to reach the button. It may say “Request prescription” or “Request medicines”. If the list is wrong, touch “Change” first.
     imageAlt: A summary of the medicines and pharmacy. The green request button below it is marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.4873, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.4826, w: 0.9384, h: 0.0687 }
   - text: Look for “Your medicines have been requested”.
     altText: A green box at the top means your surgery has the request. The writing below says what happens next. You do not need to send it again.
     imageAlt: A green box says “Your medicines have been requested”. Below it is a section called What happens next.

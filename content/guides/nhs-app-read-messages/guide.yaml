@@ -40,22 +40,22 @@ steps:
     imageAlt: The NHS App home screen. “Messages” is marked, in the middle of the blue bar at the bottom.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.4051, y: 0.9038, w: 0.1896, h: 0.0629 }
+    highlight: { x: 0.3949, y: 0.8991, w: 0.2101, h: 0.0724 }
   - text: Tap “Your NHS healthcare services”. If you already see your messages, skip this step.
     altText: Some people’s messages are sorted into groups. Try this group first. For hospital messages, also try “Your hospital and specialist doctors”.
     imageAlt: The Messages screen with three groups. The first, “Your NHS healthcare services”, is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.0687 }
   - text: Tap the message that you want to read.
     altText: The newest is at the top. Each row shows who sent it and its first few words. Touch anywhere on the row to see it all.
     imageAlt: A list of messages. The newest, at the top, has an unread dot and is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.1911, w: 0.9179, h: 0.0784 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.0879 }
   - text: Read your message. When you have finished, tap “Back” in the NHS App.
     altText: Slide the page up if the message is long. The small word at the top left returns you to your list. It does not delete anything.
     imageAlt: An open message from a surgery. “Back” is marked, at the top left.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.0734, w: 0.1766, h: 0.0426 }
+    highlight: { x: 0.0205, y: 0.0687, w: 0.1971, h: 0.0521 }

@@ -43,22 +43,22 @@ steps:
     imageAlt: The NHS App home screen. “Test results”, third in the list, is marked.
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.3096, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.3048, w: 0.9384, h: 0.0687 }
   - text: Tap “GP-ordered test results”.
     altText: These are tests that your own surgery asked for. If a hospital asked for yours, touch “Hospital-ordered test results” instead.
     imageAlt: The Test results screen with two rows. The first, “GP-ordered test results”, is marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0687 }
   - text: Read the notice. If you are ready to see your results, tap “Continue” in the NHS App.
     altText: You may see a result before a doctor has talked to you about it. The green button takes you on. If you would rather wait, touch “Back to home”.
     imageAlt: A yellow notice headed Sensitive information. The green “Continue” button below it is marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2945, w: 0.9179, h: 0.0592 }
+    highlight: { x: 0.0307, y: 0.2898, w: 0.9384, h: 0.0687 }
   - text: Tap the test that you want to read.
     altText: Tests are grouped by month, each with its name and date. Touch a name to open it. For older ones, touch “View all test results”.
     imageAlt: A list of tests grouped by month. The first test is marked as an example.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.041, y: 0.2405, w: 0.9179, h: 0.0784 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0879 }

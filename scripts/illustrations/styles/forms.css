@@ -51,21 +51,11 @@
   justify-content: end;
   gap: 12px;
   color: var(--accent);
-
-  .ios & {
-    padding-top: 10px;
-    border-top: 1px solid var(--divider);
-
-    > * {
-      flex: 1;
-    }
-  }
 }
 
 .field {
   display: grid;
   gap: 5px;
-  text-align: left;
 
   &.short .input {
     width: 55%;

@@ -42,7 +42,7 @@
   }
 
   &.menu {
-    top: 300px;
+    top: 256px;
     left: 16px;
     width: 240px;
     padding: 0;
@@ -54,10 +54,6 @@
     right: 14px;
     left: auto;
     width: 200px;
-  }
-
-  .ios &.dialog {
-    text-align: center;
   }
 }
 
@@ -99,10 +95,10 @@
   position: absolute;
 
   &.up {
-    bottom: 2px;
-    left: 140px;
-    width: 110px;
-    height: 290px;
+    bottom: 12px;
+    left: 145px;
+    width: 100px;
+    height: 250px;
   }
 
   &.sideways {

@@ -32,9 +32,6 @@ figcaption {
   left: calc(var(--x) * 100%);
   width: calc(var(--w) * 100%);
   height: calc(var(--h) * 100%);
-  box-sizing: content-box;
-  margin: -3px;
-  padding: 3px;
   border-radius: 10px;
   box-shadow:
     0 0 0 2px #16294a,

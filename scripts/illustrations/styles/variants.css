@@ -37,6 +37,10 @@
   }
 }
 
+.theme-ios-plain .row:not(:has(.row-button)) .glyph {
+  border-radius: 50%;
+}
+
 .theme-android .row .glyph.filled {
   width: 40px;
   font-size: 21px;
