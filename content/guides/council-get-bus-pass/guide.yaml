@@ -1,0 +1,84 @@
+formatVersion: 1
+title: Get an older person’s bus pass
+organisation: local-council
+platform: any
+minutes: 10
+summary: Check when you can travel free, and find where to apply.
+prerequisites:
+  - Your date of birth and postcode
+  - To apply, you may need proof of age and address, a photo and your National Insurance number
+  - Outside England, only the first four steps apply
+completionText: You have reached your council’s website, but have not applied yet. Follow their bus pass form to finish. If it is hard to use, ring them and ask for help.
+keywords:
+  - bus pass
+  - free bus
+  - free travel
+  - concessionary
+  - pensioner’s pass
+  - travel pass
+  - senior bus card
+  - OAP pass
+  - apply for pass
+  - bus pass age
+  - bus fares
+exampleQueries:
+  - How do I get a bus pass
+  - Am I old enough to go on the bus for free
+  - I have given up driving and want the free bus card
+  - My friends don’t pay on the bus
+  - Where do I apply for a pensioner’s travel pass
+  - At what age is the bus free
+  - I want a concessionary pass
+  - Bus fares are costing me a fortune
+  - Can my husband have a bus pass yet
+  - Who gives out the cards for free travel
+sourceReferences:
+  - https://www.gov.uk/state-pension-age
+  - https://www.gov.uk/apply-for-elderly-person-bus-pass
+  - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb
+  - https://york.gov.uk/forms/BusPass
+  - https://www.poundsandsense.com/when-can-you-get-a-free-bus-pass/
+steps:
+  - text: Open the website, then tap “Start now”. This pension page also checks your bus pass age.
+    altText: Touch “Open the website” here in Tapalong to reach GOV.UK. It talks about pensions, but it is the right page. Slide it up to find the green button.
+    imageAlt: A page headed Check your State Pension age. The green “Start now” button is marked.
+    linkUrl: https://www.gov.uk/state-pension-age
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4648, w: 0.9384, h: 0.0687 }
+  - text: Choose the answer that starts “Bus pass age”. Then tap “Continue” on the website.
+    altText: Touch the second circle and a dot fills it. Then touch the website’s green button, not the one here in Tapalong.
+    imageAlt: A question with two answers, the second one chosen. They are marked with the green “Continue” button.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2239 }
+  - text: Type your date of birth into “Day”, “Month” and “Year”. Then tap “Continue” on the website.
+    altText: Touch each box in turn and use numbers only. For May, put 5. Give all four numbers of the year.
+    imageAlt: Three boxes with an example date of birth. They are marked with the green “Continue” button.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.177 }
+  - text: Read your date. If you are old enough and in England, tap “apply for a bus pass”.
+    altText: The date is under “Your bus pass age”. In Scotland, Wales or Northern Ireland, touch your country’s name and follow that website instead.
+    imageAlt: The results page with an example date. The link “apply for a bus pass” is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0717, y: 0.4303, w: 0.4272, h: 0.036 }
+  - text: Fill in “Enter a postcode”. Tap the green button under the box to find your council.
+    altText: Your council gives out the passes, so the website needs your home postcode. Touch the box to type it. The button may say “Find your local council”.
+    imageAlt: A page about applying for a bus pass. The postcode box and the green button under it are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2064 }
+  - text: Choose your address, if you are asked. Then tap “Continue” on the website.
+    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list. If your council is already named, go on.
+    imageAlt: A list of example addresses. It is marked with the green “Continue” button.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3511, w: 0.9384, h: 0.2488 }
+  - text: Tap the green button that starts with “Go to”. Apply on your council’s website.
+    altText: The button has your council’s name on it. Each council has its own form. Look for words about an older person’s bus pass.
+    imageAlt: A page naming an example council. The green button that goes to its website is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3761, w: 0.9384, h: 0.0687 }

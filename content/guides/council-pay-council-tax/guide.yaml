@@ -1,0 +1,80 @@
+formatVersion: 1
+title: Find where to pay Council Tax
+organisation: local-council
+platform: any
+minutes: 10
+summary: Reach your own council’s website to pay your bill.
+prerequisites:
+  - Your postcode, in England, Scotland or Wales
+  - Your Council Tax bill, for its account number
+  - A debit or credit card
+completionText: You have only paid if your council’s website says so. Write down any receipt number. If you are not sure, ring the number on your bill before paying again.
+keywords:
+  - Council Tax
+  - council bill
+  - rates
+  - pay the council
+  - poll tax
+  - council tax reminder
+  - instalment
+  - town hall
+  - property tax
+  - arrears
+  - local authority
+exampleQueries:
+  - I need to pay my rates
+  - The council has sent me a bill
+  - How do I pay my council tax on my phone
+  - I used to pay at the town hall
+  - I have had a reminder letter from the council
+  - Can I pay the council by card
+  - I have missed this month’s council tax
+  - Where do I pay the poll tax
+  - The post office is too far to pay my council bill
+  - I owe the council money for the house
+sourceReferences:
+  - https://www.gov.uk/pay-council-tax
+  - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction
+  - https://github.com/alphagov/pay-frontend/blob/0c0bf897/locales/en.json
+  - https://www.cumberland.gov.uk/council-tax-and-benefits/council-tax/pay-your-council-tax
+steps:
+  - text: Open the website and fill in “Enter a postcode”. Tap the green button that starts with “Find”.
+    altText: Touch “Open the website” here in Tapalong to reach GOV.UK. Touch the box and type your home postcode. The button just under it looks up your council.
+    imageAlt: A page headed Pay your Council Tax. The postcode box and the green button under it are marked.
+    linkUrl: https://www.gov.uk/pay-council-tax
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2064 }
+  - text: Choose your address, if you are asked. Then tap “Continue” on the website.
+    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list. If your council is already named, go on.
+    imageAlt: A list of example addresses. It is marked with the green “Continue” button.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.314, w: 0.9384, h: 0.2488 }
+  - text: Tap the green button that starts with “Go to”.
+    altText: Check that the council named is the one on your bill. The button opens that council’s own website, which will look different.
+    imageAlt: A page naming an example council. The green button that goes to its website is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.339, w: 0.9384, h: 0.0687 }
+  - text: Find and tap your council’s choice for paying online. Have your bill ready.
+    altText: Every council’s website is different, so look for words about paying. It will ask for the account number on your bill. Only type details on their website, never here.
+    imageAlt: An example council website. Its choice for paying online is marked. Yours will look different.
+    passwordWarning: true
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.0734 }
+  - text: Type your card details on your council’s payment page. Then tap its button to go on.
+    altText: You will need the long number, the expiry date and the security code. The code is usually three numbers on the back. Our picture is only an example.
+    imageAlt: An example payment page. The boxes for card details are marked.
+    passwordWarning: true
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3131 }
+  - text: Check the amount, as this will take your money. If it is right, confirm the payment.
+    altText: Compare the amount with your bill. The button may say “Confirm payment”. Touch it only once, then wait for a receipt.
+    imageAlt: An example payment summary. The button that confirms the payment is marked.
+    passwordWarning: true
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5237, w: 0.9384, h: 0.0687 }

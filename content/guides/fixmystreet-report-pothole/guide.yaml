@@ -1,0 +1,102 @@
+formatVersion: 1
+title: Report a pothole
+organisation: fixmystreet
+platform: any
+minutes: 12
+summary: Tell your council about a hole or other fault in the street.
+prerequisites:
+  - The street name or a nearby postcode
+  - An email address that you can check
+  - Reports are public, so leave out private details
+  - If someone could be hurt right now, ring your council instead
+completionText: Your report is sent when you see “Thank you for reporting this issue!” FixMyStreet passes it to your council. Watch your email for a reply.
+keywords:
+  - pothole
+  - road repair
+  - hole in the road
+  - pavement
+  - street light
+  - fly-tipping
+  - report a fault
+  - highways
+  - kerb
+  - blocked drain
+  - paving slab
+  - tarmac
+exampleQueries:
+  - There is a big hole in our road
+  - Who do I tell about a broken pavement
+  - I nearly tripped on a loose slab
+  - The lamp post outside has gone out
+  - Someone has dumped a mattress in the lane
+  - Our street needs mending
+  - I hit a pothole and want to complain
+  - The drain in the road is blocked
+  - How do I get the council to fix the road
+  - The tarmac is breaking up outside my house
+sourceReferences:
+  - https://www.fixmystreet.com/
+  - https://github.com/mysociety/fixmystreet/tree/28d51a149f/templates/web/base
+steps:
+  - text: Open the website and type the street or a nearby postcode. Then tap “Go”.
+    altText: Touch “Open the website” here in Tapalong to reach fixmystreet.com. Touch the box and type where the pothole is. A map opens next.
+    imageAlt: The FixMyStreet home page. The box for a postcode or street and the “Go” button are marked.
+    linkUrl: https://www.fixmystreet.com/
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1973 }
+  - text: Slide the map until the cross is over the pothole.
+    altText: The cross stays still while the map moves under it. Rest a finger on the map and move it slowly. Near enough is fine.
+    imageAlt: A street map. The cross in its middle is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.3615, y: 0.4099, w: 0.2769, h: 0.1279 }
+  - text: Tap “Start new report here”.
+    altText: This button puts a pin on the map where the cross is. Nothing is sent yet, and you can move the pin afterwards.
+    imageAlt: A street map with a cross. The “Start new report here” button below it is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.8258, w: 0.9384, h: 0.0687 }
+  - text: Check that the pin is in the right place. Then tap “Continue” on the website.
+    altText: If it is wrong, slide the map and touch “Reposition report here”. Then touch the website’s “Continue”, not the one here in Tapalong.
+    imageAlt: A street map with a pin. The “Continue” button below it is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.8258, w: 0.9384, h: 0.0687 }
+  - text: Choose the closest match for the problem. Then tap “Continue” on the website.
+    altText: Each council has its own list, so look for potholes or roads. Touch the circle beside it. If more questions follow, answer them the same way.
+    imageAlt: An example list headed Category. The list and the “Continue” button are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3056 }
+  - text: Read any nearby reports. If yours is not there, tap “Continue – report a new problem” on the website.
+    altText: If someone has reported the same pothole, you can stop here. This page only appears when there are reports close by. If you do not see it, go on.
+    imageAlt: A page headed Already been reported? The button for reporting a new problem is marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.444, w: 0.9384, h: 0.0687 }
+  - text: Add a photo if you have one. Then tap “Continue” on the website.
+    altText: You do not need a photo, and never stand in the road for one. To add one, touch “Take or choose existing photo”.
+    imageAlt: The Photos page, with a space for a picture. The “Continue” button is marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3949, w: 0.9384, h: 0.0687 }
+  - text: Fill in “Summarise the problem” and “Explain what’s wrong”. Then tap “Continue” on the website.
+    altText: Anyone can read these. Put a few words in the first box, like a headline. In the second, say where the hole is and how big. If the button says “Log in with email”, touch that instead.
+    imageAlt: Two boxes with an example report. They are marked with the “Continue” button.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3108 }
+  - text: Fill in “Name” and “Your email”. Then tap “Submit”.
+    altText: You can leave the phone number and password empty. To keep your name off the website, make sure “Show my name publicly” has no tick.
+    imageAlt: A form headed Tell us about you. The email box and the “Submit” button are marked, below the name box.
+    passwordWarning: true
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5476, w: 0.9384, h: 0.177 }
+  - text: Open your email and tap the link in the message from FixMyStreet. This sends your report and makes it public.
+    altText: The link proves that the email address is yours. Your report waits until you touch it. If no message comes, look in your junk folder.
+    imageAlt: An example email from FixMyStreet. The link in it is marked.
+    image: step-10.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3635, w: 0.3308, h: 0.036 }

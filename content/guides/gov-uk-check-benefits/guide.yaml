@@ -1,0 +1,101 @@
+formatVersion: 1
+title: Check for Pension Credit and other help
+organisation: gov-uk
+platform: any
+minutes: 10
+summary: See what extra money or support you may be able to claim.
+prerequisites:
+  - The names of any benefits you get now
+  - A rough total of your savings, with those of a partner who lives with you
+  - An internet connection. You do not need an account
+completionText: You now have a list of help that you may be able to get. Nothing has been claimed yet. Follow the link for each one to learn how to apply.
+keywords:
+  - benefits
+  - Pension Credit
+  - entitled
+  - extra money
+  - financial support
+  - low income
+  - allowance
+  - cost of living
+  - heating bills
+  - Attendance Allowance
+  - carer
+  - top up pension
+exampleQueries:
+  - My pension doesn’t stretch far enough
+  - Am I entitled to anything else
+  - I am struggling to pay for the heating
+  - Can I get Pension Credit
+  - Is there any help with my bills
+  - My neighbour gets extra money and I wonder if I can
+  - I look after my husband so can I claim something
+  - I am finding it hard to make ends meet
+  - What benefits can a pensioner get
+  - Money is tight since my wife died
+  - Could I get attendance allowance
+sourceReferences:
+  - https://www.gov.uk/check-benefits-financial-support
+  - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/check_benefits_financial_support_flow.rb
+steps:
+  - text: Open the website, then tap “Check what you can get”.
+    altText: Touch “Open the website” here in Tapalong to reach GOV.UK. If it asks about cookies, either answer is fine. Slide the page up to find the green button.
+    imageAlt: A page about benefits and financial support. The green “Check what you can get” button is marked.
+    linkUrl: https://www.gov.uk/check-benefits-financial-support
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3761, w: 0.9384, h: 0.0687 }
+  - text: Choose where you live. Then tap “Continue” on the website.
+    altText: Touch the circle beside your country and a dot fills it. Then touch the website’s green button, not the one here in Tapalong. Every question works this way.
+    imageAlt: The question Where do you live? The four countries and the “Continue” button are marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3056 }
+  - text: Answer whether you have reached State Pension age. Then tap “Continue” on the website.
+    altText: This is the age when the State Pension can start. Touch the circle for “Yes” or “No”. If you are unsure, we have a guide to checking it.
+    imageAlt: A question about State Pension age. Both answers and the “Continue” button are marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1919 }
+  - text: Answer whether you do paid work. Then tap “Continue” on the website.
+    altText: Read all three answers, as one is for people who have retired. Touch the circle beside yours. If you work, it also asks about your hours.
+    imageAlt: The question Are you in paid work? The three answers and the “Continue” button are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2648 }
+  - text: Answer whether you have a disability or health condition. Then tap “Continue” on the website.
+    altText: Touch the circle that is true for you. “Yes” brings extra questions about daily tasks and work. Answer those before our next step.
+    imageAlt: A question about disability or health conditions. Both answers and the “Continue” button are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1919 }
+  - text: Answer whether you care for someone. Then tap “Continue” on the website.
+    altText: This is about looking after another person. Read the whole question on the website. Then touch the circle that is true for you.
+    imageAlt: A question about caring for someone. Both answers and the “Continue” button are marked.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1919 }
+  - text: Answer whether children live with you. Then tap “Continue” on the website.
+    altText: Read the whole question to see which children count. “Yes” brings extra questions about them. Answer those before our next step.
+    imageAlt: A question about children living with you. Both answers and the “Continue” button are marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1919 }
+  - text: Answer whether you get any of the benefits listed. Then tap “Continue” on the website.
+    altText: Compare the website’s list with your letters or bank statement. There is an answer for when you do not know. “Yes” brings a list to tick.
+    imageAlt: A page about support you already get. The three answers and the “Continue” button are marked.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4169, w: 0.9384, h: 0.2488 }
+  - text: Choose how much you have in savings. Then tap “Continue” on the website.
+    altText: Count the savings of a partner who lives with you too. You only pick a range. You do not give any bank details.
+    imageAlt: A question about savings. The three answers and the “Continue” button are marked.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2488 }
+  - text: Read your results. Tap “Check if you’re eligible for Pension Credit”, if it is there.
+    altText: Each box is one kind of help that you might get. Slide the page up to see them all. The underlined words tell you more and do not make a claim.
+    imageAlt: Example results. The link “Check if you’re eligible for Pension Credit” is marked.
+    image: step-10.webp
+    imageKind: illustration
+    highlight: { x: 0.0743, y: 0.4315, w: 0.8504, h: 0.036 }

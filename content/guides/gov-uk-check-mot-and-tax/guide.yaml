@@ -1,0 +1,65 @@
+formatVersion: 1
+title: Check a car’s MOT and tax
+organisation: gov-uk
+platform: any
+minutes: 3
+summary: See when your car’s MOT and road tax run out.
+prerequisites:
+  - The registration number from the car’s number plate
+  - An internet connection. You do not need an account
+completionText: Put both dates on your calendar. This was only a check, so nothing has been renewed. If either has run out, sort it out before you drive.
+keywords:
+  - MOT
+  - car tax
+  - road tax
+  - vehicle tax
+  - DVLA
+  - number plate
+  - registration
+  - tax disc
+  - MOT due
+  - taxed
+  - road fund licence
+  - vehicle check
+exampleQueries:
+  - When is my MOT due
+  - Is my car taxed
+  - I can’t find my MOT certificate
+  - There is no tax disc now so how do I know when it runs out
+  - Is my car legal to drive
+  - I think my road tax might have run out
+  - When does the car need its test
+  - Look up my number plate with the DVLA
+  - Did the garage put my MOT through
+  - I never got a reminder about the car
+sourceReferences:
+  - https://www.gov.uk/check-mot-status
+  - https://www.gov.uk/check-vehicle-tax
+  - https://github.com/richard-owusu/automation-vehiclefinder-selenium4/tree/7961ef6/src/test
+  - https://github.com/ashvin2266/AutomationPractice/tree/9539088/src/test
+steps:
+  - text: Open the website, then tap “Start now”.
+    altText: Touch “Open the website” here in Tapalong to reach gov.uk/check-vehicle-tax. If it asks about cookies, either answer is fine. Slide the page up to find the green button.
+    imageAlt: A page about checking a vehicle. The green “Start now” button is marked.
+    linkUrl: https://www.gov.uk/check-vehicle-tax
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.339, w: 0.9384, h: 0.0687 }
+  - text: Type the car’s registration number. Then tap “Continue” on the website.
+    altText: Touch the box and copy the letters and numbers from the number plate. Then touch the website’s green button, not the one here in Tapalong.
+    imageAlt: A box with an example registration number. It is marked with the green “Continue” button.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1445 }
+  - text: Check the make and colour, and choose yes if they match. Then tap “Continue” on the website.
+    altText: This makes sure it has found the right car. Touch the circle that agrees. If it is not your car, choose to search again and check your typing.
+    imageAlt: A car’s make and colour above two answers. The answers and the “Continue” button are marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4811, w: 0.9384, h: 0.1919 }
+  - text: Read the dates under “Taxed” and “MOT”.
+    altText: The date after “Tax due:” is when to tax the car again. The date after “Expires:” is when its MOT ends. “Untaxed” means it has no tax now.
+    imageAlt: Two green boxes, “Taxed” and “MOT”, are marked. Each shows an example date.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3 }

@@ -1,0 +1,68 @@
+formatVersion: 1
+title: Check your State Pension age
+organisation: gov-uk
+platform: any
+minutes: 4
+summary: Find the date when your State Pension can start.
+prerequisites:
+  - Your date of birth
+  - An internet connection. You do not need an account
+completionText: You now know the earliest date that your State Pension can start. This was only a check. It has not made a claim, and does not show how much you will get.
+keywords:
+  - State Pension
+  - pension age
+  - retirement age
+  - retire
+  - old age pension
+  - pension date
+  - when pension starts
+  - pensionable age
+  - draw pension
+  - OAP
+  - stop work
+exampleQueries:
+  - When do I get my pension
+  - How old do I have to be to retire
+  - What date does my old age pension start
+  - They keep changing the pension age and I don’t know mine
+  - When can my wife draw her pension
+  - Am I a pensioner yet
+  - I was born in 1961 so when is my pension due
+  - How much longer do I have to work
+  - Is it 66 or 67 for me
+  - Work out my retirement date
+sourceReferences:
+  - https://www.gov.uk/state-pension-age
+  - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb
+steps:
+  - text: Open the website, then tap “Start now”.
+    altText: Touch “Open the website” here in Tapalong to reach gov.uk/state-pension-age. If it asks about cookies, either answer is fine. Slide the page up to find the green button.
+    imageAlt: A page headed Check your State Pension age. The green “Start now” button is marked.
+    linkUrl: https://www.gov.uk/state-pension-age
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4648, w: 0.9384, h: 0.0687 }
+  - text: Choose the answer that starts “State Pension age”. Then tap “Continue” on the website.
+    altText: Touch the first circle and a dot fills it. Then touch the website’s green button, not the one here in Tapalong.
+    imageAlt: A question with two answers, the first one chosen. They are marked with the green “Continue” button.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2239 }
+  - text: Type your date of birth into “Day”, “Month” and “Year”. Then tap “Continue” on the website.
+    altText: Touch each box in turn and use numbers only. For May, put 5. Give all four numbers of the year.
+    imageAlt: Three boxes with an example date of birth. They are marked with the green “Continue” button.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.177 }
+  - text: Choose your answer, if asked whether you are male or female. Then tap “Continue” on the website.
+    altText: Only people born before 6 December 1953 see this question. “Prefer not to say” shows both possible dates. If you were not asked, go to the next step.
+    imageAlt: The question Are you male or female? The three answers and the “Continue” button are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2488 }
+  - text: Read the date under “Your State Pension age”.
+    altText: This is the first day that you can get the State Pension. Copy it from the website, as our picture is only an example. To check for someone else, touch “Start again”.
+    imageAlt: The results page. The section “Your State Pension age” is marked, with an example date.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1163 }

@@ -1,0 +1,32 @@
+defaults:
+  theme: gov
+  url: gov.uk
+  header: { title: GOV.UK, icons: [menu, search] }
+  footer: [footerLinks: [Help, Privacy, Cookies, Contact]]
+screens:
+  - extends: state-pension-start
+    mark: [Start now]
+  - body:
+      - heading: What would you like to calculate?
+      - radios:
+          options:
+            - &selected State Pension age - including Pension Credit qualifying age
+            - Bus pass age - find out when you’ll get free bus travel
+          selected: *selected
+      - button: Continue
+    mark: [control: choices, Continue]
+  - extends: state-pension-date-of-birth
+    mark: [Day, Month, Year, Continue]
+  - body:
+      - heading: Are you male or female?
+      - radios: { options: [Male, Female, Prefer not to say] }
+      - button: Continue
+    mark: [control: choices, Continue]
+  - body:
+      - heading: Information based on your answers
+      - panel: { tone: info, title: Your State Pension age, text: You reached it on 14 May 2024. }
+      - subheading: Pension Credit
+      - text: You may be able to get extra money if your income is low.
+      - subheading: Your answers
+      - link: Start again
+    mark: [Your State Pension age]
