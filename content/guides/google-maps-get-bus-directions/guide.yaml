@@ -1,0 +1,80 @@
+formatVersion: 1
+title: Get bus directions
+organisation: google-maps
+platform: any
+minutes: 5
+summary: Find which bus to catch, from where and when.
+prerequisites:
+  - The Google Maps app on your phone
+  - The name or address of where you are going
+completionText: You now know which bus to catch and where to get off. Write down its number and the stop names. Get to the stop a few minutes early.
+keywords:
+  - bus times
+  - directions
+  - which bus
+  - timetable
+  - bus stop
+  - route
+  - next bus
+  - public transport
+  - map
+  - how to get there
+  - bus number
+  - last bus
+exampleQueries:
+  - Which bus goes to the hospital
+  - When is the next bus into town
+  - How do I get to my friend’s house without a car
+  - Where is the nearest bus stop
+  - They have taken the timetable down at the stop
+  - What time is the last bus home
+  - I don’t know where to get off
+  - Do I need to change buses
+  - I have to be at the clinic by ten so when should I leave
+  - Show me the way by public transport
+sourceReferences:
+  - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
+  - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations
+steps:
+  - text: Go to your home screen and open Google Maps.
+    altText: Leave Tapalong for a moment and look among your apps for a picture of a map pin. Touch it once, then come back here.
+    imageAlt: A phone home screen full of apps. The maps icon, shaped like a pin, is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.2641, y: 0.5176, w: 0.2384, h: 0.1198 }
+  - text: Tap the search box at the top. Type where you are going, then tap the right place.
+    altText: The long white box lies across the top of the map. Touch it and the keyboard appears. Matching places are listed as you type.
+    imageAlt: A street map. The search box across the top is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.0639, w: 0.9384, h: 0.0639 }
+  - text: Tap the directions button at the bottom left.
+    altText: The name of your place appears below the map, with buttons under it. Touch the first one, for directions. It only shows the way.
+    imageAlt: A map with a pin on a place. The directions button is marked, at the bottom left.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.8886, w: 0.3403, h: 0.0545 }
+  - text: Tap the small picture of a bus or train.
+    altText: Under your start and end places is a row of ways to travel. Skip the car and the walking person. The bus or train means public transport.
+    imageAlt: The directions screen. In the row of ways to travel, public transport is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.2602, y: 0.2156, w: 0.25, h: 0.0592 }
+  - text: Tap “Depart at…” if you are travelling later. If you are leaving now, skip this step.
+    altText: These words are just below the ways to travel. Touch them, pick your day and time, then touch “Done”.
+    imageAlt: The directions screen. “Depart at…” is marked, on the left above the routes.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2879, w: 0.3614, h: 0.0545 }
+  - text: Tap a route that suits you.
+    altText: Each row shows a bus number and when you would leave and arrive. Two numbers mean changing buses. For shorter walks, look in “Options”.
+    imageAlt: A list of bus routes with times. The first is marked as an example.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3542, w: 0.9384, h: 0.0879 }
+  - text: Read where to catch the bus and where to get off.
+    altText: The journey is listed in order, so slide it up to see the end. If there is a “Start” button, it can alert you near your stop.
+    imageAlt: A route on the map, with its stages listed below. The bus stage and the last stop are marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.7198, w: 0.9384, h: 0.1688 }

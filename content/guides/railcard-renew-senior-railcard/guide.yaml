@@ -1,0 +1,79 @@
+formatVersion: 1
+title: Renew a Senior Railcard
+organisation: railcard
+platform: any
+minutes: 10
+summary: Keep your money off train fares when your card runs out.
+prerequisites:
+  - A Senior Railcard that has run out, or will within 30 days
+  - Your Railcard account log-in. A card bought at a station cannot be renewed this way
+  - A debit or credit card
+completionText: Look for a message confirming your order. A plastic Railcard comes by post. For a digital one, you get an email with a code for the Railcard app.
+keywords:
+  - Senior Railcard
+  - railcard
+  - renew
+  - train discount
+  - rail pass
+  - expired railcard
+  - cheap train tickets
+  - a third off
+  - rail fares
+  - over 60
+  - railway card
+  - digital railcard
+exampleQueries:
+  - My railcard has run out
+  - I need a new card for cheap train tickets
+  - How do I keep my third off the trains
+  - The guard said my rail card is out of date
+  - My senior train pass expires next week
+  - Can I renew my railcard without going to the station
+  - I had an email saying my railcard is ending
+  - I want another three years on my railway card
+  - Pensioner discount on the train
+  - Get a new plastic railcard sent to me
+sourceReferences:
+  - https://www.railcard.co.uk/faqs/
+  - https://railcard.co.uk/managing-your-digital-railcard
+  - https://help.livechatdirectory.co.uk/railcard/guide-to-railcard-renewals/
+steps:
+  - text: Open the website and tap “Renew my Railcard”.
+    altText: Touch “Open the website” here in Tapalong to reach railcard.co.uk. You may need to choose the Senior Railcard first. Then look for words about renewing.
+    imageAlt: A Senior Railcard web page. The “Renew my Railcard” button is marked.
+    linkUrl: https://www.railcard.co.uk/
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5192, w: 0.9384, h: 0.0687 }
+  - text: Log in to your Railcard account on the website.
+    altText: Use the details that you chose when you bought your Railcard. Touch each box to type. If you have forgotten them, look for a link about passwords.
+    imageAlt: An example log-in page. The boxes for your details are marked.
+    passwordWarning: true
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2048 }
+  - text: Find your Senior Railcard and tap “Renew”.
+    altText: Your account lists your Railcard and its end date. The button is beside it. If it is missing, it may be too early to renew.
+    imageAlt: An account page showing a Senior Railcard. The “Renew” button beside it is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.6641, y: 0.3328, w: 0.2743, h: 0.0502 }
+  - text: Choose “Digital” or “Plastic”. Then go on to the website’s next page.
+    altText: A digital Railcard is kept in an app on your phone. A plastic one comes by post and goes in your purse or wallet. Touch the kind you prefer.
+    imageAlt: A choice of Railcard types. “Digital” and “Plastic” are marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1113 }
+  - text: Check that your details are right. Then go on to the website’s payment page.
+    altText: Read your name and address slowly. If anything has changed, use the button for editing. You have not paid yet.
+    imageAlt: An example page of personal details. The name and address are marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1676 }
+  - text: Check the price, as this will take your money. Then pay on the website.
+    altText: Copy the details from your bank card into the website, never into Tapalong. Touch the pay button only once. Your bank may ask you to approve it.
+    imageAlt: An example payment page. The card boxes and the pay button are marked.
+    passwordWarning: true
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3519, w: 0.9384, h: 0.2853 }
