@@ -1,0 +1,81 @@
+formatVersion: 1
+title: Report a scam text
+organisation: android-phones
+platform: android
+minutes: 6
+summary: Send a suspicious text to 7726 from your Android phone, for free.
+prerequisites:
+  - An Android phone. There is a separate guide for iPhones
+  - The scam text, still on your phone
+  - Pen and paper, to note who sent it
+completionText: Your phone network now has your report, and you can delete the scam text. Do not reply to it. If you gave away bank details, ring 159 now to reach your bank.
+keywords:
+  - scam text
+  - '7726'
+  - spam
+  - fake message
+  - suspicious text
+  - phishing
+  - fraud
+  - junk text
+  - dodgy link
+  - forward text
+  - parcel text
+  - con
+exampleQueries:
+  - I have had a strange text about a delivery
+  - A message says it is my bank but I don’t trust it
+  - Is this text a con
+  - Who do I tell about a scam message
+  - I got a text saying hi dad I have lost my phone
+  - How do I forward something to 7726 on Android
+  - A text wants me to click a link and pay
+  - I keep getting junk texts on my Samsung
+  - A message says I have won a prize
+  - Someone is trying to trick me by text
+sourceReferences:
+  - https://bigtechquestion.com/2021/07/31/online/how-do-you-report-a-spam-text-message/
+  - https://www.livingmags.info/spotted-a-suspicious-text-message/
+steps:
+  - text: Open your text messages and write down who sent the scam. Then tap it.
+    altText: The sender’s number or name is shown in the list. You will need it at the end. Opening the text is fine, but do not touch any link inside.
+    imageAlt: A list of texts. One from an unknown number is marked, at the top.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1303, w: 0.9384, h: 0.0879 }
+  - text: Press and hold the message. Keep your finger away from any link.
+    altText: Rest your finger on the plain words in the bubble. Count to two, until it changes colour. Then lift your finger.
+    imageAlt: An example scam text about a parcel. Its bubble is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1735, w: 0.7384, h: 0.1129 }
+  - text: Tap the three dots at the top right.
+    altText: The dots are one above another, in the far corner. They open a short list of choices. If the message is no longer chosen, hold it again.
+    imageAlt: The message is chosen. Three dots in the top right corner are marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.8564, y: 0.0545, w: 0.123, h: 0.0568 }
+  - text: Tap “Forward”.
+    altText: Forward means pass on. It copies the scam into a new text. Nothing goes back to the scammer.
+    imageAlt: A small menu at the top right. “Forward” is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.441, y: 0.1777, w: 0.5333, h: 0.0853 }
+  - text: Type 7726 as the number to send it to.
+    altText: This free number is run by the phone networks to collect scams. You may need to choose a new message first. If 7726 appears below the box, touch it.
+    imageAlt: An example new message. The top box is marked, with 7726 typed in it.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1303, w: 0.9384, h: 0.0639 }
+  - text: Tap the send button beside the message.
+    altText: It often looks like an arrow or a paper aeroplane. Leave the message as it is and touch the button once. A reply should soon arrive.
+    imageAlt: A message to 7726. The round send button is marked, above the keyboard on the right.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.8307, y: 0.6137, w: 0.1384, h: 0.0639 }
+  - text: Open the reply from 7726. Type the scammer’s number or name, then send it.
+    altText: The network needs to know who sent the scam. Copy what you wrote down into the message box. Touch the send button to finish.
+    imageAlt: A reply from 7726 asks who sent the text. The message box and send button are marked.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.6137, w: 0.9384, h: 0.0639 }

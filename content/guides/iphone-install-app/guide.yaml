@@ -1,0 +1,76 @@
+formatVersion: 1
+title: Install an app
+organisation: iphone
+platform: ios
+minutes: 6
+summary: Put a new app on your iPhone from the App Store.
+prerequisites:
+  - An iPhone. There is a separate guide for Android phones
+  - The name of the app that you want
+  - Your Apple password, or Face ID or Touch ID
+completionText: The app is now on your iPhone. Look for its picture on your home screen. You may need to slide sideways to another page of apps.
+keywords:
+  - install
+  - download
+  - App Store
+  - new app
+  - get an app
+  - add an app
+  - application
+  - put on phone
+  - Apple ID
+  - reinstall
+  - program
+  - Apple
+exampleQueries:
+  - I have been told to download an app
+  - How do I get the NHS App on my iPhone
+  - Where do apps come from
+  - I want to put WhatsApp on my Apple phone
+  - The bank says I need their app
+  - What is the App Store
+  - I would like a crossword game on my phone
+  - I deleted an app by mistake and want it back
+  - How do I add something new to my iPhone
+  - I haven’t got the parking app yet
+sourceReferences:
+  - https://github.com/elocitytechnologies/elocityapp/blob/HEAD/docs/UserGuide/GettingStarted/Download.md
+  - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/ab3a67ea83d452cf80949d12ec79076220160f78/_sources/content/iPhone/tutorial1-downloading-apps-iphone.md
+steps:
+  - text: Go to your home screen and tap “App Store”.
+    altText: Look for a blue square with a white letter A. It is Apple’s shop for apps, and many are free. Opening it costs nothing.
+    imageAlt: An iPhone home screen full of apps. The blue “App Store” icon is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.2641, y: 0.3321, w: 0.2384, h: 0.1198 }
+  - text: Tap “Search” at the bottom.
+    altText: Look along the bottom edge for a magnifying glass. Touch it once. You can ignore the apps shown on the first page.
+    imageAlt: The App Store. “Search” is marked, at the right of the bar along the bottom.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.783, y: 0.8991, w: 0.1846, h: 0.0724 }
+  - text: Tap the search box and type the app’s name. Tap the name when it appears below.
+    altText: Touch the long box with a magnifying glass and the keyboard appears. Suggestions are listed as you type. Touch the one you want.
+    imageAlt: The search screen. The box at the top is marked, with an example name typed in.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.0781, w: 0.9384, h: 0.0568 }
+  - text: Check the app’s name, then tap “Get” beside it. A price there means it costs money.
+    altText: The first result may be an advert for a different app. Read the name and who made it. “Get” means it is free to download.
+    imageAlt: A list of example apps. The “Get” button beside the right one is marked.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.7474, y: 0.2454, w: 0.2064, h: 0.0502 }
+  - text: Prove it is you, if your iPhone asks.
+    altText: Follow the words on the screen. It may check your face or fingerprint, or ask for your Apple password. Only type that in the App Store, never here.
+    imageAlt: An example check at the bottom of the screen. Its password box is marked.
+    passwordWarning: true
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.8608, w: 0.9384, h: 0.0964 }
+  - text: Wait for the button to say “Open”, then tap it.
+    altText: A small circle fills up while the app arrives. This can take a few minutes. When the word appears, one touch starts your new app.
+    imageAlt: The list of apps. The button beside the new app is marked and now says “Open”.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.7084, y: 0.2454, w: 0.2454, h: 0.0502 }

@@ -1,0 +1,58 @@
+formatVersion: 1
+title: Switch between two apps
+organisation: iphone
+platform: ios
+minutes: 3
+summary: Go to another app on your iPhone and come back to Tapalong.
+prerequisites:
+  - An iPhone. There is a separate guide for Android phones
+  - Another app that you opened recently
+  - Read all three steps before you try, as Tapalong will go out of view
+completionText: You can now go to another app and come back. Use this with every guide. Read a step here, do it there, then return for the next one.
+keywords:
+  - switch apps
+  - swap apps
+  - go back to app
+  - app switcher
+  - recent apps
+  - two apps
+  - open apps
+  - change app
+  - return to Tapalong
+  - multitasking
+  - back and forth
+  - Apple
+exampleQueries:
+  - How do I get back to Tapalong
+  - I lose the instructions when I open the bank
+  - Can I have two things open at once
+  - How do I go from one app to another on my iPhone
+  - Where did the thing I was just looking at go
+  - I need to read a text and then go back
+  - I keep losing my place when I leave the app
+  - How do I flick between apps
+  - Show me what I have got open
+  - I want to go back and forth between two screens
+sourceReferences:
+  - http://www.tapsmart.com/tips-and-tricks/multitasking-switching-apps-ios-12-guide/
+  - https://macdailynews.com/2021/04/15/switching-apps-and-using-background-app-refresh-on-your-iphone-and-ipad/
+  - https://www.sammobile.com/news/how-do-i-switch-between-open-apps-on-my-phone
+steps:
+  - text: Slide a finger from the bottom edge to the middle, and hold. Tap Tapalong’s picture to come back.
+    altText: Move slowly, stop halfway up, count to one and let go. If your iPhone has a round Home button, press it twice instead. Your apps appear as large cards.
+    imageAlt: An open app. A marked arrow runs upwards from the bottom edge of the screen.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.3615, y: 0.6848, w: 0.2769, h: 0.3056 }
+  - text: Slide the pictures sideways until you see the app you want.
+    altText: Each picture is an app you used lately, with its name above. Move them left or right, like turning pages. Do not slide one upwards, as that closes it.
+    imageAlt: Recent apps shown as cards side by side. A marked arrow points left and right.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.1051, y: 0.3862, w: 0.7897, h: 0.1279 }
+  - text: Tap the app’s picture to open it. Come back to Tapalong the same way.
+    altText: One light touch makes that app fill the screen. The other app stays open behind it. Tapalong keeps your place while you are away.
+    imageAlt: Recent apps shown as cards. The Tapalong card in the middle is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.1897, y: 0.1255, w: 0.6205, h: 0.3175 }

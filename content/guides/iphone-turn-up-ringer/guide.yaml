@@ -1,0 +1,61 @@
+formatVersion: 1
+title: Make the ringer louder
+organisation: iphone
+platform: ios
+minutes: 3
+summary: Hear your iPhone when somebody rings.
+prerequisites:
+  - An iPhone. These steps are not for Android phones
+completionText: Ask someone to ring you as a test. If there is still no sound, look for a small switch on the phone’s side. Orange there means silent, so push it across.
+keywords:
+  - ringer
+  - louder
+  - volume
+  - ringtone
+  - cannot hear
+  - missed calls
+  - too quiet
+  - silent
+  - sound
+  - turn up
+  - hard of hearing
+  - not ringing
+exampleQueries:
+  - I can’t hear my phone ring
+  - I keep missing calls
+  - My iPhone has gone quiet
+  - How do I turn the ring up
+  - My family say I never answer
+  - It only buzzes and doesn’t make a noise
+  - I am a bit deaf and need it louder
+  - I don’t hear it from the kitchen
+  - I think I have put it on silent
+  - The ringing is too soft
+sourceReferences:
+  - https://arekore.app/en/tips/ios/fix-iphone-ringtone-not-ringing
+  - https://everydaytech.org/devices-hardware/device-settings-management/how-to-adjust-sound-on-iphone
+steps:
+  - text: Go to your home screen and tap “Settings”.
+    altText: The home screen is where all your apps are. Slide a finger up from the bottom edge, or press the round Home button. Then touch the grey square with a cog on it.
+    imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.4974, y: 0.3321, w: 0.2384, h: 0.1198 }
+  - text: Tap “Sounds & Haptics”.
+    altText: Slide the list up until you see a small loudspeaker picture. Touch that row once. Haptics just means the buzzing that you can feel.
+    imageAlt: The Settings list. The row “Sounds & Haptics” is marked.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5192, w: 0.9384, h: 0.0663 }
+  - text: Drag the slider’s round handle to the right to make it louder.
+    altText: Rest your finger on the white circle and keep it on the glass. Move it towards the loudspeaker with curved lines. The phone may ring so that you can hear it.
+    imageAlt: The sound settings. A slider with a loudspeaker at each end is marked.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.183, w: 0.9384, h: 0.09 }
+  - text: Turn off “Change with Buttons”, if you like. Then the side buttons cannot make the ringer quieter.
+    altText: It is easy to squeeze the side buttons by accident. If this switch is green, touch it once so that it turns grey. You can turn it back on later.
+    imageAlt: The sound settings. The “Change with Buttons” row is marked, with its switch off.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2849, w: 0.9384, h: 0.0663 }

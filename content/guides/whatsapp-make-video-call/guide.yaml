@@ -1,0 +1,62 @@
+formatVersion: 1
+title: Make a video call
+organisation: whatsapp
+platform: any
+minutes: 3
+summary: See your family or friends while you talk to them.
+prerequisites:
+  - WhatsApp on your phone and on theirs
+  - A good internet connection, such as your home Wi-Fi
+completionText: The call has ended when you can see your messages again. To call another time, open the same name and tap the video camera.
+keywords:
+  - video call
+  - see their face
+  - face to face
+  - video chat
+  - camera call
+  - grandchildren
+  - family abroad
+  - WhatsApp call
+  - FaceTime
+  - see and talk
+  - hang up
+exampleQueries:
+  - I want to see my grandchildren when I talk to them
+  - How do I ring someone with the picture on
+  - Can I see my son in Australia on the phone
+  - I would like a face to face chat with my daughter
+  - How do I do a video on WhatsApp
+  - My family want me to call with the camera
+  - Is there something like FaceTime I can use
+  - I want to see the new baby live
+  - How do I phone so they can see me
+  - How do I end a video call
+sourceReferences:
+  - https://faq.whatsapp.com/en/android/26000026/
+  - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/video-call-whatsapp.md
+  - https://whatsapp-tips.com/qa/view/how-do-i-cancel-a-video-call-in-whatsapp
+steps:
+  - text: Go to your home screen and tap “WhatsApp”.
+    altText: Leave Tapalong for a moment and look for a green picture with a white speech bubble. Touch it once, then come back here.
+    imageAlt: A phone screen full of apps. The green “WhatsApp” icon is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.2641, y: 0.6446, w: 0.2384, h: 0.1198 }
+  - text: Tap the name of the person that you want to call.
+    altText: Slide the list up if you cannot see them. Touching a name only opens your messages with them. It does not ring them yet.
+    imageAlt: A list of WhatsApp chats. The first name is marked as an example.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.0947 }
+  - text: Tap the small video camera at the top right. This rings them. The red button hangs up.
+    altText: It looks like a box with a triangle on its side, near their name. If asked, allow the camera and microphone. Hold the phone in front of your face.
+    imageAlt: A WhatsApp chat. The video camera icon is marked, at the top right.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.641, y: 0.0545, w: 0.123, h: 0.0568 }
+  - text: Tap the red button with a telephone on it when you have finished talking.
+    altText: It is round and sits at the bottom of the screen. If the buttons have gone, touch the screen once to bring them back.
+    imageAlt: A video call with a smiling woman. The red button with a telephone is marked, at the bottom.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.7589, y: 0.8767, w: 0.1641, h: 0.0758 }

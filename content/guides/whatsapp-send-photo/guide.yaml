@@ -1,0 +1,76 @@
+formatVersion: 1
+title: Send a photo
+organisation: whatsapp
+platform: any
+minutes: 4
+summary: Share a picture from your phone with someone you know.
+prerequisites:
+  - WhatsApp on your phone and on theirs
+  - A photo that is already on your phone
+  - An internet connection
+completionText: Your photo now appears among your messages with that person. It also stays on your phone. You can send another in the same way.
+keywords:
+  - send photo
+  - picture
+  - share photo
+  - photograph
+  - snap
+  - attach
+  - gallery
+  - image
+  - paperclip
+  - camera roll
+  - WhatsApp photo
+  - holiday pictures
+exampleQueries:
+  - I want to show my daughter a picture of the garden
+  - How do I send a snap to my friend
+  - My son asked me to WhatsApp him a photo
+  - I took a picture and want to pass it on
+  - Can I share my holiday photographs with the family
+  - How do I put a picture in a message
+  - Send a photo of the cat to my granddaughter
+  - The plumber wants a picture of the leak
+  - How do I attach an image
+  - I want to post a photo in the family group
+sourceReferences:
+  - https://tinygrab.com/how-to-send-many-pictures-on-whatsapp
+  - https://thedroidguy.com/how-to-send-multiple-photos-on-whatsapp-1262211
+  - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/send-photo-whatsapp.md
+steps:
+  - text: Go to your home screen and tap “WhatsApp”.
+    altText: Leave Tapalong for a moment and look for a green picture with a white speech bubble. Touch it once, then come back here.
+    imageAlt: A phone screen full of apps. The green “WhatsApp” icon is marked.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.2641, y: 0.6446, w: 0.2384, h: 0.1198 }
+  - text: Tap the name of the person who should get the photo.
+    altText: Slide the list up if you cannot see them. Touching a name opens your messages with them. Nothing is sent yet.
+    imageAlt: A list of WhatsApp chats. The first name is marked as an example.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.0947 }
+  - text: Tap the paperclip or plus sign at the bottom.
+    altText: It is beside the box where you type messages. On an iPhone it is a “+” at the bottom left. It opens a menu of things to send.
+    imageAlt: A WhatsApp chat. The paperclip is marked, in the message box at the bottom.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.5794, y: 0.9087, w: 0.123, h: 0.0568 }
+  - text: Tap “Gallery”. On an iPhone, tap the choice for photos.
+    altText: Gallery means the photos kept on your phone. An iPhone may say “Photos & Videos” or “Photo & Video Library”. If asked, allow WhatsApp to see your photos.
+    imageAlt: A menu of things to send. “Gallery” is marked, first in the menu.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0615, y: 0.7192, w: 0.2854, h: 0.1095 }
+  - text: Tap the photo that you want to send.
+    altText: Your photos are shown as small squares. Slide them up or down to see more. Touch one, and you can check it before it goes.
+    imageAlt: A grid of photos. One of some tulips is marked as an example.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.3401, y: 0.1797, w: 0.3196, h: 0.1477 }
+  - text: Check that it is the right photo. Then tap the send button, shaped like a paper aeroplane.
+    altText: The button is round and at the bottom right. On an iPhone it looks like an arrow. The photo goes as soon as you touch it.
+    imageAlt: The chosen photo fills the screen. The round send button is marked, at the bottom right.
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.8307, y: 0.9052, w: 0.1384, h: 0.0639 }
