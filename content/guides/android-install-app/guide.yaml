@@ -33,6 +33,32 @@ exampleQueries:
   - I deleted an app by mistake and want it back
   - How do I add something new to my Google phone
   - I haven’t got the parking app yet
+  - install app
+  - download apps
+  - Play Store download
+  - Android app install
+  - reinstall an app
+  - free games apps
+  - How do I install an app on my Android
+  - Where can I download a banking app
+  - How do I search for an app in the Play Store
+  - Can you help me get BBC iPlayer on my phone
+  - How do I add a new application
+  - Does it cost anything to download an app
+  - How can I install Zoom
+  - Everyone says get the app and I don’t know how
+  - My niece wants me to install Facebook
+  - The supermarket offers are only on an app that I haven’t got
+  - I would like to download something for listening to the radio
+  - I have a new Android and none of my apps are on it
+  - The leaflet says it is available from the Play Store
+  - I fancy having solitaire or sudoku to play
+  - I need to load the app that goes with my hearing aids
+  - I have never downloaded anything before
+  - I want to add a weather app
+  - The library has an app for books and I want it installed
+  - I was told to remove the app and install it again
+  - I don’t have WhatsApp yet and would like to get it
 sourceReferences:
   - https://phonearena.com/news/google-play-store-search-gets-a-new-location-on-android-tablets-and-foldables_id163371
   - https://www.androidpolice.com/google-testing-search-tab-in-play-store/

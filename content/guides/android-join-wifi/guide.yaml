@@ -32,6 +32,32 @@ exampleQueries:
   - The cafe gave me a wifi password
   - I am using up all my data in the house
   - Web pages will not load on my Motorola
+  - connect to wifi
+  - Android wifi settings
+  - no internet connection
+  - join wireless network
+  - enter wifi password
+  - guest wifi
+  - How do I connect my Android to Wi-Fi
+  - Where do I type the wireless key
+  - How do I turn the wifi on
+  - Why is my phone not connected to the internet
+  - How can I join a different network
+  - Can I use the free wifi in the library
+  - How do I use wifi instead of mobile data
+  - BT sent a new hub and my phone isn’t connected to it
+  - The little fan symbol has gone from the top
+  - It keeps telling me I am offline
+  - We changed to Sky and now the internet won’t work on my phone
+  - The engineer fitted a router and left a card with the password
+  - My Android has dropped off the wifi
+  - I am on the ward and want to log on to their wifi
+  - I need to reconnect to the internet after a power cut
+  - The holiday cottage has wifi but I can’t get on it
+  - There is a list of networks and I don’t know which is ours
+  - I want to hook my phone up to the Virgin broadband
+  - It shows 4G indoors when it should be on our own internet
+  - My phone has been disconnected from the router
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-android.md
   - https://everydaytech.org/internet-networking/wifi-setup-troubleshooting/how-do-i-connect-to-wifi

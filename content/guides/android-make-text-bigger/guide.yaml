@@ -32,6 +32,32 @@ exampleQueries:
   - Can I change the size of the type
   - I need a magnifying glass to see my phone
   - Everything has gone small on the screen
+  - bigger font
+  - Android text size
+  - larger letters
+  - text too small
+  - increase text size
+  - enlarge writing
+  - How do I make the text bigger on my Android
+  - Where is the setting for font size
+  - Can you make the screen easier to read
+  - How can I make my messages show in bigger writing
+  - Is there a large text setting for poor eyesight
+  - How do I adjust the size of the lettering
+  - Can I zoom in on the words for good
+  - I can hardly see the writing even with my reading glasses
+  - The print is so small it strains my eyes
+  - I have macular degeneration and need big letters
+  - I hold the phone at arm’s length to read it
+  - The words have shrunk and I want them big again
+  - I am partially sighted and the text is too little
+  - My emails are too small to read
+  - The optician suggested bigger print on my Android
+  - With my glaucoma the small words are a blur
+  - My friend has lovely big writing on her screen
+  - My vision is failing and reading the phone is difficult
+  - I can’t see what it says because the text is minute
+  - I would like to blow the words up so I can read them
 sourceReferences:
   - https://github.com/freee/a11y-guidelines/blob/2effe845c3b2824a779cd74bafdd1e2b765abf29/en/source/explanations/magnification.rst
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/HEAD/_sources/content/google_pixel/AndroidAccessibility/AndroidAccessibility.md

@@ -33,6 +33,32 @@ exampleQueries:
   - I keep getting junk texts on my Samsung
   - A message says I have won a prize
   - Someone is trying to trick me by text
+  - report scam text
+  - Android spam texts
+  - smishing
+  - fake delivery text
+  - suspicious SMS
+  - forward to 7726
+  - How do I report a scam text on my Android
+  - Where do I forward phishing messages
+  - What should I do with a suspicious text
+  - Is this message from HMRC genuine
+  - What is the number for reporting fraud texts
+  - Is it safe to click the link in this text
+  - How do I report spam messages
+  - Royal Mail texted asking for a redelivery fee but I ordered nothing
+  - I had a text offering a winter fuel payment if I give my bank details
+  - Someone is texting pretending to be my son and asking for money
+  - A text claims my account is locked and it looks fishy
+  - I got an odd message from an unknown number with a link in it
+  - A text says I have an unpaid parking fine and I doubt it is real
+  - There is a message supposedly from Evri about a missed parcel
+  - I received a text about my TV licence that smells of a scam
+  - A text claiming to be the DVLA wants my card details
+  - I think this text about an energy rebate is a swindle
+  - Fraudsters keep texting me and I want them reported
+  - A message that claims to be the NHS is asking me for money
+  - I have had a weird text from the DWP or Amazon and suspect a hoax
 sourceReferences:
   - https://bigtechquestion.com/2021/07/31/online/how-do-you-report-a-spam-text-message/
   - https://www.livingmags.info/spotted-a-suspicious-text-message/

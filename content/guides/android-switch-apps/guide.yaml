@@ -33,6 +33,32 @@ exampleQueries:
   - How do I flick between apps on Android
   - What is the square at the bottom for
   - I want to go back and forth between two screens
+  - switch apps
+  - Android app switcher
+  - recent apps
+  - swap between apps
+  - previous app
+  - Android multitasking
+  - How do I switch between apps on my Android
+  - How do I go back to the last app
+  - Can I leave an app without closing it
+  - How can I see all my open apps
+  - How do I return to this guide from another app
+  - What is the quickest way to move between two apps
+  - Can I use two apps at the same time
+  - When I open another app these steps disappear
+  - I want to look at my email and come back to where I was
+  - I get in a muddle swapping from one app to the other
+  - I have to fetch a code from another app and return
+  - My grandson swipes and jumps between his apps
+  - I shut everything and start again each time I change apps
+  - I came out of Tapalong and couldn’t find my way back
+  - I want to follow the instructions while I am in the other app
+  - The app I was in has gone behind this one
+  - I need to go to and fro between the guide and my settings
+  - I would like to flip back to the screen I had before
+  - They say the app is still open in the background on my Android
+  - I can’t get the hang of toggling between apps
 sourceReferences:
   - https://www.sammobile.com/news/how-do-i-switch-between-open-apps-on-my-phone
   - https://ccstartup.com/blog/2026/03/21/does-anyone-even-use-3-button-navigation-anymore

@@ -34,6 +34,32 @@ exampleQueries:
   - The cash machine kept my card
   - I want to lock my Barclays card for now
   - I found my card again and want to switch it back on
+  - freeze Barclays card
+  - lost debit card
+  - stolen bank card
+  - block my card
+  - Barclays card missing
+  - temporary card lock
+  - How do I freeze my Barclays card
+  - What should I do if my debit card is stolen
+  - Can I temporarily block my bank card
+  - How do I put a stop on a lost card
+  - Do I need to cancel my card if I have lost it
+  - How do I unfreeze my card
+  - Can I pause my card in the Barclays app
+  - I got home from shopping and my card was gone
+  - I have hunted high and low for my Barclays card
+  - A pickpocket has had my wallet
+  - I am frightened somebody is using my debit card
+  - I have lost my purse with all my bank cards
+  - There are payments on my card that I don’t recognise
+  - I gave my card details to a caller and want the card stopped
+  - My Visa card must have fallen out of my pocket
+  - I walked off and left my card in the cashpoint
+  - My bag was snatched with my Barclays card in it
+  - I think my card has been cloned
+  - Whoever finds my contactless card could spend my money
+  - The machine swallowed my card and I want it made safe
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

@@ -33,6 +33,32 @@ exampleQueries:
   - I can’t get to the bank to cash a cheque
   - Put a check into my Barclays account
   - How do I get the money from a cheque into my account
+  - pay in cheque
+  - Barclays cheque deposit
+  - scan a cheque
+  - cheque imaging
+  - bank cheque online
+  - mobile check deposit
+  - How do I pay in a cheque with the Barclays app
+  - Can I pay a cheque in from home
+  - How do I scan a cheque into my account
+  - Does Barclays accept cheques by phone
+  - Where can I pay in a cheque now the branch has closed
+  - Can I deposit a cheque without a paying-in slip
+  - Is it possible to bank a cheque online
+  - I have received a cheque and the nearest branch is miles away
+  - My Premium Bonds prize came as a cheque
+  - A dividend cheque has been sitting on the sideboard
+  - I hear you can photograph a cheque to pay it in
+  - A friend paid me back by cheque
+  - The solicitor posted a cheque and I want it in my Barclays account
+  - I have a cheque from HMRC that needs banking
+  - They have shut our bank and I still get cheques
+  - I can’t manage the trip to Barclays with this cheque
+  - I was given a cheque as a present
+  - The insurance people sent a check for me to pay in
+  - I have a couple of cheques to go in my current account
+  - There is a cheque made out to me that I haven’t cashed
 sourceReferences:
   - https://www.barclays.co.uk/help/payments/cheques/pay-in-a-cheque-app-only/
   - https://barclays.co.uk/ways-to-bank/mobile-banking-services/mobile-cheque-imaging

@@ -32,6 +32,32 @@ exampleQueries:
   - Is it the green one or the black one
   - My wheelie bin is full so when is it emptied
   - Do the dustmen come on a bank holiday
+  - bin collection day
+  - recycling dates
+  - refuse collection calendar
+  - bin schedule
+  - garden waste collection
+  - bucket day
+  - black bag collection
+  - When is my next bin collection
+  - What day are the bins emptied
+  - Which colour bin is it this week
+  - When is the recycling collected
+  - How often is general waste picked up
+  - Where can I find the council’s bin timetable
+  - When is the brown bin uplifted
+  - I have lost the calendar that says which bin goes out
+  - The neighbours have their blue bins out and I am not sure it is the day
+  - I can never remember which week is recycling
+  - I don’t know whether to put the bins out tonight
+  - The food caddy needs emptying and I forget when they collect
+  - I have a pile of cardboard and paper waiting for collection
+  - The council has changed our bin round
+  - I think I missed the bin lorry
+  - The grey bin wasn’t emptied so have I got the day wrong
+  - I want to know when they take the glass and tins
+  - Easter has put the rubbish collections all out
+  - My green bin is full of grass cuttings and I need the next date
 sourceReferences:
   - https://www.gov.uk/rubbish-collection-day
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

@@ -32,6 +32,32 @@ exampleQueries:
   - Bus fares are costing me a fortune
   - Can my husband have a bus pass yet
   - Who gives out the cards for free travel
+  - apply bus pass
+  - older person’s bus pass
+  - Freedom Pass
+  - National Entitlement Card
+  - 60+ SmartPass
+  - concessionary travel card
+  - senior bus pass
+  - How do I apply for a free bus pass
+  - Am I eligible for a bus pass
+  - When do I qualify for free bus travel
+  - Can I get a bus pass at 60
+  - Do pensioners travel free on buses
+  - What do I need for a bus pass application
+  - What is the bus pass age in Scotland or Wales
+  - I have just turned 66 and would like my bus pass
+  - Now I am retired I should be entitled to free buses
+  - The driver asked if I had a pass and I haven’t
+  - I want the card you tap to ride the bus for nothing
+  - I am still paying full fare on the bus at my age
+  - I need the council’s form for a bus pass
+  - We have sold the car so I had better get my pass
+  - My bus pass has expired and I don’t know who to ask
+  - I hear there is a concession for older people on local buses and trams
+  - I never got round to claiming my free travel
+  - I would like an OAP pass for getting about on the bus
+  - I have moved to a new area and need a bus pass from this council
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://www.gov.uk/apply-for-elderly-person-bus-pass

@@ -32,6 +32,32 @@ exampleQueries:
   - Where do I pay the poll tax
   - The post office is too far to pay my council bill
   - I owe the council money for the house
+  - pay council tax
+  - council tax online
+  - council tax bill
+  - council tax payment
+  - council tax arrears
+  - pay rates
+  - Where can I pay my council tax online
+  - Can I pay council tax with a debit card
+  - How do I make a council tax payment
+  - Which council do I pay my council tax to
+  - What is the website for paying council tax
+  - How do I pay an overdue council tax instalment
+  - Can I pay the whole year’s council tax at once
+  - The new council tax bill has arrived and I want to settle it
+  - I am behind with my council tax
+  - The council has closed the cash office where I paid
+  - I have had a final notice about the council tax
+  - My late husband always paid the rates
+  - My council tax is due and I can’t get out to pay it
+  - I forgot to pay the council this time
+  - I have a red letter saying I owe council tax
+  - I usually take my council tax bill to the PayPoint shop
+  - I can’t manage the council’s automated payment line
+  - I want to clear the balance on my council tax account
+  - The rates demand has come through the door
+  - I need to pay the community charge on my bungalow
 sourceReferences:
   - https://www.gov.uk/pay-council-tax
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

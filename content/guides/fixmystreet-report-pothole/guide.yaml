@@ -34,6 +34,32 @@ exampleQueries:
   - The drain in the road is blocked
   - How do I get the council to fix the road
   - The tarmac is breaking up outside my house
+  - report pothole
+  - FixMyStreet
+  - broken street light
+  - report fly-tipping
+  - uneven pavement
+  - road damage
+  - fix my street
+  - How do I report a pothole to the council
+  - Who is responsible for repairing the road
+  - Where do I report a street light that isn’t working
+  - Can I report a cracked pavement online
+  - Who do I contact about dumped rubbish
+  - How do I complain about the state of the roads
+  - Our lane is full of potholes and nobody fills them
+  - A deep pothole burst my tyre
+  - The flagstones are sticking up and someone will trip
+  - The street lamp has been flickering and it is dark outside
+  - The road floods when it rains because the gully is blocked
+  - An old fridge and sofa have been fly-tipped on the verge
+  - The kerb is so damaged that my scooter can’t get over it
+  - There is a loose manhole cover in the street
+  - The road surface is crumbling and needs repair
+  - An overgrown hedge is blocking the footpath
+  - I want to report graffiti and a smashed bus shelter
+  - A road sign has been knocked down and highways should know
+  - The holes along our street are getting dangerous
 sourceReferences:
   - https://www.fixmystreet.com/
   - https://github.com/mysociety/fixmystreet/tree/28d51a149f/templates/web/base

@@ -32,6 +32,32 @@ exampleQueries:
   - Do I need to change buses
   - I have to be at the clinic by ten so when should I leave
   - Show me the way by public transport
+  - bus times
+  - bus route planner
+  - local bus timetable
+  - Google Maps directions
+  - buses near me
+  - public transport directions
+  - How do I get to the town centre by bus
+  - What number bus do I need for the station
+  - What time does the first bus leave
+  - Is there a direct bus to the retail park
+  - How often do the buses run on a Sunday
+  - How long does the journey take by bus
+  - Where do I catch the bus to the airport
+  - I want to visit my cousin and don’t know which bus to take
+  - They have changed the bus routes and I am confused
+  - I don’t drive now and need to find my way there by bus
+  - I am standing at the stop wondering when a bus is due
+  - We fancy a trip to the seaside on the bus
+  - I need a bus that gets me to outpatients on time
+  - I am in a strange town and need the bus back
+  - I want to plan a journey by bus and tram
+  - I don’t know if any buses run from our village
+  - A taxi is too dear so I need the way by bus
+  - I would like the map to show me which stop to use
+  - I need directions to the market on public transport
+  - I have to get over to Leeds by bus or local train
 sourceReferences:
   - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
   - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations

@@ -34,6 +34,31 @@ exampleQueries:
   - What benefits can a pensioner get
   - Money is tight since my wife died
   - Could I get attendance allowance
+  - Pension Credit eligibility
+  - benefits checker
+  - Winter Fuel Payment
+  - Housing Benefit
+  - Carer’s Allowance
+  - Council Tax Reduction
+  - Warm Home Discount
+  - What benefits am I entitled to
+  - Do I qualify for Pension Credit if I have savings
+  - Can I get help with my rent
+  - Is there financial support for people on a low income
+  - Can I claim a disability benefit such as PIP
+  - Am I eligible for a cost of living or cold weather payment
+  - I can’t afford the gas and electric
+  - I only have the basic pension and can’t manage on it
+  - I think I am missing out on money I could claim
+  - Someone said the government can top up a small pension
+  - I need help washing and dressing and heard there is an allowance
+  - I am a widow and very hard up
+  - My savings are nearly gone and food costs so much
+  - I daren’t put the heating on because of the energy bills
+  - I am over 75 and wonder if I qualify for a free TV licence
+  - I care for my disabled partner and we are short of money
+  - I have never claimed any benefits from the DWP or social security
+  - I am struggling to afford my council tax
 sourceReferences:
   - https://www.gov.uk/check-benefits-financial-support
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/check_benefits_financial_support_flow.rb

@@ -32,6 +32,32 @@ exampleQueries:
   - Look up my number plate with the DVLA
   - Did the garage put my MOT through
   - I never got a reminder about the car
+  - MOT check
+  - check car tax
+  - MOT expiry date
+  - DVLA vehicle enquiry
+  - road tax due
+  - vehicle excise duty
+  - SORN status
+  - How do I check if my car has an MOT
+  - When does my car tax expire
+  - Is my MOT still valid
+  - Can I check tax and MOT with the registration number
+  - How long is left on my MOT
+  - When do I need to renew my road tax
+  - I can’t remember when the car last had its MOT
+  - I am worried I am driving without tax
+  - I am buying a second-hand car and want to know it is taxed and tested
+  - My wife always kept track of the MOT date
+  - I taxed the car and want to be sure the DVLA has it
+  - The mechanic asked when my MOT runs out
+  - The car has been off the road and may be untaxed
+  - I have a feeling the MOT is overdue
+  - I have the reg but none of the car’s paperwork
+  - I don’t want a fine for an out of date MOT
+  - I need to know if the road fund licence on the camper is up
+  - My motorbike must be due its yearly test
+  - Nothing has come from Swansea about the car tax
 sourceReferences:
   - https://www.gov.uk/check-mot-status
   - https://www.gov.uk/check-vehicle-tax

@@ -31,6 +31,32 @@ exampleQueries:
   - How much longer do I have to work
   - Is it 66 or 67 for me
   - Work out my retirement date
+  - State Pension age
+  - retirement age
+  - pension age calculator
+  - pension start date
+  - women’s pension age
+  - old age pension
+  - What is my State Pension age
+  - When can I claim my State Pension
+  - At what age can I retire
+  - What year will I reach pension age
+  - Has the retirement age gone up
+  - Is the pension age the same for men and women
+  - When am I eligible for the State Pension
+  - I am 65 next birthday and wonder when my pension begins
+  - I thought I would get my pension at 60
+  - I want to give up work but don’t know when the pension kicks in
+  - My employer has asked what date I reach retirement age
+  - The news said the pension age is rising to 68
+  - I was born in 1960 and am not sure when I qualify
+  - I want to know how many years until I draw my pension
+  - My partner is younger so when does he reach pension age
+  - I don’t know if I am old enough for the government pension
+  - I would like to check my pension date from my date of birth
+  - A form asks whether I am of pensionable age
+  - I am planning my retirement and need to know when the State Pension starts
+  - I am 64 and tired of waiting for my pension
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb

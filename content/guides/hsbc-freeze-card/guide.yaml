@@ -32,6 +32,32 @@ exampleQueries:
   - My purse was stolen and I am with HSBC
   - I have mislaid my debit card
   - How do I unblock my HSBC card now it has turned up
+  - freeze HSBC card
+  - lost debit card
+  - stolen bank card
+  - block my card
+  - HSBC card missing
+  - temporary card lock
+  - How do I freeze my HSBC card
+  - What should I do if my debit card is stolen
+  - Can I temporarily block my bank card
+  - How do I put a stop on a lost card
+  - Do I need to cancel my card if I have lost it
+  - How do I unfreeze my card
+  - Can I pause my card in the HSBC app
+  - I got home from shopping and my card was gone
+  - I have hunted high and low for my HSBC card
+  - A pickpocket has had my wallet
+  - I am frightened somebody is using my debit card
+  - I have lost my purse with all my bank cards
+  - There are payments on my card that I don’t recognise
+  - I gave my card details to a caller and want the card stopped
+  - My Visa card must have fallen out of my pocket
+  - I walked off and left my card in the cashpoint
+  - My bag was snatched with my HSBC card in it
+  - I think my card has been cloned
+  - Whoever finds my contactless card could spend my money
+  - The machine swallowed my card and I want it made safe
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
   - https://www.hsbc.co.uk/help/card-support/block-unblock/

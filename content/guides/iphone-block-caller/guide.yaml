@@ -32,6 +32,32 @@ exampleQueries:
   - I don’t want this person to phone me again
   - Stop scammers ringing my iPhone
   - They keep calling about an accident I never had
+  - block a number
+  - iPhone block caller
+  - stop nuisance calls
+  - cold callers
+  - scam phone calls
+  - block a contact
+  - How do I block a phone number on my iPhone
+  - Can I stop a particular person calling me
+  - What can I do about unwanted calls
+  - How do I block the number that just rang
+  - How do I get rid of spam callers
+  - Can I blacklist a telemarketing number
+  - How can I stop automated calls
+  - A double glazing firm rings me at all hours
+  - I keep getting calls with a recorded voice
+  - Somebody rang pretending to be from the bank and I want them blocked
+  - I am fed up with people phoning to sell me things
+  - A caller claiming to be Amazon won’t leave me alone
+  - I am plagued by calls from a foreign number
+  - I have asked them to stop ringing but they carry on
+  - I am getting abusive calls and they upset me
+  - A salesman keeps bothering me about loft insulation
+  - Some stranger rings and hangs up
+  - I want this caller barred for good
+  - The same company phones constantly about insurance
+  - I have had enough of these prank calls
 sourceReferences:
   - https://support.vodafone.co.uk/Account/Security-privacy/1720842652/How-do-I-block-a-number.htm
   - https://ui-transitions.com/how-to-block-numbers-on-iphone/

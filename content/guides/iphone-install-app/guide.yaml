@@ -33,6 +33,32 @@ exampleQueries:
   - I deleted an app by mistake and want it back
   - How do I add something new to my iPhone
   - I haven’t got the parking app yet
+  - install app
+  - download apps
+  - App Store download
+  - iPhone app install
+  - reinstall an app
+  - free games apps
+  - How do I install an app on my iPhone
+  - Where can I download a banking app
+  - How do I search for an app in the App Store
+  - Can you help me get BBC iPlayer on my phone
+  - How do I add a new application
+  - Does it cost anything to download an app
+  - How can I install Zoom
+  - Everyone says get the app and I don’t know how
+  - My niece wants me to install Facebook
+  - The supermarket offers are only on an app that I haven’t got
+  - I would like to download something for listening to the radio
+  - I have a new iPhone and none of my apps are on it
+  - The leaflet says it is available from the App Store
+  - I fancy having solitaire or sudoku to play
+  - I need to load the app that goes with my hearing aids
+  - I have never downloaded anything before
+  - I want to add a weather app
+  - The library has an app for books and I want it installed
+  - I was told to remove the app and install it again
+  - I don’t have WhatsApp yet and would like to get it
 sourceReferences:
   - https://github.com/elocitytechnologies/elocityapp/blob/HEAD/docs/UserGuide/GettingStarted/Download.md
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/ab3a67ea83d452cf80949d12ec79076220160f78/_sources/content/iPhone/tutorial1-downloading-apps-iphone.md

@@ -33,6 +33,32 @@ exampleQueries:
   - Everything has gone small on the screen
   - I have cataracts and can’t make out the words
   - Increase the font on my iPhone
+  - bigger font
+  - iPhone text size
+  - larger letters
+  - text too small
+  - increase text size
+  - enlarge writing
+  - How do I make the text bigger on my iPhone
+  - Where is the setting for font size
+  - Can you make the screen easier to read
+  - How can I make my messages show in bigger writing
+  - Is there a large text setting for poor eyesight
+  - How do I adjust the size of the lettering
+  - Can I zoom in on the words for good
+  - I can hardly see the writing even with my reading glasses
+  - The print is so small it strains my eyes
+  - I have macular degeneration and need big letters
+  - I hold the phone at arm’s length to read it
+  - The words have shrunk and I want them big again
+  - I am partially sighted and the text is too little
+  - My emails are too small to read
+  - The optician suggested bigger print on my iPhone
+  - With my glaucoma the small words are a blur
+  - My friend has lovely big writing on her screen
+  - My vision is failing and reading the phone is difficult
+  - I can’t see what it says because the text is minute
+  - I would like to blow the words up so I can read them
 sourceReferences:
   - https://github.com/jonbrownorg/jobrown.io/blob/161807b776eaedaf12ede97af8c893bf7fdba846/_posts/2020-08-20-Want-to-Make-Your-iPhone-and-Apple-Watch-Easier-to-Read-.rtf.md
   - https://github.com/DropTheOrg/facil-guide/blob/HEAD/src/content/guides/en/increase-text-size-iphone.md

@@ -33,6 +33,32 @@ exampleQueries:
   - How do I flick between apps
   - Show me what I have got open
   - I want to go back and forth between two screens
+  - switch apps
+  - iPhone app switcher
+  - recent apps
+  - swap between apps
+  - previous app
+  - iPhone multitasking
+  - How do I switch between apps on my iPhone
+  - How do I go back to the last app
+  - Can I leave an app without closing it
+  - How can I see all my open apps
+  - How do I return to this guide from another app
+  - What is the quickest way to move between two apps
+  - Can I use two apps at the same time
+  - When I open another app these steps disappear
+  - I want to look at my email and come back to where I was
+  - I get in a muddle swapping from one app to the other
+  - I have to fetch a code from another app and return
+  - My grandson swipes and jumps between his apps
+  - I shut everything and start again each time I change apps
+  - I came out of Tapalong and couldn’t find my way back
+  - I want to follow the instructions while I am in the other app
+  - The app I was in has gone behind this one
+  - I need to go to and fro between the guide and my settings
+  - I would like to flip back to the screen I had before
+  - They say the app is still open in the background on my iPhone
+  - I can’t get the hang of toggling between apps
 sourceReferences:
   - http://www.tapsmart.com/tips-and-tricks/multitasking-switching-apps-ios-12-guide/
   - https://macdailynews.com/2021/04/15/switching-apps-and-using-background-app-refresh-on-your-iphone-and-ipad/

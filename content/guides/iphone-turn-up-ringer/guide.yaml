@@ -31,6 +31,32 @@ exampleQueries:
   - I don’t hear it from the kitchen
   - I think I have put it on silent
   - The ringing is too soft
+  - ringer volume
+  - louder ringtone
+  - iPhone not ringing
+  - ring too quiet
+  - increase ring volume
+  - silent mode off
+  - How do I make my iPhone ring louder
+  - Where is the ringtone volume setting
+  - Why does my phone make no sound when someone calls
+  - How do I take my phone off silent
+  - Can I turn the ringer up to maximum
+  - How do I unmute the ringer
+  - Why can’t I hear incoming calls
+  - I see missed calls but never heard it ring
+  - The ring is so faint I can’t hear it in my bag
+  - Without my hearing aids I don’t hear the phone go
+  - It just vibrates when people ring me
+  - I must have knocked the volume down with the side buttons
+  - I can’t hear the ringtone over the television
+  - My hearing is poor and I want a good loud ring
+  - The sound has gone off on my iPhone
+  - People get the answerphone because I don’t hear them ringing
+  - It used to ring loudly and now it is barely a whisper
+  - The ringer keeps getting quieter by itself
+  - My phone seems to be muted
+  - The bell is set too low for me to hear
 sourceReferences:
   - https://arekore.app/en/tips/ios/fix-iphone-ringtone-not-ringing
   - https://everydaytech.org/devices-hardware/device-settings-management/how-to-adjust-sound-on-iphone

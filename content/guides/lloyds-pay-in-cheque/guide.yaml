@@ -32,6 +32,32 @@ exampleQueries:
   - Do I have to go to Lloyds to cash a cheque
   - Deposit a check at Lloyds
   - How long until my Lloyds cheque goes through
+  - pay in cheque
+  - Lloyds cheque deposit
+  - scan a cheque
+  - cheque imaging
+  - bank cheque online
+  - mobile check deposit
+  - How do I pay in a cheque with the Lloyds app
+  - Can I pay a cheque in from home
+  - How do I scan a cheque into my account
+  - Does Lloyds accept cheques by phone
+  - Where can I pay in a cheque now the branch has closed
+  - Can I deposit a cheque without a paying-in slip
+  - Is it possible to bank a cheque online
+  - I have received a cheque and the nearest branch is miles away
+  - My Premium Bonds prize came as a cheque
+  - A dividend cheque has been sitting on the sideboard
+  - I hear you can photograph a cheque to pay it in
+  - A friend paid me back by cheque
+  - The solicitor posted a cheque and I want it in my Lloyds account
+  - I have a cheque from HMRC that needs banking
+  - They have shut our bank and I still get cheques
+  - I can’t manage the trip to Lloyds with this cheque
+  - I was given a cheque as a present
+  - The insurance people sent a check for me to pay in
+  - I have a couple of cheques to go in my current account
+  - There is a cheque made out to me that I haven’t cashed
 sourceReferences:
   - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html

@@ -32,6 +32,32 @@ exampleQueries:
   - I changed insurer and the old one is still being paid
   - Where can I see what comes out of my bank regularly
   - End a subscription that comes from my bank
+  - cancel direct debit
+  - NatWest direct debits
+  - stop regular payment
+  - cancel subscription payment
+  - remove direct debit mandate
+  - stop automatic payments
+  - How do I cancel a direct debit in the NatWest app
+  - Can I stop a direct debit myself
+  - How do I stop a company taking payments from my account
+  - Where do I manage my direct debits
+  - How do I delete an old direct debit
+  - Can I cancel a recurring payment from my bank
+  - How do I stop paying a monthly membership
+  - I gave up the gym but the money is still coming out
+  - I have switched energy supplier and need to cancel the old direct debit
+  - I am still being charged for Sky after leaving them
+  - There is a direct debit on my statement that I don’t want
+  - I signed up for boiler cover and want to stop the payments
+  - I am paying every month for a warranty on something I no longer own
+  - I want to cancel my monthly lottery payment
+  - They put the price up so I want the direct debit stopped
+  - My subscription has ended but they keep debiting my NatWest account
+  - I need to cut out some regular outgoings
+  - I can’t keep up the donation that goes out of my bank
+  - I want to cancel before they take the next payment
+  - The breakdown people take money automatically and I want it to end
 sourceReferences:
   - https://supportcentre.natwest.com/Help-with-your-product/Current-Accounts/913230362/How-can-I-set-up-and-view-or-cancel-a-direct-debit.htm
   - https://www.natwestinternational.com/support-centre/help-with-your-product/current-accounts/how-can-i-set-up-and-view-or-cancel-a-direct-debit.html

@@ -32,6 +32,32 @@ exampleQueries:
   - I only ever tap my card and now it wants the number
   - What do I type in at the hole in the wall
   - Where can I look up the code for my debit card
+  - forgot PIN
+  - NatWest PIN reminder
+  - view card PIN
+  - debit card PIN
+  - show my PIN
+  - chip and PIN
+  - How do I find out my card’s PIN
+  - Can I see my PIN in the NatWest app
+  - What do I do if I forget my PIN
+  - How do I get a PIN reminder
+  - Can I check my PIN without going to the branch
+  - Where is the PIN for my bank card shown
+  - How can I retrieve my PIN
+  - I haven’t used my card for ages and the PIN has gone out of my head
+  - I typed the wrong PIN twice and daren’t try again
+  - I muddle up the PINs for my cards
+  - I can’t draw cash out because I don’t know my number
+  - The checkout asked for my PIN and I couldn’t think of it
+  - I had my PIN written down and threw the paper away
+  - I have a new NatWest card and am not sure of the PIN
+  - My memory is bad and I forget the secret number for my card
+  - The card reader in the shop said incorrect PIN
+  - I don’t want to wait for my PIN to come by post
+  - I know the digits for my card but not the order
+  - Contactless was refused and I can’t recall the code
+  - I need reminding of the number I key in to pay
 sourceReferences:
   - https://supportcentre.natwest.com/Help-with-your-card/PIN/913231512/How-do-I-change-the-PIN-for-my-debit-card.htm
   - https://www.natwestinternational.com/global/fraud-and-security/freeze-debit-card.html

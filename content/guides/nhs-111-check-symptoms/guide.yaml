@@ -35,6 +35,31 @@ exampleQueries:
   - I keep being sick
   - Who can I ask about a pain in the night
   - How do I use 111 on my phone
+  - NHS 111 online
+  - symptom checker
+  - out of hours doctor
+  - non-emergency medical advice
+  - feeling unwell
+  - urgent care advice
+  - Can I check my symptoms online
+  - Do I need a walk-in centre or minor injuries unit
+  - What should I do about a high temperature
+  - Who do I ask when I am ill and the doctor’s is closed
+  - Could my symptoms be flu or Covid
+  - Is this earache serious
+  - I have a nasty cough and a sore throat
+  - I have had an upset stomach with diarrhoea and vomiting
+  - It stings when I pass water and I may have an infection
+  - I woke up with a headache and feel rotten
+  - My back is very painful and it can’t wait
+  - I twisted my ankle and it is swollen and bruised
+  - I feel hot and shivery and ache all over
+  - An insect bite has gone red and itchy
+  - I cut my finger and it looks infected
+  - I have tummy pain and am constipated
+  - I feel tired and queasy and am off my food
+  - I am worried these sore spots could be shingles
+  - My cold is getting worse and I don’t feel right
 sourceReferences:
   - https://github.com/NHS-DUEC/111-prototype-kit/tree/9b58ce8/app
   - https://111.nhs.uk/

@@ -36,6 +36,32 @@ exampleQueries:
   - My knee has been bad for weeks and I want it looked at
   - The receptionist said to book on the app
   - When is the doctor free to see me
+  - book GP appointment
+  - doctor’s appointment
+  - see the nurse
+  - GP telephone consultation
+  - book health check
+  - online GP booking
+  - How do I book a doctor’s appointment on the NHS App
+  - Can I make an appointment with the practice nurse
+  - Are there any GP appointments available
+  - How can I speak to a doctor
+  - Can I book a face to face appointment
+  - How do I book my flu jab at the surgery
+  - Can I schedule a routine visit to the GP
+  - I am always in a long queue when I ring for an appointment
+  - I am due my diabetes review and need to book
+  - I have a mole I would like the doctor to look at
+  - I need to see someone about my arthritis
+  - The chemist said I ought to see my GP
+  - I want an appointment to have my blood pressure checked
+  - The surgery asked me to book a medication review
+  - I need booking in to have my bloods taken
+  - I would like to talk to a lady doctor
+  - My ears need syringing so I must see the nurse
+  - All the appointments are gone by the time reception answers
+  - I have to arrange for the nurse to take my stitches out
+  - I have been invited to make an appointment for the shingles vaccine
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages

@@ -32,6 +32,32 @@ exampleQueries:
   - Let someone else have my slot
   - I will be away when my check-up is due
   - When is my next appointment at the surgery
+  - cancel GP appointment
+  - cancel doctor’s
+  - reschedule appointment
+  - cancel nurse appointment
+  - appointment cancellation
+  - change GP booking
+  - How do I cancel an appointment on the NHS App
+  - Can I cancel my doctor’s appointment without ringing
+  - How do I move my GP appointment to another date
+  - What do I do if I am unable to attend my appointment
+  - Can I postpone seeing the doctor
+  - How do I cancel a blood test at the surgery
+  - Is it too late to cancel my appointment
+  - Something has come up and I can’t keep my appointment
+  - My appointment clashes with a funeral
+  - It has cleared up so I no longer need to see the doctor
+  - I have booked two appointments by mistake
+  - I won’t be able to get to the surgery and don’t want to waste their time
+  - I need to put off my appointment with the nurse
+  - We are on holiday then so the doctor’s will have to be rearranged
+  - I want to cancel the telephone consultation
+  - It is too icy to go out so I must cancel the GP
+  - I had my flu jab elsewhere and should cancel the booking
+  - The time they gave me at the doctor’s doesn’t suit any more
+  - I am going to miss my appointment and ought to let them know
+  - I would like to cancel my review and rebook for later
 sourceReferences:
   - https://www.nhs.uk/nhs-app/help/appointments/managing-gp-appointments
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs

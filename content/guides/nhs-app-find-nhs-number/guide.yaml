@@ -30,6 +30,32 @@ exampleQueries:
   - The clinic wants a number to find my records
   - Look up my medical number
   - I need my NHS number to book a jab
+  - find NHS number
+  - NHS number lookup
+  - forgotten NHS number
+  - patient ID
+  - national health number
+  - my NHS no
+  - Where can I find my NHS number
+  - Is my NHS number shown in the NHS App
+  - How do I get my NHS number without ringing the GP
+  - Can I look up my NHS number online
+  - What is my 10 digit health service number
+  - How do I check my NHS number is right
+  - Can you show me my NHS ID
+  - The receptionist wanted my NHS number and I didn’t know it
+  - I am filling in a form with a box for my NHS number
+  - The pharmacist asked for my NHS number
+  - I wrote my NHS number down and have lost it
+  - I am registering at a new practice and they need my number from the NHS
+  - The dentist wants my patient number
+  - My old medical card has a different sort of number on it
+  - I have to quote my NHS number before my operation
+  - The travel insurance people are asking for my health service number
+  - I need my NHS number to apply for a GHIC
+  - I know my National Insurance but not my NHS number
+  - The private physio needs my NHS reference number
+  - I have never known what my national health number is
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views

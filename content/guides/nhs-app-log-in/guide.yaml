@@ -33,6 +33,32 @@ exampleQueries:
   - The doctor’s app won’t let me in
   - It keeps asking about a passkey
   - I have a new phone and need my NHS account on it
+  - NHS login
+  - NHS App sign in
+  - NHS App password
+  - NHS security code
+  - access NHS account
+  - NHS login problem
+  - How do I log in to the NHS App
+  - Why can’t I sign in to my NHS account
+  - Where do I enter my NHS password
+  - How do I get the verification code for NHS login
+  - Which email do I use for the NHS App
+  - How do I access the NHS App
+  - Can I log in to the NHS App without a passkey
+  - The NHS App has signed me out and I can’t get back in
+  - I am stuck on the first screen of the NHS App
+  - The health app wants a six digit code
+  - It used to open with my fingerprint and now the NHS wants a password
+  - I have my NHS login details but don’t know where they go
+  - I seem to be locked out of the NHS App
+  - I haven’t opened the NHS App for ages and forget how to log in
+  - The surgery told me to log on to my NHS account
+  - I go round in circles signing in to the NHS
+  - The NHS App doesn’t recognise my face any more
+  - Since the update the NHS App wants me to log in again
+  - I am having trouble logging in to the doctor’s app
+  - The NHS App asks whether to trust this device when I sign in
 sourceReferences:
   - https://github.com/NHSDigital/vaccinations-app/blob/3dd0630c/e2e/auth.ts
   - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views

@@ -36,6 +36,31 @@ exampleQueries:
   - Reorder my statins
   - I used to drop the paper slip in the box
   - It is time for next month’s pills
+  - repeat prescription
+  - order medication
+  - prescription refill
+  - repeat script
+  - renew prescription
+  - more tablets
+  - How do I order a repeat prescription on the NHS App
+  - Can I request my medication online
+  - How do I reorder my tablets
+  - Can my repeat prescription go to the pharmacy
+  - Where do I ask the GP for another prescription
+  - How can I get a further supply of my medicine
+  - I am down to my last strip of water tablets
+  - I am getting low on metformin and insulin for my diabetes
+  - My heart pills need ordering
+  - The chemist says I must order my own repeats now
+  - I have almost run out of levothyroxine for my thyroid
+  - I need enough warfarin to last while I am away
+  - My prescription for ramipril and amlodipine is due
+  - I have used up the cream the doctor prescribes
+  - I want to top up my regular painkillers
+  - My asthma puffer is nearly empty
+  - I need another box of omeprazole
+  - My blood thinners will run out soon
+  - I get atorvastatin and bisoprolol on repeat and need some more
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

@@ -31,6 +31,32 @@ exampleQueries:
   - I want to read that note from the surgery again
   - Has the consultant been in touch
   - Where is my NHS inbox
+  - NHS App messages
+  - read GP message
+  - NHS inbox
+  - view hospital letters
+  - unread NHS message
+  - NHS notification
+  - How do I read my messages in the NHS App
+  - Have I got any messages from the doctor
+  - Where do I open a letter from the NHS
+  - Can I see old messages from my surgery
+  - How do I check for a reply from my GP
+  - Has the hospital sent me a message
+  - What is this notification from the NHS App
+  - An email says there is a message waiting in my NHS App
+  - The receptionist said they had sent me a message
+  - The hospital doesn’t post letters now and puts them on the app
+  - My phone pinged with something from the surgery
+  - I asked the practice a question and want to see their answer
+  - I am expecting the specialist to write to me
+  - There is a little envelope showing on the NHS App
+  - The clinic has messaged me and I can’t open it
+  - I was told a letter about my referral is in the app
+  - The nurse sent some instructions for me to read
+  - I keep being reminded about an unread NHS message
+  - I may have missed a message from the health centre
+  - I would like to look through my correspondence from the doctor
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views

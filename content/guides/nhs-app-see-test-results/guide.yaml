@@ -33,6 +33,32 @@ exampleQueries:
   - Can I see my X-ray result
   - Were my sugar levels normal
   - I don’t want to ring up for my results
+  - blood test results
+  - NHS App results
+  - view lab results
+  - scan results
+  - urine sample result
+  - HbA1c result
+  - How do I see my test results
+  - Are my results ready yet
+  - Can I check my blood results online
+  - Where are my results in the NHS App
+  - Was my test positive or negative
+  - Has the GP had the report on my scan
+  - Can I look at previous test results
+  - I had bloods done and want to know what they showed
+  - I handed in a stool sample and am waiting to hear
+  - I am anxious to know my PSA level
+  - The doctor tested my thyroid and I haven’t had the result
+  - I want the figures from my kidney and liver tests
+  - The surgery says my results are back
+  - I had an ultrasound and wonder if it was clear
+  - They checked my iron and vitamin B12 levels
+  - I would like to see if my cholesterol has come down
+  - Nobody has told me the outcome of my ECG
+  - They sent a swab off to the lab
+  - I want to know the reading from my diabetes test
+  - My GP sent me for an MRI and I want to see what they found
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

@@ -33,6 +33,32 @@ exampleQueries:
   - I don’t want to get a parking fine
   - Can I add more time to my parking
   - They have taken away the pay and display
+  - pay for parking
+  - PayByPhone
+  - parking app
+  - cashless parking
+  - extend parking session
+  - car park payment
+  - How do I pay for parking with my phone
+  - How does the PayByPhone app work
+  - Can I pay for the car park without cash
+  - Where do I enter the parking location code
+  - How do I top up my parking
+  - Can I pay for street parking by card
+  - How do I buy an hour’s parking
+  - I have parked and the meter is out of order
+  - The car park has gone app only
+  - I am in the multi-storey and there is nowhere to put money
+  - My parking runs out soon and I want to stay longer
+  - There is a number on the sign by the parking bay
+  - I used to put coins in and get a ticket for the windscreen
+  - I have found a space but don’t know how to pay
+  - The council car park wants me to pay on my mobile
+  - I need to leave the car at the station and pay for the day
+  - The warden said to use the parking app
+  - I have come out with no cash for the parking machine
+  - These new parking machines baffle me
+  - I want to pay the parking fee before I walk off
 sourceReferences:
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010471757-Creating-and-Extending-a-Parking-Session-on-the-iOS-App
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010472877-Creating-and-Extending-a-Parking-Session-on-the-Android-App

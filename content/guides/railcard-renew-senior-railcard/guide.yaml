@@ -33,6 +33,32 @@ exampleQueries:
   - I want another three years on my railway card
   - Pensioner discount on the train
   - Get a new plastic railcard sent to me
+  - renew Senior Railcard
+  - railcard renewal
+  - railcard expired
+  - over 60s railcard
+  - senior rail discount
+  - digital railcard renewal
+  - How do I renew my Senior Railcard online
+  - How much is it to renew a railcard
+  - Can I renew my railcard before it expires
+  - Where do I extend my train discount card
+  - Can I have my renewed railcard on my phone
+  - What do I need to renew my railcard
+  - Can I renew my rail pass for one year or three
+  - My old person’s railcard is nearly up
+  - The ticket office said my railcard needs renewing
+  - I paid full fare on the train because my card had lapsed
+  - I have a train trip coming and my railcard is no longer valid
+  - I had a reminder that my Senior Railcard is due
+  - The card that gets me cheaper rail fares has run out
+  - I want to carry on getting money off train tickets
+  - I bought my railcard online last time and need another
+  - The conductor wouldn’t accept my old railcard
+  - My pensioner’s train card needs updating
+  - I forgot to renew my railcard
+  - I went to book train seats and noticed my discount card had expired
+  - I still travel by rail and want to keep my senior concession
 sourceReferences:
   - https://www.railcard.co.uk/faqs/
   - https://railcard.co.uk/managing-your-digital-railcard

@@ -32,6 +32,32 @@ exampleQueries:
   - Is there a lift where I change trains on the Tube
   - Which London bus goes to Trafalgar Square
   - Easiest way to King’s Cross with a bad hip
+  - TfL journey planner
+  - Tube route
+  - London Underground directions
+  - step-free Tube
+  - Transport for London
+  - least walking route
+  - How do I plan a journey in London
+  - What is the best way from Paddington to Heathrow
+  - Which Tube stations on my route have lifts
+  - How can I travel across London with less walking
+  - Which Underground line goes to Westminster
+  - Can I get to Greenwich on the DLR or Overground
+  - Is there an accessible route to Liverpool Street
+  - I use a walking stick and need an easy way through London
+  - I can’t manage steps or escalators on the Tube
+  - My train gets in at St Pancras and I have to cross London
+  - We are visiting London and want to get to the museums
+  - I can’t make head or tail of the Tube map
+  - I don’t know where to change for the Piccadilly or Jubilee line
+  - I have a heavy suitcase and want to avoid stairs on the Underground
+  - I am taking a friend in a wheelchair to Covent Garden
+  - I want the shortest walk between Charing Cross and Oxford Street
+  - I haven’t been on the Tube for years and need a route
+  - I wonder if the Elizabeth line is easier than the Central or Northern
+  - My legs are bad so I want a London journey without long walks
+  - I would rather go by bus from London Bridge to Kew
 sourceReferences:
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/PlanAJourney.cs
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/JourneyResults.cs

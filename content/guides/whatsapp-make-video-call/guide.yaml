@@ -31,6 +31,32 @@ exampleQueries:
   - I want to see the new baby live
   - How do I phone so they can see me
   - How do I end a video call
+  - WhatsApp video call
+  - video chat
+  - video calling
+  - start video call
+  - video phone family
+  - face time
+  - How do I make a video call on WhatsApp
+  - Which button starts a video call
+  - Can I see the person I am talking to
+  - How do I video call someone abroad
+  - Can I ring a friend on WhatsApp with the camera on
+  - How do I have a video chat on my mobile
+  - Can I call someone through WhatsApp
+  - My family live far away and I miss seeing their faces
+  - My brother in Canada asked me to video call him
+  - I want to wave to the little ones and have a chat
+  - They always video call me and I would like to ring them for once
+  - I can’t get to the party so I want to join by video
+  - We used to Skype but now they all call on WhatsApp
+  - I would love to see my old friend while we speak
+  - I want one of those calls where you see each other
+  - My wife is in a care home and I want to talk face to face
+  - I would like to read a bedtime story over video
+  - My nephew has emigrated and I want to talk to him on the screen
+  - I can do an ordinary call but not the sort with video
+  - I promised to ring on the camera so we can have a natter
 sourceReferences:
   - https://faq.whatsapp.com/en/android/26000026/
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/video-call-whatsapp.md

@@ -33,6 +33,32 @@ exampleQueries:
   - The plumber wants a picture of the leak
   - How do I attach an image
   - I want to post a photo in the family group
+  - send a photo
+  - WhatsApp picture
+  - share photos
+  - attach a picture
+  - send image
+  - picture message
+  - How do I send a photo on WhatsApp
+  - Can I send a picture from my gallery
+  - How do I share a photo with a contact
+  - Which button attaches a photo to a chat
+  - How can I send several pictures to someone
+  - How do I add a photo to a WhatsApp group
+  - Can I send a screenshot on WhatsApp
+  - I have some lovely wedding photos to send to my cousin
+  - I have taken a photo and don’t know how to send it
+  - Everyone sends me pictures and I would like to send one back
+  - I want my friend to see a photo of my knitting
+  - The landlord asked me to send a picture of the damp
+  - There is a snap in my camera roll that I want to share
+  - I would like to text a picture of the dog to my neighbour
+  - I was told to press the paperclip to send a photo
+  - I want to forward a picture from my album
+  - I need to get a photo from my phone over to my brother
+  - I took a selfie and want to WhatsApp it
+  - The choir want my pictures from the outing
+  - I baked a cake and want to show them a photo
 sourceReferences:
   - https://tinygrab.com/how-to-send-many-pictures-on-whatsapp
   - https://thedroidguy.com/how-to-send-multiple-photos-on-whatsapp-1262211
