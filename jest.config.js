@@ -1,0 +1,22 @@
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/build/', '<rootDir>/test/scripts/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  // The first test in a file also pays for compiling React Native on a cold cache.
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { displayName: 'scripts', roots: ['<rootDir>/test/scripts'] },
+  ],
+};

@@ -1,0 +1,29 @@
+/** Writes the OpenAPI file and the app's API types. With --check, fails if either is stale. */
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+const OPENAPI_PATH = 'server/openapi.yaml';
+const TYPES_PATH = 'src/types/api.generated.ts';
+const isCheck = process.argv.includes('--check');
+
+function runCommand(command: string, commandArguments: string): string {
+  return execFileSync(command, commandArguments.split(' '), {
+    encoding: 'utf8',
+    env: { ...process.env, DJANGO_SETTINGS_MODULE: 'dev.settings' },
+  });
+}
+
+function emitFile(filePath: string, content: string): void {
+  if (!isCheck) {
+    writeFileSync(filePath, content);
+  } else if (readFileSync(filePath, 'utf8') !== content) {
+    console.error(`${filePath} is stale. Run: npm run api:generate`);
+    process.exitCode = 1;
+  }
+}
+
+emitFile(
+  OPENAPI_PATH,
+  runCommand('poetry', '-C server run python manage.py spectacular --validate --fail-on-warn'),
+);
+emitFile(TYPES_PATH, runCommand('openapi-typescript', OPENAPI_PATH));
