@@ -1,0 +1,10 @@
+from django.urls import path
+
+from accounts import views
+
+urlpatterns = [
+    path("auth/code", views.CodeView.as_view()),
+    path("auth/verify", views.VerifyView.as_view()),
+    path("auth/logout", views.LogoutView.as_view()),
+    path("account", views.AccountView.as_view()),
+]

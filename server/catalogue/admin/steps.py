@@ -1,0 +1,122 @@
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
+from django.http import HttpRequest
+
+from catalogue.admin.image_upload import StoredImageField
+from catalogue.models import HIGHLIGHT_FIELDS, Guide, GuideStatus, Step
+from catalogue.validation import find_rule_violations
+
+
+class StepForm(forms.ModelForm[Step]):
+    image = StoredImageField(label="Screenshot", required=False)
+
+    class Meta:
+        model = Step
+        fields = [
+            "text",
+            "alt_text",
+            "image",
+            "image_alt",
+            "image_kind",
+            *HIGHLIGHT_FIELDS,
+            "password_warning",
+            "link_url",
+        ]
+        widgets = {
+            field: forms.Textarea({"rows": 3}) for field in ("text", "alt_text", "image_alt")
+        }
+        labels = {
+            "text": "Instruction",
+            "alt_text": "Another way to say it",
+            "image_alt": "Picture description",
+            "image_kind": "Kind of picture",
+            "highlight_x": "Left (x)",
+            "highlight_y": "Top (y)",
+            "highlight_w": "Width (w)",
+            "highlight_h": "Height (h)",
+            "password_warning": "This screen asks for a password, PIN, code or card details",
+            "link_url": "Website to open",
+        }
+        help_texts = {
+            "text": "One action, with the button’s exact label in “quotation marks”. "
+            "Up to 3 sentences of up to 20 words.",
+            "alt_text": "Shown after “Explain differently”. Say what the button looks like, how to "
+            "press it and what happens next. This does not describe the picture.",
+            "image_alt": "Read out to people who cannot see the picture. "
+            "Say which screen it is and where the marked button is.",
+            "link_url": "Optional. Starts with https://. Not allowed in Banking.",
+        }
+
+    def save(self, commit: bool = True) -> Step:
+        step = self.instance
+        if "image" in self.changed_data and step.image:
+            step.image_width, step.image_height = step.image.width, step.image.height
+        return super().save(commit)
+
+
+class StepFormSet(forms.BaseInlineFormSet[Step, Guide, Any]):
+    ordering_widget = forms.HiddenInput
+
+    def get_step_forms(self) -> list[StepForm]:
+        """Like `ordered_forms`, but also available when a form is invalid."""
+        step_forms = [
+            form for form in self.forms if form.cleaned_data and not form.cleaned_data.get("DELETE")
+        ]
+        return sorted(step_forms, key=lambda form: form.cleaned_data.get("ORDER") or 0)
+
+    def clean(self) -> None:
+        super().clean()
+        step_forms = self.get_step_forms()
+        for index, form in enumerate(step_forms, start=1):
+            form.instance.index = index
+
+        messages = []
+        is_publishing = self.instance.status == GuideStatus.PUBLISHED
+        if is_publishing and self.instance.organisation_id and not any(self.errors):
+            steps = [form.instance for form in step_forms]
+            for violation in find_rule_violations(self.instance, steps):
+                if violation.step_index:
+                    step_form = step_forms[violation.step_index - 1]
+                    step_form.add_error(violation.field, violation.message)
+                else:
+                    messages.append(format_error(None, violation.field, violation.message))
+        messages += [
+            format_error(form.instance.index, field, str(message))
+            for form in step_forms
+            for field, field_errors in form.errors.items()
+            for message in field_errors
+        ]
+        if messages:
+            raise ValidationError(messages)
+
+
+def format_error(step_index: int | None, field: str, message: str) -> str:
+    """Returns a line such as "Step 2: Instruction: Must not be empty."."""
+    location = [f"Step {step_index}"] if step_index else []
+    if field in StepForm.base_fields:
+        location.append(str(StepForm.base_fields[field].label))
+    elif field != NON_FIELD_ERRORS:
+        location.append(field.replace("_", " ").capitalize())
+    return ": ".join([*location, message])
+
+
+class StepInline(admin.StackedInline[Step, Guide]):
+    model = Step
+    form = StepForm
+    formset = StepFormSet
+    template = "catalogue/step_inline.html"
+    extra = 0
+
+    class Media:
+        js = [
+            forms.widgets.Script("catalogue/step_list.js", type="module"),
+            forms.widgets.Script("catalogue/highlight_editor.js", type="module"),
+        ]
+
+    def get_formset(
+        self, request: HttpRequest, obj: Guide | None = None, **kwargs: object
+    ) -> type[forms.BaseInlineFormSet[Step, Guide, Any]]:
+        return super().get_formset(request, obj, can_order=True, **kwargs)

@@ -1,0 +1,51 @@
+"""The catalogue and guide documents, rendered once for each content revision in each process."""
+
+import gzip
+import hashlib
+import json
+from dataclasses import dataclass
+from functools import lru_cache
+from uuid import UUID
+
+from django.db.models import Count, QuerySet
+
+from catalogue.models import Guide, Organisation, Topic
+from catalogue.selectors import get_guide_or_raise, get_published_guides
+from catalogue.serializers import CatalogueSerializer, GuideSerializer
+
+MAX_CACHED_GUIDE_COUNT = 1000
+
+
+@dataclass(frozen=True)
+class Document:
+    body: bytes
+    gzipped_body: bytes
+    etag: str
+
+
+def build_document(data: object) -> Document:
+    body = json.dumps(data, ensure_ascii=False, separators=(",", ":")).encode()
+    # Derived from the body, so that editing one guide leaves the others' ETags unchanged.
+    etag = f'W/"{hashlib.sha256(body).hexdigest()[:20]}"'
+    return Document(body, gzip.compress(body), etag)
+
+
+def get_serializable_guides() -> QuerySet[Guide]:
+    guides = get_published_guides().select_related("organisation")
+    return guides.annotate(step_count=Count("steps")).order_by("slug")
+
+
+@lru_cache(maxsize=1)
+def render_catalogue(revision: UUID | None) -> Document:
+    """`revision` is the cache key."""
+    guides = list(get_serializable_guides())
+    organisations = Organisation.objects.filter(pk__in={guide.organisation_id for guide in guides})
+    catalogue = {"topics": Topic.objects.all(), "organisations": organisations, "guides": guides}
+    return build_document(CatalogueSerializer(catalogue).data)
+
+
+@lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
+def render_guide(revision: UUID | None, slug: str) -> Document:
+    """`revision` is part of the cache key."""
+    guide = get_guide_or_raise(get_serializable_guides(), slug=slug)
+    return build_document(GuideSerializer(guide).data)

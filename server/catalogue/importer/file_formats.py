@@ -1,0 +1,76 @@
+"""The YAML files of a content directory, as serializers that map them to model fields."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from rest_framework import serializers
+
+from catalogue.models import ImageKind, Platform
+from catalogue.serializers import HighlightSerializer
+
+FORMAT_VERSION = 1
+
+
+class StrictSerializer(serializers.Serializer[Any]):
+    """Rejects unknown keys, so that a misspelt `passwordWarning` is not silently dropped."""
+
+    def to_internal_value(self, data: object) -> object:
+        if isinstance(data, Mapping) and (unknown_keys := data.keys() - self.fields.keys()):
+            raise serializers.ValidationError({key: ["Unknown field."] for key in unknown_keys})
+        return super().to_internal_value(data)
+
+
+class VersionedFileSerializer(StrictSerializer):
+    formatVersion = serializers.ChoiceField([FORMAT_VERSION])
+
+
+class TextListField(serializers.ListField):
+    child = serializers.CharField()
+
+
+class TopicEntrySerializer(StrictSerializer):
+    slug = serializers.SlugField()
+    name = serializers.CharField()
+    sortOrder = serializers.IntegerField(source="sort_order")
+    picture = serializers.CharField()
+
+
+class TopicsFileSerializer(VersionedFileSerializer):
+    topics = TopicEntrySerializer(many=True)
+
+
+class OrganisationEntrySerializer(StrictSerializer):
+    slug = serializers.SlugField()
+    name = serializers.CharField()
+    topic = serializers.SlugField(source="topic_id")
+    logo = serializers.CharField()
+    independenceNote = serializers.CharField(source="independence_note")
+
+
+class OrganisationsFileSerializer(VersionedFileSerializer):
+    organisations = OrganisationEntrySerializer(many=True)
+
+
+class StepEntrySerializer(StrictSerializer):
+    text = serializers.CharField()
+    altText = serializers.CharField(source="alt_text")
+    image = serializers.CharField()
+    imageAlt = serializers.CharField(source="image_alt")
+    imageKind = serializers.ChoiceField(ImageKind.choices, source="image_kind")
+    highlight = HighlightSerializer(default=None)
+    passwordWarning = serializers.BooleanField(source="password_warning", default=False)
+    linkUrl = serializers.CharField(source="link_url", default="")
+
+
+class GuideFileSerializer(VersionedFileSerializer):
+    title = serializers.CharField()
+    organisation = serializers.SlugField(source="organisation_id")
+    platform = serializers.ChoiceField(Platform.choices, default=Platform.ANY)
+    minutes = serializers.IntegerField()
+    summary = serializers.CharField()
+    prerequisites = TextListField(default=list)
+    completionText = serializers.CharField(source="completion_text")
+    keywords = TextListField(default=list)
+    exampleQueries = TextListField(source="example_queries", default=list)
+    sourceReferences = TextListField(source="source_references", default=list)
+    steps = StepEntrySerializer(many=True)

@@ -1,0 +1,72 @@
+"""The rules for publishing a guide, applied by both the admin and the importer."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from django.core.exceptions import ValidationError
+
+from catalogue.models import MAX_STEP_COUNT, Guide, Step
+
+MAX_WORDS_PER_SENTENCE = 20
+MAX_SENTENCES_PER_STEP = 3
+BANKING_TOPIC_SLUG = "banking"
+
+# A full stop or question mark inside a quoted label, as in “Where to?”, does not end a sentence.
+SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+(?![^“”]*”)|(?<=[.!?]”)\s+(?=[A-Z])")
+
+
+@dataclass(frozen=True)
+class RuleViolation:
+    field: str
+    message: str
+    step_index: int | None = None
+
+
+def split_sentences(text: str) -> list[str]:
+    return SENTENCE_BOUNDARY_PATTERN.split(text.strip())
+
+
+def find_rule_violations(guide: Guide, steps: Sequence[Step]) -> list[RuleViolation]:
+    """Checks `guide` with `steps` as its ordered steps. Neither needs to have been saved."""
+    violations = [
+        RuleViolation(field, "Must not be empty.")
+        for field in ("summary", "completion_text")
+        if not getattr(guide, field)
+    ]
+    if not 1 <= len(steps) <= MAX_STEP_COUNT:
+        message = f"A guide needs 1 to {MAX_STEP_COUNT} steps, but has {len(steps)}."
+        violations.append(RuleViolation("steps", message))
+    for expected_index, step in enumerate(steps, start=1):
+        violations += [
+            RuleViolation(field, message, expected_index)
+            for field, message in check_step(guide, step, expected_index)
+        ]
+    return violations
+
+
+def check_step(guide: Guide, step: Step, expected_index: int) -> Iterator[tuple[str, str]]:
+    """Yields the field name and message of each violation."""
+    if step.index != expected_index:
+        yield "index", f"Indexes must be consecutive: expected {expected_index}, got {step.index}."
+
+    for field in ("text", "alt_text", "image", "image_alt"):
+        if not getattr(step, field):
+            yield field, "Must not be empty."
+
+    if (sentence_count := len(split_sentences(step.text))) > MAX_SENTENCES_PER_STEP:
+        yield "text", f"Has {sentence_count} sentences; the limit is {MAX_SENTENCES_PER_STEP}."
+
+    for field in ("text", "alt_text"):
+        for sentence in split_sentences(getattr(step, field)):
+            if (word_count := len(sentence.split())) > MAX_WORDS_PER_SENTENCE:
+                limit = MAX_WORDS_PER_SENTENCE
+                yield field, f"A sentence has {word_count} words; the limit is {limit}: {sentence}"
+
+    if step.link_url and guide.organisation.topic_id == BANKING_TOPIC_SLUG:
+        yield "link_url", "Banking guides must not have links, because scams rely on that habit."
+
+    try:
+        step.validate_constraints(exclude={"guide", "index"})
+    except ValidationError as error:
+        yield "highlight", " ".join(error.messages)

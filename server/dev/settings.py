@@ -1,0 +1,31 @@
+"""Development settings: the production ones, with stand-ins for everything except PostgreSQL."""
+
+from dev.environment import set_default_environment
+
+set_default_environment()
+
+from config.settings import *
+
+DEBUG = True
+ROOT_URLCONF = "dev.urls"
+
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False
+
+SMS_GATEWAY_CLASS = "dev.sms.RecordingSmsGateway"
+SMS_HOURLY_LIMIT_PER_ADDRESS = None
+CELERY_TASK_ALWAYS_EAGER = True
+
+# The browser preview is served from another origin.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = ["Authorization", "Content-Type", "If-None-Match"]
+CORS_EXPOSE_HEADERS = ["ETag", "Retry-After"]
+
+# The request log would bury the sign-in codes and the QR code.
+LOGGING["loggers"]["django.server"] = {"level": "ERROR"}
+
+# runserver starts a thread for each client connection, so persistent connections would pile up.
+DATABASES["default"]["CONN_MAX_AGE"] = 0
