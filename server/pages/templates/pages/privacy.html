@@ -1,0 +1,19 @@
+{% extends "pages/base.html" %}
+
+{% block title %}Privacy notice{% endblock %}
+
+{% block content %}
+<h1>Privacy notice</h1>
+{% for section in sections %}
+<section class="panel">
+  <h2>{{ section.heading }}</h2>
+  {% for paragraph in section.paragraphs %}<p>{{ paragraph }}</p>{% endfor %}
+</section>
+{% endfor %}
+<section class="panel">
+  <h2>Who we are</h2>
+  <p>Tapalong is run by {{ operator.name }}. You can contact us at {{ operator.contact }}</p>
+</section>
+{% endblock %}
+
+{% block footer %}{% endblock %}

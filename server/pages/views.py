@@ -1,0 +1,51 @@
+import json
+from pathlib import Path
+
+from django.conf import settings
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import render
+from django.views.decorators.http import require_safe
+from drf_spectacular.utils import extend_schema, inline_serializer
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from catalogue.selectors import get_published_guides
+from config.api import PublicAPIView
+
+# The app's privacy screen imports the same file.
+PRIVACY_SECTIONS = json.loads(Path(__file__).with_name("privacy_notice.json").read_bytes())
+
+
+@require_safe
+def render_guide_page(request: HttpRequest, slug: str) -> HttpResponse:
+    guide = get_published_guides().select_related("organisation__topic").filter(slug=slug).first()
+    context = {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
+    if guide is None:
+        return render(request, "pages/guide_unavailable.html", context, status=404)
+    context |= {
+        "guide": guide,
+        "canonical_url": request.build_absolute_uri(f"/g/{slug}"),
+        "preview_image_url": request.build_absolute_uri(guide.organisation.topic.picture.url),
+    }
+    return render(request, "pages/guide.html", context)
+
+
+@require_safe
+def render_privacy_page(request: HttpRequest) -> HttpResponse:
+    context = {"sections": PRIVACY_SECTIONS, "operator": get_operator()}
+    return render(request, "pages/privacy.html", context)
+
+
+def get_operator() -> dict[str, str]:
+    return {"name": settings.OPERATOR_NAME, "contact": settings.OPERATOR_CONTACT}
+
+
+class OperatorView(PublicAPIView):
+    @extend_schema(
+        responses=inline_serializer(
+            "Operator", {"name": serializers.CharField(), "contact": serializers.CharField()}
+        )
+    )
+    def get(self, request: Request) -> Response:
+        return Response(get_operator())
