@@ -1,0 +1,38 @@
+import type { ImageStorage } from '../../src/services/device/types';
+import { getImageFileName } from '../../src/utils/imageNames';
+
+/** Keeps images in the browser's Cache Storage, and serves them as object URLs. */
+export function createBrowserImageStorage(): ImageStorage {
+  const cachePromise = caches.open('images');
+  const objectUrlsByFileName = new Map<string, string>();
+
+  return {
+    async listFileNames() {
+      const cache = await cachePromise;
+      const entries = (await cache.matchAll()).map(async (response) => {
+        objectUrlsByFileName.set(
+          getImageFileName(response.url),
+          URL.createObjectURL(await response.blob()),
+        );
+      });
+      await Promise.all(entries);
+      return [...objectUrlsByFileName.keys()];
+    },
+
+    async downloadFile(url, fileName) {
+      const response = await fetch(url);
+      if (!response.ok) {
+        throw new Error(`Downloading ${url} failed with status ${response.status}`);
+      }
+      await (await cachePromise).put(`/${fileName}`, response.clone());
+      objectUrlsByFileName.set(fileName, URL.createObjectURL(await response.blob()));
+    },
+
+    async deleteFile(fileName) {
+      objectUrlsByFileName.delete(fileName);
+      await (await cachePromise).delete(`/${fileName}`);
+    },
+
+    getFileUri: (fileName) => objectUrlsByFileName.get(fileName) ?? '',
+  };
+}

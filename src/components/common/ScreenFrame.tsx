@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '../../i18n/en';
+import { contentColumn, spacing, useColors } from '../../theme';
+import { ActionButton } from './ActionButton';
+
+export interface ScreenFrameProps {
+  /** Replaces the default Back button. Null omits the bar. */
+  topBar?: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+interface BackPillProps {
+  onPress?(): void;
+}
+
+export function BackPill({ onPress }: BackPillProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ActionButton
+      variant="pill"
+      icon="chevron-back"
+      label={strings.common.back}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
+
+/** Keeps a screen's bars and content clear of the safe-area insets and the keyboard. */
+export function ScreenFrame({
+  topBar,
+  footer,
+  children,
+}: PropsWithChildren<ScreenFrameProps>): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const footerColors = { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
+      <View style={[styles.fill, sideInsets, !footer && { paddingBottom: insets.bottom }]}>
+        {topBar !== null && <View style={styles.topBar}>{topBar ?? <BackPill />}</View>}
+        {children}
+      </View>
+      {Boolean(footer) && (
+        <View style={[styles.footer, footerColors, sideInsets, { paddingBottom: insets.bottom }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topBar: {
+    ...contentColumn,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
+  },
+  footer: { borderTopWidth: 1 },
+  footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
+});

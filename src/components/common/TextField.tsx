@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useFontSize } from '../../hooks/useTextScale';
+import { fontFamilies, radii, sizes, spacing, useColors } from '../../theme';
+import { ErrorMessage } from './ErrorMessage';
+import { ScaledText } from './ScaledText';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** For a field whose screen title already says what it is. */
+  isLabelHidden?: boolean;
+  errorMessage: string | null;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  errorMessage,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const fontSize = useFontSize('input');
+  const colorStyle = {
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderColor: errorMessage === null ? colors.controlBorder : colors.danger,
+  };
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <ScaledText variant="label">{label}</ScaledText>}
+      <TextInput
+        aria-label={label}
+        allowFontScaling={false}
+        style={[styles.input, colorStyle, { fontSize }]}
+        {...inputProps}
+      />
+      {errorMessage !== null && <ErrorMessage message={errorMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: sizes.primaryButton,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 2,
+    borderRadius: radii.control,
+    fontFamily: fontFamilies.regular,
+  },
+});

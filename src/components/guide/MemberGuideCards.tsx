@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useIsGuideCached } from '../../hooks/useStoredImages';
+import { strings } from '../../i18n/en';
+import { removeProgress, unsaveGuide } from '../../store/actions/memberGuides';
+import type { Progress, SavedGuide } from '../../types/api';
+import type { GuideEntry } from '../../utils/catalogueIndex';
+import { getResumeStepIndex } from '../../utils/progress';
+import { ActionButton } from '../common/ActionButton';
+import { NavigationCard } from '../common/NavigationCard';
+import { ProgressBar } from '../common/ProgressBar';
+import { ScaledText } from '../common/ScaledText';
+import { SurfacePanel } from '../common/SurfacePanel';
+
+interface UnavailableCardProps {
+  title: string;
+  onRemove(): void;
+}
+
+function UnavailableCard({ title, onRemove }: UnavailableCardProps): ReactNode {
+  return (
+    <SurfacePanel title={title}>
+      <ScaledText variant="detail" color="mutedText">
+        {strings.lists.unavailable}
+      </ScaledText>
+      <ActionButton
+        icon="trash-outline"
+        label={strings.lists.remove}
+        aria-label={strings.lists.removeGuide(title)}
+        onPress={onRemove}
+      />
+    </SurfacePanel>
+  );
+}
+
+export interface MemberGuideCardProps<GuideRecord> {
+  record: GuideRecord;
+  /** Undefined if the guide has been withdrawn. */
+  entry: GuideEntry | undefined;
+}
+
+export function InProgressCard({ record, entry }: MemberGuideCardProps<Progress>): ReactNode {
+  const navigation = useAppNavigation();
+  const runtime = useRuntime();
+  if (entry === undefined) {
+    return (
+      <UnavailableCard
+        title={record.guideTitle}
+        onRemove={() => removeProgress(runtime, record.guideId)}
+      />
+    );
+  }
+  const { guide, organisation } = entry;
+  const stepIndex = getResumeStepIndex(guide, record);
+  return (
+    <NavigationCard
+      title={guide.title}
+      details={[organisation.name]}
+      logoUrl={organisation.logoUrl}
+      childrenLabel={strings.common.stepPosition(stepIndex, guide.stepCount)}
+      onPress={() => navigation.navigate('Step', { slug: guide.slug })}
+    >
+      <ProgressBar stepIndex={stepIndex} stepCount={guide.stepCount} />
+    </NavigationCard>
+  );
+}
+
+export function SavedGuideCard({ record, entry }: MemberGuideCardProps<SavedGuide>): ReactNode {
+  const navigation = useAppNavigation();
+  const runtime = useRuntime();
+  const isCached = useIsGuideCached(record.guideId);
+  if (entry === undefined) {
+    return (
+      <UnavailableCard
+        title={record.guideTitle}
+        onRemove={() => unsaveGuide(runtime, record.guideId)}
+      />
+    );
+  }
+  const { guide, organisation } = entry;
+  return (
+    <NavigationCard
+      title={guide.title}
+      details={[isCached ? `${organisation.name} · ${strings.lists.cached}` : organisation.name]}
+      logoUrl={organisation.logoUrl}
+      onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
+    />
+  );
+}

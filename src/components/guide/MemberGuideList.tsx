@@ -1,0 +1,34 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { ListLayout } from '../common/ScreenLayout';
+import { ScreenTitle } from '../common/ScreenTitle';
+import { EmptyListLayout } from '../common/StatusLayout';
+import type { MemberGuideCardProps } from './MemberGuideCards';
+
+interface MemberGuideListProps<GuideRecord> {
+  title: string;
+  records: GuideRecord[];
+  CardComponent: ComponentType<MemberGuideCardProps<GuideRecord>>;
+}
+
+export function MemberGuideList<GuideRecord extends { guideId: string }>({
+  title,
+  records,
+  CardComponent,
+}: MemberGuideListProps<GuideRecord>): ReactNode {
+  const { guideEntriesById } = useCatalogue();
+  if (records.length === 0) {
+    return <EmptyListLayout />;
+  }
+  return (
+    <ListLayout
+      header={<ScreenTitle title={title} />}
+      items={records}
+      getKey={(record) => record.guideId}
+      renderItem={(record) => (
+        <CardComponent record={record} entry={guideEntriesById.get(record.guideId)} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { strings } from '../../i18n/en';
+import type { GuideSuggestion } from '../../types/api';
+import { type GuideEntry, isForPlatform, sortMatchesFirst } from '../../utils/catalogueIndex';
+import { TopicGrid } from '../catalogue/TopicGrid';
+import { NavigationCard } from '../common/NavigationCard';
+import { ScaledText } from '../common/ScaledText';
+import { SectionTitle } from '../common/SectionTitle';
+import { SurfacePanel } from '../common/SurfacePanel';
+
+interface ResultListProps {
+  title: string;
+  results: (GuideEntry & { reason?: string })[];
+}
+
+function ResultList({ title, results }: ResultListProps): ReactNode {
+  const navigation = useAppNavigation();
+  const sortedResults = sortMatchesFirst(results, ({ guide }) => isForPlatform(guide, Platform.OS));
+  return (
+    <>
+      <SectionTitle title={title} />
+      {sortedResults.map(({ guide, organisation, reason }) => (
+        <NavigationCard
+          key={guide.id}
+          title={guide.title}
+          details={reason ? [organisation.name, reason] : [organisation.name]}
+          logoUrl={organisation.logoUrl}
+          onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
+        />
+      ))}
+    </>
+  );
+}
+
+interface KeywordResultsProps {
+  matches: GuideEntry[];
+}
+
+export function KeywordResults({ matches }: KeywordResultsProps): ReactNode {
+  const isOnline = useIsOnline();
+  const { keywordMatches, noKeywordMatches, noCachedMatches, resultCount } = strings.search;
+  useAnnouncement(resultCount(matches.length));
+  if (matches.length === 0) {
+    return <ScaledText>{isOnline ? noKeywordMatches : noCachedMatches}</ScaledText>;
+  }
+  return <ResultList title={keywordMatches} results={matches} />;
+}
+
+interface AskResultsProps {
+  suggestions: GuideSuggestion[];
+}
+
+export function AskResults({ suggestions }: AskResultsProps): ReactNode {
+  const { guideEntriesById } = useCatalogue();
+  const results = suggestions.flatMap(({ guideId, reason }) => {
+    const entry = guideEntriesById.get(guideId);
+    return entry ? [{ ...entry, reason }] : [];
+  });
+  const { noSuggestions, noSuggestionsHint, resultCount } = strings.search;
+  useAnnouncement(results.length === 0 ? noSuggestions : resultCount(results.length));
+
+  if (results.length > 0) {
+    return <ResultList title={strings.search.suggestions} results={results} />;
+  }
+  return (
+    <>
+      <SurfacePanel title={noSuggestions}>
+        <ScaledText>{noSuggestionsHint}</ScaledText>
+      </SurfacePanel>
+      <TopicGrid />
+    </>
+  );
+}

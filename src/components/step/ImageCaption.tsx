@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Rect, Svg } from 'react-native-svg';
+
+import { useTextScale } from '../../hooks/useTextScale';
+import { strings } from '../../i18n/en';
+import { palette, spacing, useColors } from '../../theme';
+import type { Highlight, Step } from '../../types/api';
+import { computeHighlightRect, computeRingRect } from '../../utils/cropRect';
+import { ScaledIcon } from '../common/ScaledIcon';
+import { ScaledText } from '../common/ScaledText';
+
+const MAP_SIZE = { width: 24, height: 42 };
+const OUTLINE_RECT = { x: 1, y: 1, width: 22, height: 40 };
+const SCREEN_RECT = { x: 5, y: 5, width: 14, height: 32 };
+const MIN_MARKER_SIZE = 5;
+
+interface PositionMapProps {
+  highlight: Highlight | null;
+}
+
+/** A phone outline that shows where the highlight is in the whole image. */
+function PositionMap({ highlight }: PositionMapProps): ReactNode {
+  const colors = useColors();
+  const markerRect =
+    highlight &&
+    computeRingRect(computeHighlightRect(highlight, SCREEN_RECT), MIN_MARKER_SIZE, MAP_SIZE);
+  return (
+    <Svg aria-hidden {...MAP_SIZE}>
+      <Rect {...OUTLINE_RECT} rx={5} fill="none" stroke={colors.text} strokeWidth={2} />
+      {markerRect && <Rect {...markerRect} rx={3} fill={palette.gold} stroke={palette.ink} />}
+    </Svg>
+  );
+}
+
+interface ImageCaptionProps {
+  step: Step;
+}
+
+export function ImageCaption({ step }: ImageCaptionProps): ReactNode {
+  const { isStacked } = useTextScale();
+  return (
+    <View style={styles.caption}>
+      <PositionMap highlight={step.highlight} />
+      <View style={styles.description}>
+        {!isStacked && (
+          <>
+            <ScaledText variant="smallLabel">{strings.step.imageKind[step.imageKind]}</ScaledText>
+            <ScaledText variant="detail" color="mutedText">
+              {strings.step.imageCaveat}
+            </ScaledText>
+          </>
+        )}
+      </View>
+      <ScaledIcon name="expand-outline" />
+      <ScaledText variant="smallLabel">{strings.step.enlarge}</ScaledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  description: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTextScale } from '../../hooks/useTextScale';
+import { strings } from '../../i18n/en';
+import type { Guide, Step } from '../../types/api';
+import { ProgressBar } from '../common/ProgressBar';
+import { ScaledText } from '../common/ScaledText';
+import { GuideUpdatedNotice } from '../guide/GuideUpdatedNotice';
+import { PasswordWarning } from './PasswordWarning';
+import { StepImage } from './StepImage';
+import { StepToolbar } from './StepToolbar';
+import { WebsiteButton } from './WebsiteButton';
+
+function getSpokenText(step: Step): string {
+  const { passwordWarningTitle, passwordWarning } = strings.step;
+  return step.passwordWarning
+    ? `${passwordWarningTitle} ${passwordWarning} ${step.text}`
+    : step.text;
+}
+
+interface StepHeadingProps {
+  step: Step;
+  stepCount: number;
+  takesFocus: boolean;
+}
+
+/** Its label includes the warning and instruction, so a screen reader says them before the image. */
+function StepHeading({ step, stepCount, takesFocus }: StepHeadingProps): ReactNode {
+  const headingRef = useAccessibilityFocus(takesFocus);
+  const label = `${strings.common.stepPosition(step.index, stepCount)}. ${getSpokenText(step)}`;
+  return (
+    <View ref={headingRef} accessible role="heading" aria-label={label}>
+      <ProgressBar stepIndex={step.index} stepCount={stepCount} />
+    </View>
+  );
+}
+
+interface StepContentProps {
+  guide: Guide;
+  step: Step;
+  showsUpdateNotice: boolean;
+}
+
+interface FocusState {
+  stepId: string;
+  /** The control that opened the last modal gets focus back. A new step starts at its heading. */
+  target: 'heading' | 'image' | 'explainButton';
+}
+
+export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { isStacked } = useTextScale();
+  const [focus, setFocus] = useState<FocusState>({ stepId: step.id, target: 'heading' });
+  if (focus.stepId !== step.id) {
+    setFocus({ stepId: step.id, target: 'heading' });
+  }
+  const imageRef = useAccessibilityFocus(focus.target === 'image');
+  const explainButtonRef = useAccessibilityFocus(focus.target === 'explainButton');
+
+  function openZoom(): void {
+    setFocus({ stepId: step.id, target: 'image' });
+    navigation.navigate('Zoom', { step });
+  }
+
+  function openExplanation(): void {
+    setFocus({ stepId: step.id, target: 'explainButton' });
+    navigation.navigate('Explanation', { step, guideVersion: guide.version });
+  }
+
+  return (
+    <>
+      <StepHeading
+        key={`heading-${step.id}`}
+        step={step}
+        stepCount={guide.stepCount}
+        takesFocus={focus.target === 'heading'}
+      />
+      {showsUpdateNotice && <GuideUpdatedNotice />}
+      {step.passwordWarning && <PasswordWarning />}
+      <StepImage ref={imageRef} step={step} nextStep={guide.steps[step.index]} onPress={openZoom} />
+      <ScaledText variant="instruction">{step.text}</ScaledText>
+      {step.linkUrl !== null && <WebsiteButton key={`link-${step.id}`} url={step.linkUrl} />}
+      <StepToolbar
+        key={`toolbar-${step.id}`}
+        spokenText={getSpokenText(step)}
+        explainButtonRef={explainButtonRef}
+        onExplain={openExplanation}
+      />
+      {/* At large sizes the caption's description moves here, to keep the instruction in view. */}
+      {isStacked && (
+        <ScaledText variant="caption" color="mutedText">
+          {strings.step.imageKind[step.imageKind]}. {strings.step.imageCaveat}.
+        </ScaledText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { ErrorCode } from '../services/http.client';
+import { retryCatalogue } from '../store/actions/catalogue';
+import type { Catalogue } from '../types/api';
+import { buildCatalogueIndex, type CatalogueIndex } from '../utils/catalogueIndex';
+import { useRuntime } from './useRuntime';
+
+const EMPTY_CATALOGUE: Catalogue = { topics: [], organisations: [], guides: [] };
+
+/** Returns the catalogue on the device, which is empty until the first download. */
+export function useCatalogue(): CatalogueIndex {
+  const catalogue = useStore(useRuntime().stores.catalogue, (state) => state.catalogue);
+  return useMemo(() => buildCatalogueIndex(catalogue ?? EMPTY_CATALOGUE, Platform.OS), [catalogue]);
+}
+
+interface CatalogueStatus {
+  isLoaded: boolean;
+  errorCode: ErrorCode | null;
+  retryLoad(): void;
+}
+
+export function useCatalogueStatus(): CatalogueStatus {
+  const runtime = useRuntime();
+  const isLoaded = useStore(runtime.stores.catalogue, (state) => state.catalogue !== null);
+  const errorCode = useStore(runtime.stores.connection, (state) => state.catalogueErrorCode);
+  return { isLoaded, errorCode, retryLoad: () => retryCatalogue(runtime) };
+}

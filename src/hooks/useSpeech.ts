@@ -1,0 +1,77 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useRuntime } from './useRuntime';
+import { useSetting } from './useSetting';
+
+const START_TIMEOUT_MS = 5_000;
+
+type SpeechStatus = 'idle' | 'starting' | 'speaking' | 'failed';
+
+export interface Speech {
+  isSpeaking: boolean;
+  hasFailed: boolean;
+  toggleSpeech(): void;
+}
+
+/** Speaks `text` on request. Stops when `text` changes, on blur and in the background. */
+export function useSpeech(text: string): Speech {
+  const { device } = useRuntime();
+  const [rate] = useSetting('speechRate');
+  const [status, setStatus] = useState<SpeechStatus>('idle');
+  const isSpeaking = status === 'starting' || status === 'speaking';
+
+  const stopSpeech = useCallback(
+    (nextStatus: 'idle' | 'failed') => {
+      setStatus(nextStatus);
+      device.speechEngine
+        .stopSpeech()
+        .catch((error) => device.logError('Stopping speech failed', error));
+    },
+    [device],
+  );
+
+  function startSpeech(): void {
+    setStatus('starting');
+    device.speechEngine
+      .startSpeech({
+        text,
+        rate,
+        onStart: () => setStatus('speaking'),
+        onEnd: () => setStatus((current) => (current === 'starting' ? 'failed' : 'idle')),
+      })
+      .catch((error) => {
+        device.logError('Starting speech failed', error);
+        setStatus('failed');
+      });
+  }
+
+  useFocusEffect(useCallback(() => () => stopSpeech('idle'), [stopSpeech]));
+
+  useEffect(() => () => stopSpeech('idle'), [stopSpeech, text]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') {
+        stopSpeech('idle');
+      }
+    });
+    return () => subscription.remove();
+  }, [stopSpeech]);
+
+  // The engine reports most failures only by never starting.
+  useEffect(() => {
+    if (status !== 'starting') {
+      return undefined;
+    }
+    const timer = setTimeout(() => stopSpeech('failed'), START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, stopSpeech]);
+
+  return {
+    isSpeaking,
+    hasFailed: status === 'failed',
+    toggleSpeech: isSpeaking ? () => stopSpeech('idle') : startSpeech,
+  };
+}

@@ -1,0 +1,103 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useRuntime } from '../hooks/useRuntime';
+import { AllOrganisationsScreen } from '../screens/AllOrganisationsScreen';
+import { AllStepsScreen } from '../screens/AllStepsScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DoneScreen } from '../screens/DoneScreen';
+import { ExplanationScreen } from '../screens/ExplanationScreen';
+import { GuideOverviewScreen } from '../screens/GuideOverviewScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { InProgressGuidesScreen } from '../screens/InProgressGuidesScreen';
+import { OrganisationScreen } from '../screens/OrganisationScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { SavedGuidesScreen } from '../screens/SavedGuidesScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { StepScreen } from '../screens/StepScreen';
+import { TopicScreen } from '../screens/TopicScreen';
+import { ZoomScreen } from '../screens/ZoomScreen';
+import { useColors } from '../theme';
+import type { RootStackParamList } from '../types/navigation';
+import { createLinkingOptions, getRestoredNavigationState } from './linking';
+import { ScreenContainer } from './ScreenContainer';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const runtime = useRuntime();
+  const { background } = useColors();
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const linking = useMemo(() => createLinkingOptions(runtime.device), [runtime]);
+  const [initialState] = useState(() => getRestoredNavigationState(runtime));
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+
+  // However a session ends, Home explains it.
+  useEffect(
+    () =>
+      runtime.stores.session.subscribe(({ member }, previousState) => {
+        if (member === null && previousState.member !== null && navigationRef.isReady()) {
+          navigationRef.reset({ routes: [{ name: 'Home' }] });
+        }
+      }),
+    [runtime, navigationRef],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      initialState={initialState}
+      theme={theme}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          // Native headers do not follow the app's text size.
+          headerShown: false,
+          // An unsteady scroll must not act as a swipe back.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
+        screenLayout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="AllOrganisations" component={AllOrganisationsScreen} />
+        <Stack.Screen name="Organisation" component={OrganisationScreen} />
+        <Stack.Screen name="InProgressGuides" component={InProgressGuidesScreen} />
+        <Stack.Screen name="SavedGuides" component={SavedGuidesScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="GuideOverview" component={GuideOverviewScreen} />
+        <Stack.Screen name="AllSteps" component={AllStepsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Step" component={StepScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Zoom"
+          component={ZoomScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
+        <Stack.Screen
+          name="Explanation"
+          component={ExplanationScreen}
+          options={{
+            presentation: 'transparentModal',
+            animation: isMotionReduced ? 'none' : 'fade',
+          }}
+        />
+        <Stack.Screen name="Done" component={DoneScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '../components/common/ActionButton';
+import { ScaledText } from '../components/common/ScaledText';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { SurfacePanel } from '../components/common/SurfacePanel';
+import { CompletionBadge } from '../components/guide/CompletionBadge';
+import { FeedbackPanel } from '../components/guide/FeedbackPanel';
+import { SaveAndShareButtons } from '../components/guide/SaveAndShareButtons';
+import { strings } from '../i18n/en';
+import type { ScreenProps } from '../types/navigation';
+
+export function DoneScreen({ navigation, route }: ScreenProps<'Done'>): ReactNode {
+  const { guide } = route.params;
+  const homeButton = (
+    <ActionButton
+      variant="primary"
+      label={strings.done.home}
+      onPress={() => navigation.popTo('Home')}
+    />
+  );
+  return (
+    <ScreenLayout topBar={null} footer={homeButton}>
+      <CompletionBadge />
+      <ScreenTitle title={strings.done.title} isCentred />
+      <ScaledText isCentred>{guide.title}</ScaledText>
+      <SurfacePanel>
+        <ScaledText>{guide.completionText}</ScaledText>
+      </SurfacePanel>
+      <SaveAndShareButtons guide={guide} saveLabel={strings.done.save} />
+      <FeedbackPanel guideId={guide.id} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '../components/common/ActionButton';
+import { BottomSheet } from '../components/common/BottomSheet';
+import { ErrorMessage } from '../components/common/ErrorMessage';
+import { ScaledText } from '../components/common/ScaledText';
+import { LoadingView } from '../components/common/StatusView';
+import { SurfacePanel } from '../components/common/SurfacePanel';
+import { SpeechButton } from '../components/step/SpeechButton';
+import { useExplanation } from '../hooks/useExplanation';
+import { useSpeech } from '../hooks/useSpeech';
+import { useSystemBack } from '../hooks/useSystemBack';
+import { useUsageEvent } from '../hooks/useUsageEvent';
+import { strings } from '../i18n/en';
+import type { ScreenProps } from '../types/navigation';
+
+export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanation'>): ReactNode {
+  const { step, guideVersion } = route.params;
+  const { title, mismatch, mismatchAdvice, close } = strings.explanation;
+  const explanation = useExplanation(step, guideVersion);
+  const [isMismatchReported, setIsMismatchReported] = useState(false);
+  const explanationParagraphs = explanation === null ? [] : [explanation];
+  const paragraphs = isMismatchReported ? mismatchAdvice : explanationParagraphs;
+  const isLoading = paragraphs.length === 0;
+  const speech = useSpeech(paragraphs.join(' '));
+  const eventName = isMismatchReported ? 'screen_mismatch_reported' : 'explanation_opened';
+  useUsageEvent(eventName, step.guideId, step.index);
+  useSystemBack(navigation.goBack);
+
+  return (
+    <BottomSheet
+      title={isMismatchReported ? mismatch : title}
+      closeLabel={close}
+      onClose={navigation.goBack}
+    >
+      <SurfacePanel>
+        {isLoading && <LoadingView />}
+        {paragraphs.map((paragraph) => (
+          <ScaledText key={paragraph} variant="lead">
+            {paragraph}
+          </ScaledText>
+        ))}
+      </SurfacePanel>
+      <SpeechButton speech={speech} disabled={isLoading} />
+      {speech.hasFailed && <ErrorMessage message={strings.speech.failed} />}
+      {!isMismatchReported && (
+        <ActionButton
+          icon="help-circle-outline"
+          label={mismatch}
+          onPress={() => setIsMismatchReported(true)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ActionButton } from '../components/common/ActionButton';
+import { AdaptiveRow } from '../components/common/AdaptiveRow';
+import { ErrorMessage } from '../components/common/ErrorMessage';
+import { IconText } from '../components/common/IconText';
+import { NoticeBanner } from '../components/common/NoticeBanner';
+import { ScaledText } from '../components/common/ScaledText';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { TextField } from '../components/common/TextField';
+import { AskHistory } from '../components/search/AskHistory';
+import { AskResults, KeywordResults } from '../components/search/SearchResults';
+import { UrgentAdvice } from '../components/search/UrgentAdvice';
+import { useAsk } from '../hooks/useAsk';
+import { useGuideSearch } from '../hooks/useGuideSearch';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { strings } from '../i18n/en';
+import { containsCardNumber } from '../utils/cardNumber';
+import { findUrgentAdvice } from '../utils/urgentAdvice';
+
+const MAX_QUERY_LENGTH = 300;
+const LENGTH_WARNING_THRESHOLD = 50;
+
+export function SearchScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const isOnline = useIsOnline();
+  const keywordMatches = useGuideSearch(query);
+  const { isPending, suggestions, errorCode, submitQuery, clearAnswer } = useAsk();
+  const isQueryEmpty = query.trim() === '';
+  const hasCardNumber = containsCardNumber(query) || errorCode === 'card_number_detected';
+  const isOffline = !isOnline || errorCode === 'offline';
+  const remainingLength = MAX_QUERY_LENGTH - query.length;
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    clearAnswer();
+  }
+
+  function askQuery(text: string): void {
+    setQuery(text);
+    Keyboard.dismiss();
+    if (isOnline && text.trim() !== '') {
+      void submitQuery(text);
+    }
+  }
+
+  return (
+    <ScreenLayout>
+      <ScreenTitle title={strings.search.prompt} isCompact />
+      <TextField
+        label={strings.search.prompt}
+        isLabelHidden
+        value={query}
+        onChangeText={changeQuery}
+        onSubmitEditing={() => askQuery(query)}
+        errorMessage={hasCardNumber ? strings.search.cardNumber : null}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="search"
+      />
+      {remainingLength <= LENGTH_WARNING_THRESHOLD && (
+        <ScaledText variant="caption" color="mutedText">
+          {strings.search.remainingLength(remainingLength)}
+        </ScaledText>
+      )}
+      {findUrgentAdvice(query).map((kind) => (
+        <UrgentAdvice key={kind} kind={kind} />
+      ))}
+      <AdaptiveRow>
+        <ActionButton
+          variant="primary"
+          icon="chatbubble-ellipses-outline"
+          label={strings.search.ask}
+          disabled={!isOnline || isQueryEmpty}
+          isBusy={isPending}
+          onPress={() => askQuery(query)}
+        />
+        {!isQueryEmpty && (
+          <ActionButton
+            icon="close-circle"
+            label={strings.search.clear}
+            onPress={() => changeQuery('')}
+          />
+        )}
+      </AdaptiveRow>
+      {isOffline && (
+        <NoticeBanner isAnnounced icon="cloud-offline-outline" text={strings.common.offline} />
+      )}
+      {errorCode && !isOffline && !hasCardNumber && (
+        <ErrorMessage message={strings.search.askFailed} />
+      )}
+      {isQueryEmpty && (
+        <>
+          <ScaledText color="mutedText">{strings.search.hint}</ScaledText>
+          <AskHistory onSelect={askQuery} />
+        </>
+      )}
+      {suggestions && <AskResults suggestions={suggestions} />}
+      {!suggestions && !isQueryEmpty && !hasCardNumber && (
+        <KeywordResults matches={keywordMatches} />
+      )}
+      <IconText icon="medkit-outline" color="mutedText" text={strings.search.emergencyLine} />
+    </ScreenLayout>
+  );
+}

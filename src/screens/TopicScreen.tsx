@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OrganisationList } from '../components/catalogue/OrganisationList';
+import { TopicPicture } from '../components/catalogue/TopicGrid';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useTextScale } from '../hooks/useTextScale';
+import { radii } from '../theme';
+import type { ScreenProps } from '../types/navigation';
+
+export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
+  const { topicId } = route.params;
+  const { topics, organisationEntries } = useCatalogue();
+  const { hasDecoration } = useTextScale();
+  const topic = topics.find((candidate) => candidate.id === topicId);
+  const entries = organisationEntries.filter((entry) => entry.organisation.topicId === topicId);
+
+  const header = topic && (
+    <>
+      {hasDecoration && (
+        <View style={styles.picture}>
+          <TopicPicture topic={topic} />
+        </View>
+      )}
+      <ScreenTitle title={topic.name} />
+    </>
+  );
+  return <OrganisationList header={header} entries={entries} />;
+}
+
+const styles = StyleSheet.create({
+  picture: { overflow: 'hidden', borderRadius: radii.panel },
+});

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLinkingURL } from 'expo-linking';
+import { AccessibilityInfo, Share } from 'react-native';
+
+import { imageStorage } from './imageStorage';
+import { createNetworkMonitor } from './networkMonitor';
+import { createSpeechEngine } from './speechEngine';
+import { tokenStorage } from './tokenStorage';
+import type { DeviceServices } from './types';
+
+export function createDeviceServices(): DeviceServices {
+  const { extra, version = '' } = Constants.expoConfig ?? {};
+  return {
+    config: { apiOrigin: extra?.apiOrigin, linkOrigin: extra?.linkOrigin, appVersion: version },
+    keyValueStorage: AsyncStorage,
+    tokenStorage,
+    imageStorage,
+    speechEngine: createSpeechEngine(),
+    networkMonitor: createNetworkMonitor(),
+    getFontScale: (window) => window.fontScale,
+    getLaunchUrl: getLinkingURL,
+    // Android ignores `url`, so a link must be part of `message`.
+    shareText: (message) => Share.share({ message }),
+    setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+    setAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    logError: console.warn,
+  };
+}

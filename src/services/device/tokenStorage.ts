@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from './types';
+
+const TOKEN_KEY = 'sessionToken';
+// With the default accessibility, reads throw while an iPhone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStorage: TokenStorage = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

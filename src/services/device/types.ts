@@ -1,0 +1,63 @@
+import type { AxiosAdapter } from 'axios';
+import type { HostInstance, ScaledSize } from 'react-native';
+
+import type { SpeechRate } from '../../types/api';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface ImageStorage {
+  listFileNames(): Promise<string[]>;
+  /** Stores the whole file, or rejects and stores nothing. */
+  downloadFile(url: string, fileName: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
+  /** The result must not be persisted: an iOS app update moves the directory. */
+  getFileUri(fileName: string): string;
+}
+
+export interface Utterance {
+  text: string;
+  rate: SpeechRate;
+  onStart(): void;
+  onEnd(): void;
+}
+
+export interface SpeechEngine {
+  /** Replaces any current utterance. A replaced or stopped utterance gets no further callback. */
+  startSpeech(utterance: Utterance): Promise<void>;
+  stopSpeech(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+  refreshStatus(): Promise<unknown>;
+}
+
+/** The capabilities that a browser or a test cannot supply. The entry point passes them in. */
+export interface DeviceServices {
+  config: { apiOrigin: string; linkOrigin: string; appVersion: string };
+  httpAdapter?: AxiosAdapter;
+  keyValueStorage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  imageStorage: ImageStorage;
+  speechEngine: SpeechEngine;
+  networkMonitor: NetworkMonitor;
+  getFontScale(window: ScaledSize): number;
+  getLaunchUrl(): string | null;
+  shareText(message: string): Promise<unknown>;
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+  setAccessibilityFocus(element: HostInstance): void;
+  /** Records a failure that the app recovers from. */
+  logError(message: string, error: unknown): void;
+}
