@@ -60,6 +60,8 @@ exampleQueries:
   - I think my card has been cloned
   - Whoever finds my contactless card could spend my money
   - The machine swallowed my card and I want it made safe
+  - Somebody has taken my card from my bag
+  - I think a stranger took my card at the till
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

@@ -34,11 +34,10 @@ exampleQueries:
   - Who gives out the cards for free travel
   - apply bus pass
   - older person’s bus pass
-  - Freedom Pass
+  - My friend in London has a Freedom Pass and I would like the same
   - National Entitlement Card
   - 60+ SmartPass
   - concessionary travel card
-  - senior bus pass
   - How do I apply for a free bus pass
   - Am I eligible for a bus pass
   - When do I qualify for free bus travel

@@ -21,7 +21,14 @@ keywords:
   - how to get there
   - bus number
   - last bus
+  - nearest
+  - by bus
 exampleQueries:
+  - Where is the nearest supermarket
+  - Find the closest chemist on the map
+  - Is there a cafe nearby and how far is it
+  - How far is it to the nearest library
+  - Can I walk there or is it better by bus
   - Which bus goes to the hospital
   - When is the next bus into town
   - How do I get to my friend’s house without a car
@@ -58,6 +65,9 @@ exampleQueries:
   - I would like the map to show me which stop to use
   - I need directions to the market on public transport
   - I have to get over to Leeds by bus or local train
+  - Will a bus take me to the museum
+  - Can I reach the garden centre by bus
+  - Which direction is the town hall from here
 sourceReferences:
   - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
   - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations

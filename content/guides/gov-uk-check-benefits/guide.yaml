@@ -34,7 +34,7 @@ exampleQueries:
   - What benefits can a pensioner get
   - Money is tight since my wife died
   - Could I get attendance allowance
-  - Pension Credit eligibility
+  - Would we be eligible for Pension Credit
   - benefits checker
   - Winter Fuel Payment
   - Housing Benefit

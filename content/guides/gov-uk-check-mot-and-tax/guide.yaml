@@ -21,8 +21,9 @@ keywords:
   - taxed
   - road fund licence
   - vehicle check
+  - vehicle details
+  - vehicle enquiry
 exampleQueries:
-  - When is my MOT due
   - Is my car taxed
   - I can’t find my MOT certificate
   - There is no tax disc now so how do I know when it runs out
@@ -36,7 +37,6 @@ exampleQueries:
   - check car tax
   - MOT expiry date
   - DVLA vehicle enquiry
-  - road tax due
   - vehicle excise duty
   - SORN status
   - How do I check if my car has an MOT
@@ -58,6 +58,9 @@ exampleQueries:
   - I need to know if the road fund licence on the camper is up
   - My motorbike must be due its yearly test
   - Nothing has come from Swansea about the car tax
+  - What information does the DVLA hold on this car
+  - Look up the history of a used car
+  - Find the details of a vehicle from its registration
 sourceReferences:
   - https://www.gov.uk/check-mot-status
   - https://www.gov.uk/check-vehicle-tax

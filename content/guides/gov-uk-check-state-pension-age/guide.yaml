@@ -32,12 +32,9 @@ exampleQueries:
   - Is it 66 or 67 for me
   - Work out my retirement date
   - State Pension age
-  - retirement age
-  - pension age calculator
+  - Is there a calculator that shows when my pension starts
   - pension start date
   - women’s pension age
-  - old age pension
-  - What is my State Pension age
   - When can I claim my State Pension
   - At what age can I retire
   - What year will I reach pension age

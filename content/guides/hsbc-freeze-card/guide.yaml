@@ -58,6 +58,8 @@ exampleQueries:
   - I think my card has been cloned
   - Whoever finds my contactless card could spend my money
   - The machine swallowed my card and I want it made safe
+  - My card was taken while I was out
+  - Put a hold on my card for now
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
   - https://www.hsbc.co.uk/help/card-support/block-unblock/

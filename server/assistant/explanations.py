@@ -1,0 +1,52 @@
+import logging
+from uuid import UUID
+
+from django.db.models import F, QuerySet
+from django.utils import timezone
+
+from assistant.interface import AssistantError, get_assistant
+from assistant.models import Explanation
+from assistant.rewording import is_safe_rewording
+from catalogue.models import GuideStatus, Step
+from config.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
+
+
+def get_published_steps() -> QuerySet[Step]:
+    return Step.objects.filter(guide__status=GuideStatus.PUBLISHED).select_related("guide")
+
+
+def get_current_explanations() -> QuerySet[Explanation]:
+    return Explanation.objects.filter(
+        guide_version=F("step__guide__version"), step_text=F("step__text")
+    )
+
+
+def explain_step(*, step_id: UUID, guide_version: int) -> str | None:
+    """Returns the cached or a new rewording. None tells the app to show the step's altText."""
+    step = get_published_steps().filter(pk=step_id).first()
+    if step is None:
+        raise ApiError(ErrorCode.STEP_NOT_FOUND, "No step of a published guide has stepId.")
+    if step.password_warning or step.guide.version != guide_version:
+        return None
+    if explanation := get_current_explanations().filter(step=step).first():
+        return explanation.text or None
+    try:
+        return generate_explanation(step)
+    except AssistantError as error:
+        logger.warning("Explanation for step_id=%s failed: %s", step_id, error)
+        return None
+
+
+def generate_explanation(step: Step) -> str | None:
+    rewording = get_assistant().explain_step(step.text)
+    if rewording is None:
+        return None
+    text = rewording if is_safe_rewording(step.text, rewording) else ""
+    Explanation.objects.update_or_create(
+        step=step,
+        guide_version=step.guide.version,
+        defaults={"step_text": step.text, "text": text, "created_at": timezone.now()},
+    )
+    return text or None

@@ -1,0 +1,117 @@
+# British everyday wording. Each phrase is replaced by its key, in queries and guides alike.
+# Phrases are stemmed first, so one entry also covers its plural and regular tenses.
+
+# Banking
+lost:
+  [
+    lose,
+    mislaid,
+    mislay,
+    misplace,
+    missing,
+    cant find,
+    cannot find,
+    can not find,
+    disappear,
+    vanish,
+  ]
+stolen: [steal, stole, pinch, nicked, pickpocket, robbed, mugged, theft, thief]
+purse: [wallet, handbag]
+freeze: [frozen, froze, suspend, deactivate]
+card: [visa, mastercard]
+pay in: [paid in, deposit, pay into]
+pay: [paid, payment, settle]
+direct debit: [dd, directdebit]
+pin: [pin number, pin code, four digit, 4 digit, four numbers, 4 numbers]
+cash machine: [cashpoint, cash point, atm, hole in the wall]
+forget:
+  [forgot, forgotten, cant remember, cannot remember, dont remember, cant recall, slipped my mind]
+natwest: [nat west, national westminster]
+
+# Health
+doctor: [gp, gps, dr, doc, surgery, health centre, medical centre]
+appointment: [appt, consultation]
+medicine:
+  [medication, meds, pill, tablets, inhaler, eye drops, ointment, statin, painkiller, insulin]
+unwell:
+  [
+    ill,
+    poorly,
+    sick,
+    not well,
+    dont feel well,
+    not feeling well,
+    under the weather,
+    off colour,
+    out of sorts,
+  ]
+symptom: [cough, rash, headache, swollen, swelling, lump, diarrhoea, vomit, wheezy, infection]
+nhs number: [nhs no]
+cancel: [call off, cant make, cannot make, cant attend, cannot attend]
+pain: [ache, hurt, sore]
+x ray: [xray]
+log in: [login, logon, log on, log into, sign in, sign into, sign on]
+
+# Council and government
+bin: [dustbin, wheelie bin, rubbish, garbage, trash, binmen, binman, dustmen, dustman, dustcart]
+council tax: [poll tax]
+pensioner: [oap, senior citizen, elderly, older person, old person, older people]
+pothole: [pot hole, hole in the road, crater]
+pavement: [footpath, paving, kerb]
+street light: [streetlight, lamp post, lamppost, street lamp]
+car: [vehicle, motor, van]
+mot: [m o t]
+details: [info, information]
+registration: [reg, numberplate, number plate, licence plate]
+
+# Travel
+directions:
+  [
+    how do i get to,
+    how can i get to,
+    how do we get to,
+    how do you get to,
+    how to get to,
+    way to get to,
+    get there,
+    get me to,
+    find my way,
+    navigate,
+  ]
+nearest: [closest, nearby, near me, near here]
+by bus: [on the bus, take the bus, take a bus, catch a bus, catch the bus]
+walk: [on foot, by foot]
+tube: [underground, subway, metro]
+railcard: [rail card, railway card, train card]
+train: [railway, rail]
+expire: [expiry, out of date, lapse]
+
+# Phones
+phone: [mobile, telephone, smartphone, handset]
+iphone: [i phone, apple phone, ipad]
+android: [samsung, galaxy, pixel, motorola, doro, nokia, huawei]
+whatsapp: [whats app, watsapp, wats app, whatsap, wotsapp]
+wifi: [wi fi, wireless, broadband]
+bigger: [larger, enlarge, magnify]
+small: [tiny]
+writing: [print, font, typeface]
+glasses: [specs, spectacles]
+photo: [photograph, picture, pic, snap, selfie]
+scam: [scammer, con, fraud, fake, bogus, dodgy, phishing, spam, suspicious, fishy]
+nuisance: [pester, harass, unwanted, cold call, cold caller, sick of]
+loud: [louder, volume]
+install: [download]
+family:
+  [
+    son,
+    daughter,
+    grandson,
+    granddaughter,
+    grandchildren,
+    grandchild,
+    grandkids,
+    sister,
+    brother,
+    niece,
+    nephew,
+  ]

@@ -1,0 +1,74 @@
+"""Converts text to search terms: stemmed, with synonyms unified and stop words removed."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+from functools import lru_cache
+from pathlib import Path
+
+import snowballstemmer
+from ruamel.yaml import YAML
+
+DATA_DIRECTORY = Path(__file__).parent
+STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
+
+
+def split_words(text: str) -> list[str]:
+    ascii_text = re.sub(r"['’\u0300-\u036f]", "", unicodedata.normalize("NFKD", text).lower())
+    return re.findall(r"[a-z0-9]+", ascii_text)
+
+
+@lru_cache(maxsize=20_000)
+def stem_word(word: str) -> str:
+    # A stemmer is not thread-safe, and is cheap to create.
+    return str(snowballstemmer.stemmer("english").stemWord(word))
+
+
+def stem_words(words: Sequence[str]) -> tuple[str, ...]:
+    return tuple(map(stem_word, words))
+
+
+def load_synonyms() -> dict[tuple[str, ...], str]:
+    """Maps each stemmed phrase, including the key itself, to the term that replaces it."""
+    phrases_by_key = YAML(typ="base").load(DATA_DIRECTORY / "synonyms.yaml")
+    return {
+        stem_words(split_words(phrase)): key
+        for key, phrases in phrases_by_key.items()
+        for phrase in [key, *phrases]
+    }
+
+
+SYNONYMS = load_synonyms()
+MAX_PHRASE_LENGTH = max(map(len, SYNONYMS))
+
+
+def extract_terms(words: Sequence[str]) -> list[str]:
+    stems = stem_words(words)
+    terms = []
+    index = 0
+    while index < len(stems):
+        phrases = (stems[index : index + length] for length in range(MAX_PHRASE_LENGTH, 0, -1))
+        if phrase := next((phrase for phrase in phrases if phrase in SYNONYMS), None):
+            terms.append(SYNONYMS[phrase])
+            index += len(phrase)
+            continue
+        if words[index] not in STOP_WORDS:
+            terms.append(stems[index])
+        index += 1
+    return terms
+
+
+def parse_terms(text: str) -> list[str]:
+    return extract_terms(split_words(text))
+
+
+def load_other_subjects() -> set[frozenset[str]]:
+    phrases_by_topic = YAML(typ="base").load(DATA_DIRECTORY / "other_subjects.yaml")
+    return {
+        frozenset(parse_terms(phrase))
+        for phrases in phrases_by_topic.values()
+        for phrase in phrases
+    }
+
+
+OTHER_SUBJECTS = load_other_subjects()

@@ -1,0 +1,32 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from assistant.interface import GuideSuggestion
+from catalogue.models import MAX_GUIDE_VERSION
+
+MAX_QUERY_LENGTH = 300
+
+
+class QuerySerializer(serializers.Serializer[Any]):
+    text = serializers.CharField(max_length=MAX_QUERY_LENGTH)
+
+
+class GuideSuggestionSerializer(serializers.Serializer[GuideSuggestion]):
+    guideId = serializers.UUIDField(source="guide_id")
+    reason = serializers.CharField()
+
+
+class SuggestionListSerializer(serializers.Serializer[Any]):
+    suggestions = GuideSuggestionSerializer(many=True)
+
+
+class StepReferenceSerializer(serializers.Serializer[Any]):
+    stepId = serializers.UUIDField(source="step_id")
+    guideVersion = serializers.IntegerField(
+        source="guide_version", min_value=1, max_value=MAX_GUIDE_VERSION
+    )
+
+
+class ExplanationSerializer(serializers.Serializer[Any]):
+    text = serializers.CharField(allow_null=True)

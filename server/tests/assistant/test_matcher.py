@@ -1,0 +1,80 @@
+import pytest
+
+from catalogue.models import Guide
+from tests.factories import GuideFactory
+
+
+@pytest.fixture(autouse=True)
+def guides(db):
+    for slug, name in [("barclays", "Barclays"), ("scotland", "Bank of Scotland")]:
+        GuideFactory(
+            slug=slug,
+            title="Freeze a lost card",
+            organisation__name=name,
+            keywords=["bank card", "purse"],
+        )
+    GuideFactory(slug="bins", title="Find your bin day", keywords=["garbage", "recycling"])
+    GuideFactory(slug="car", title="Check a car", keywords=["road tax"])
+    GuideFactory(
+        slug="railcard",
+        title="Renew a Railcard",
+        keywords=["renew"],
+        example_queries=["time to renew", "renewing it", "cheap fares", "no more cheap fares"],
+    )
+
+
+def fetch_suggested_slugs(client, text):
+    suggestions = client.post("/ask", {"text": text}).json()["suggestions"]
+    return sorted(Guide.objects.get(pk=suggestion["guideId"]).slug for suggestion in suggestions)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_slug"),
+    [
+        pytest.param("recycling", "bins", id="keyword"),
+        pytest.param("what can be recycled", "bins", id="stem"),
+        pytest.param("the dustmen", "bins", id="synonym"),
+        pytest.param("recylcing", "bins", id="misspelling"),
+        pytest.param("roadtax", "car", id="joined words"),
+        pytest.param("I want cheap fares", "railcard", id="example query"),
+    ],
+)
+def test_suggests_matching_guide(api_client, text, expected_slug):
+    assert fetch_suggested_slugs(api_client, text) == [expected_slug]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("how long to boil an egg", id="unrelated"),
+        pytest.param("what a lovely sunny day in the garden", id="one incidental term"),
+        pytest.param("renew my passport", id="other subject"),
+        pytest.param("garage", id="English word near a keyword"),
+        pytest.param("can you help me please", id="only stop words"),
+        pytest.param("🙂", id="no words"),
+    ],
+)
+def test_suggests_nothing_on_weak_evidence(api_client, text):
+    assert fetch_suggested_slugs(api_client, text) == []
+
+
+def test_named_organisation_wins(api_client):
+    assert fetch_suggested_slugs(api_client, "lost my Barclays card") == ["barclays"]
+
+
+def test_common_word_in_organisation_name_selects_no_organisation(api_client):
+    assert fetch_suggested_slugs(api_client, "lost my bank card") == ["barclays", "scotland"]
+
+
+def test_other_subject_matches_guide_that_has_it_as_keyword(api_client):
+    GuideFactory(slug="passport", title="Apply for a passport", keywords=["passport"])
+
+    assert "passport" in fetch_suggested_slugs(api_client, "my passport")
+
+
+def test_edit_applies_to_next_query(api_client):
+    fetch_suggested_slugs(api_client, "compost")
+
+    Guide.objects.filter(slug="bins").update(keywords=["compost"])
+
+    assert fetch_suggested_slugs(api_client, "compost") == ["bins"]

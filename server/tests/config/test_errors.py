@@ -1,0 +1,51 @@
+import pytest
+from django.db import OperationalError, connection
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "{",
+        "null",
+        "[]",
+        b"\xff",
+        pytest.param("[" * 5000, id="deep nesting"),
+        pytest.param('{"statsEnabled": ' + "9" * 5000 + "}", id="huge number"),
+        '{"statsEnabled": []}',
+        '{"textBoost": "\\ud83d"}',
+        '{"textBoost": "\\u0000"}',
+    ],
+)
+def test_malformed_body_is_validation_error(member_client, body):
+    response = member_client.patch("/account", body, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "validation_error")
+
+
+def test_oversized_body_is_413(api_client):
+    response = api_client.post("/ask", {"text": "a" * 17_000})
+
+    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize("path", ["/saved/not-an-id", "/guides/%00", "/catalogue/"])
+def test_malformed_path_is_json_404(member_client, path):
+    assert member_client.put(path).json()["code"] == "not_found"
+
+
+def test_wrong_method_is_json_405(api_client):
+    assert api_client.post("/catalogue").json()["code"] == "method_not_allowed"
+
+
+def test_health_is_200(api_client):
+    assert api_client.get("/health").status_code == 200
+
+
+def test_health_is_503_without_database(api_client):
+    def fail_query(*arguments):
+        raise OperationalError("connection refused")
+
+    with connection.execute_wrapper(fail_query):
+        response = api_client.get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

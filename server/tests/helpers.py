@@ -1,0 +1,61 @@
+import secrets
+import threading
+from concurrent.futures import ThreadPoolExecutor
+
+from django.db import connection
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from accounts.sign_in import create_session
+
+PHONE_E164 = "+447700900123"
+PRODUCTION_ENVIRONMENT = {
+    "SECRET_KEY": secrets.token_urlsafe(50),
+    "ALLOWED_HOSTS": "tapalong.example",
+    "DATABASE_URL": "postgres:///unused",
+    "REDIS_URL": "redis://localhost",
+    "KANNEL_URL": "http://localhost:13013/cgi-bin/sendsms",
+    "KANNEL_USERNAME": "tapalong",
+    "KANNEL_PASSWORD": "secret",
+    "OPERATOR_NAME": "Example Trust",
+    "OPERATOR_CONTACT": "privacy@tapalong.example",
+}
+
+
+def request_code(phone_e164=PHONE_E164, **options):
+    return APIClient().post("/auth/code", {"phoneE164": phone_e164}, **options)
+
+
+def verify_code(code, phone_e164=PHONE_E164):
+    return APIClient().post("/auth/verify", {"phoneE164": phone_e164, "code": code})
+
+
+def build_member_client(member):
+    token, _ = create_session(member.phone_e164)
+    return APIClient(headers={"Authorization": f"Bearer {token}"})
+
+
+def put_progress(client, guide, **overrides):
+    body = {
+        "guideVersion": guide.version,
+        "currentStep": 1,
+        "state": "in_progress",
+        "updatedAt": timezone.now(),
+    }
+    return client.put(f"/progress/{guide.pk}", body | overrides)
+
+
+def run_concurrently(functions):
+    """Calls each function at the same moment on its own thread and database connection."""
+    barrier = threading.Barrier(len(functions))
+
+    def run_function(function):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return function()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))

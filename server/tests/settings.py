@@ -1,0 +1,8 @@
+from dev.settings import *
+
+ROOT_URLCONF = "config.urls"
+SMS_GATEWAY_CLASS = "tests.fakes.FakeSmsGateway"
+SMS_HOURLY_LIMIT_PER_ADDRESS = 120
+ASSISTANT_CLASS = "assistant.matcher.assistant.MatcherAssistant"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"
