@@ -24,7 +24,9 @@ export function DoneScreen({ navigation, route }: ScreenProps<'Done'>): ReactNod
     <ScreenLayout topBar={null} footer={homeButton}>
       <CompletionBadge />
       <ScreenTitle title={strings.done.title} isCentred />
-      <ScaledText isCentred>{guide.title}</ScaledText>
+      <ScaledText variant="label" weight="regular" isCentred>
+        {guide.title}
+      </ScaledText>
       <SurfacePanel>
         <ScaledText>{guide.completionText}</ScaledText>
       </SurfacePanel>

@@ -9,7 +9,7 @@ export type FontWeight = keyof typeof fontFamilies;
 export interface TextVariant {
   baseSize: number;
   weight: FontWeight;
-  /** Selects the size ceiling. Control labels and headings are `label`. */
+  /** Selects the size ceiling. Control labels, headings and notices are `label`. */
   kind: 'reading' | 'label';
 }
 

@@ -57,7 +57,8 @@ export function ActionButton({
         isCentred
         style={iconPosition === 'top' ? styles.labelBelowIcon : styles.label}
       >
-        {label}
+        {/* Breaking before the last word gives a row of such buttons the same line count. */}
+        {iconPosition === 'top' ? label.replace(/ (?=\S+$)/, '\n') : label}
       </ScaledText>
     </TouchTarget>
   );

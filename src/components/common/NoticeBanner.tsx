@@ -34,9 +34,9 @@ export function NoticeBanner({
     <View style={[styles.banner, colorStyle]}>
       <View style={styles.row}>
         <ScaledIcon name={icon} color={color} />
-        <ScaledText variant="caption" color={color} style={styles.text}>
+        <ScaledText variant="detail" color={color} style={styles.text}>
           {title !== '' && (
-            <ScaledText variant="caption" color={color} weight="bold">
+            <ScaledText variant="detail" color={color} weight="bold">
               {title}{' '}
             </ScaledText>
           )}

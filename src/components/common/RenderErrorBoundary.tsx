@@ -20,10 +20,11 @@ export class RenderErrorBoundary extends Component<PropsWithChildren, BoundarySt
     if (!this.state.hasError) {
       return this.props.children;
     }
-    const retryButton = <RetryButton onPress={() => this.setState({ hasError: false })} />;
     return (
-      <ScreenLayout topBar={null} footer={retryButton}>
-        <StatusView {...getErrorStatus('server_error')} />
+      <ScreenLayout topBar={null}>
+        <StatusView {...getErrorStatus('server_error')}>
+          <RetryButton onPress={() => this.setState({ hasError: false })} />
+        </StatusView>
       </ScreenLayout>
     );
   }

@@ -35,6 +35,7 @@ export function ScaledText({
     fontFamily: fontFamilies[weight ?? textVariants[variant].weight],
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+    minWidth: 0,
     textAlign: isCentred ? 'center' : 'left',
   } as const;
   return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;

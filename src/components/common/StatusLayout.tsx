@@ -17,8 +17,8 @@ export function StatusLayout(status: Status): ReactNode {
     />
   );
   return (
-    <ScreenLayout footer={homeButton}>
-      <StatusView {...status} />
+    <ScreenLayout>
+      <StatusView {...status}>{homeButton}</StatusView>
     </ScreenLayout>
   );
 }

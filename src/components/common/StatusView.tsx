@@ -42,7 +42,7 @@ export function StatusView({
         {title}
       </ScaledText>
       <ScaledText isCentred>{message}</ScaledText>
-      {children}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
+  action: { marginTop: spacing.md },
   badge: { alignSelf: 'center', padding: 28, borderRadius: radii.pill },
 });

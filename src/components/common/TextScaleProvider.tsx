@@ -24,7 +24,7 @@ export function TextScaleProvider({ children }: PropsWithChildren): ReactNode {
     return {
       systemScale,
       textBoost,
-      windowShortSide: Math.min(window.width, window.height),
+      windowShortSide: Math.min(window.width, window.height, sizes.maxContentWidth),
       isStacked: scaledWidth < MIN_ROW_WIDTH,
       hasDecoration: scaledWidth >= MIN_DECORATED_WIDTH,
     };

@@ -14,8 +14,14 @@ export function GuideStatusLayout({ errorCode, retryLoad }: GuideRequest): React
     return <StatusLayout icon="book-outline" title={unavailableTitle} message={unavailable} />;
   }
   return (
-    <ScreenLayout footer={errorCode && <RetryButton onPress={retryLoad} />}>
-      {errorCode ? <StatusView {...getErrorStatus(errorCode)} /> : <LoadingView />}
+    <ScreenLayout>
+      {errorCode ? (
+        <StatusView {...getErrorStatus(errorCode)}>
+          <RetryButton onPress={retryLoad} />
+        </StatusView>
+      ) : (
+        <LoadingView />
+      )}
     </ScreenLayout>
   );
 }

@@ -23,7 +23,7 @@ export function MemberGuideList<GuideRecord extends { guideId: string }>({
   }
   return (
     <ListLayout
-      header={<ScreenTitle title={title} />}
+      header={<ScreenTitle title={title} isCompact />}
       items={records}
       getKey={(record) => record.guideId}
       renderItem={(record) => (

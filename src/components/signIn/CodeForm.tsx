@@ -67,16 +67,16 @@ export function CodeForm({ attempt, onSignedIn }: CodeFormProps): ReactNode {
       />
       <NoticeBanner icon="chatbubble-outline" text={strings.signIn.codeAssurance} />
       <ActionButton
+        label={strings.signIn.changeNumber}
+        onPress={() => clearSignInAttempt(runtime)}
+      />
+      <ActionButton
         label={strings.signIn.resend}
         disabled={remainingSeconds > 0}
         isBusy={resend.isPending}
         onPress={resendCode}
       />
       {resendErrorMessage !== null && <ErrorMessage message={resendErrorMessage} />}
-      <ActionButton
-        label={strings.signIn.changeNumber}
-        onPress={() => clearSignInAttempt(runtime)}
-      />
       {remainingSeconds > 0 && (
         <ScaledText variant="caption" color="mutedText" isCentred>
           {strings.signIn.resendCountdown(remainingSeconds)}

@@ -1,0 +1,134 @@
+import {
+  fetchJson,
+  finishGuide,
+  generatePhoneNumber,
+  getButton,
+  getVisibleText,
+  pressButtons,
+  pressControl,
+  submitPhoneNumber,
+  submitReceivedCode,
+} from './app';
+import { API_ORIGIN } from './origins';
+
+async function addMemberGuides(page) {
+  const token = await page.evaluate(() => localStorage.getItem('previewToken'));
+  const headers = { Authorization: `Bearer ${token}` };
+  const data = { guideVersion: 1, currentStep: 2, state: 'in_progress', updatedAt: new Date() };
+  const { guides } = await fetchJson('/catalogue');
+  for (const { id } of guides.filter(({ topicId }) => topicId === 'health').slice(0, 4)) {
+    await page.request.put(`${API_ORIGIN}/saved/${id}`, { headers });
+    await page.request.put(`${API_ORIGIN}/progress/${id}`, { headers, data });
+  }
+}
+
+async function tourSearch(page, visitState) {
+  await pressButtons(page, 'What do you need help with?');
+  await page.getByRole('textbox').fill('a man told me to move my money');
+  await visitState('search-urgent-advice', 'Call 159');
+  await page.getByRole('textbox').fill('knitting patterns');
+  await pressButtons(page, 'Ask');
+  await visitState('ask-no-match', "I couldn't find a guide");
+  await page.getByRole('textbox').fill('I want to see a doctor');
+  await pressButtons(page, 'Ask');
+  await visitState('ask-suggestions', 'These may help');
+  await pressButtons(page, 'Clear');
+  await visitState('search-history', 'Your recent questions');
+  await pressButtons(page, 'Back');
+}
+
+async function tourBrowsing(page, visitState) {
+  await pressButtons(page, /^See all \d+ organisations/);
+  await visitState('all-organisations', 'Organisations');
+  await pressButtons(page, 'Back', 'Banking');
+  await visitState('topic', 'Barclays');
+  await pressButtons(page, /^Barclays/);
+  await visitState('organisation', 'We are not Barclays');
+  await page.context().setOffline(true);
+  await pressButtons(page, /^Freeze a lost card/);
+  await visitState('guide-offline', "You're offline");
+  await page.context().setOffline(false);
+  await visitState('overview', 'What you need');
+}
+
+async function tourSignIn(page, visitState) {
+  const phoneNumber = generatePhoneNumber();
+  await pressButtons(page, 'Start');
+  await submitPhoneNumber(page, '0161 555 0000');
+  await visitState('sign-in-number', 'starting 07');
+  await submitPhoneNumber(page, phoneNumber);
+  await visitState('sign-in-code', 'Enter your code');
+  await submitReceivedCode(page, phoneNumber);
+}
+
+async function tourGuide(page, visitState) {
+  await visitState('step-password-warning', 'Step 1 of');
+  await pressButtons(page, 'Continue', 'Continue', 'Continue');
+  await visitState('step', 'Step 4 of');
+  await pressButtons(page, /Enlarge$/);
+  await visitState('zoom', 'Bigger');
+  await pressButtons(page, 'Close', 'Explain differently');
+  await getVisibleText(page, 'Just a moment').waitFor({ state: 'detached' });
+  await visitState('explanation', 'Another way to say it');
+  await pressButtons(page, 'My screen looks different');
+  await visitState('screen-mismatch', 'safe to stop');
+  await pressButtons(page, 'Back to the step');
+  await finishGuide(page);
+  await pressButtons(page, 'Yes');
+  await visitState('done', 'You finished');
+}
+
+async function tourMemberLists(page, visitState) {
+  await visitState('home-member', 'Works offline');
+  await pressButtons(page, 'See all 4 started guides');
+  await visitState('in-progress-guides', 'Step 2 of');
+  await pressButtons(page, 'Back', 'See all 4 saved guides');
+  await visitState('saved-guides', 'Saved guides');
+  await pressButtons(page, /^Check your symptoms/, 'Read all the steps');
+  await visitState('all-steps', 'Step 1 of');
+  await pressButtons(page, 'Back', 'Start again');
+  await visitState('step-link', 'Open the website');
+  await pressButtons(page, 'Stop for now');
+}
+
+async function tourSettings(page, visitState) {
+  await pressButtons(page, 'Settings');
+  await visitState('settings', 'Text size');
+  await pressButtons(page, 'Privacy notice');
+  await visitState('privacy', 'Tapalong is run by');
+  await pressButtons(page, 'Back', 'Close my account', 'Close my account');
+  await visitState('delete-account', 'Please type the word CLOSE');
+  await page.getByRole('textbox').fill('CLOSE');
+  await pressButtons(page, 'Close my account');
+  await visitState('home-account-closed', 'Your account is closed');
+}
+
+/** Visits every screen and its main states, and calls `inspectState` with the name of each. */
+export async function tourScreens(page, { fontScale = 1, textBoost = 'Off' }, inspectState) {
+  async function visitState(stateName, expectedText) {
+    await getVisibleText(page, expectedText).first().waitFor();
+    await inspectState(stateName);
+  }
+
+  await page.route('**/catalogue', (route) => route.abort());
+  await page.goto(`/?fontScale=${fontScale}`);
+  await pressButtons(page, 'Settings');
+  await pressControl(page.getByRole('radio', { name: textBoost, exact: true }));
+  await pressButtons(page, 'Back');
+  await visitState('home-offline', "You're offline");
+  await page.unrouteAll();
+
+  await page.goto(`/g/unknown?fontScale=${fontScale}`);
+  await visitState('guide-unavailable', 'no longer available');
+  await pressControl(getButton(page, 'Home'));
+  await visitState('home', 'Topics');
+
+  await tourSearch(page, visitState);
+  await tourBrowsing(page, visitState);
+  await tourSignIn(page, visitState);
+  await tourGuide(page, visitState);
+  await addMemberGuides(page);
+  await page.goto(`/?fontScale=${fontScale}`);
+  await tourMemberLists(page, visitState);
+  await tourSettings(page, visitState);
+}

@@ -1,0 +1,41 @@
+import { defineConfig } from '@playwright/test';
+
+import { API_ORIGIN, API_PORT, PREVIEW_ORIGIN, PREVIEW_PORT } from './e2e/support/origins';
+import { findChromiumPath } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/buildPreview.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 240_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    baseURL: PREVIEW_ORIGIN,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromiumPath() },
+    screenshot: 'only-on-failure',
+  },
+  webServer: [
+    {
+      command: 'poetry -C server run python -m dev.run_server --e2e',
+      env: { API_HOST: '127.0.0.1', API_PORT },
+      url: `${API_ORIGIN}/health`,
+      timeout: 180_000,
+    },
+    {
+      command: `expo start dev/preview --web --localhost --no-dev --minify --port ${PREVIEW_PORT}`,
+      env: {
+        BROWSER: 'none',
+        EXPO_PUBLIC_API_PORT: API_PORT,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
+      url: PREVIEW_ORIGIN,
+      timeout: 180_000,
+    },
+  ],
+});
