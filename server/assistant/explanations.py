@@ -1,4 +1,5 @@
 import logging
+from functools import lru_cache
 from uuid import UUID
 
 from django.db.models import F, QuerySet
@@ -8,9 +9,12 @@ from assistant.interface import AssistantError, get_assistant
 from assistant.models import Explanation
 from assistant.rewording import is_safe_rewording
 from catalogue.models import GuideStatus, Step
+from catalogue.selectors import get_content_revision
 from config.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
+
+MAX_CACHED_STEP_COUNT = 1000
 
 
 def get_published_steps() -> QuerySet[Step]:
@@ -23,14 +27,21 @@ def get_current_explanations() -> QuerySet[Explanation]:
     )
 
 
+@lru_cache(maxsize=MAX_CACHED_STEP_COUNT)
+def find_published_step(revision: UUID | None, step_id: UUID) -> Step | None:
+    """`revision` is part of the cache key."""
+    return get_published_steps().filter(pk=step_id).first()
+
+
 def explain_step(*, step_id: UUID, guide_version: int) -> str | None:
     """Returns the cached or a new rewording. None tells the app to show the step's altText."""
-    step = get_published_steps().filter(pk=step_id).first()
+    step = find_published_step(get_content_revision(), step_id)
     if step is None:
         raise ApiError(ErrorCode.STEP_NOT_FOUND, "No step of a published guide has stepId.")
     if step.password_warning or step.guide.version != guide_version:
         return None
-    if explanation := get_current_explanations().filter(step=step).first():
+    cache_key = {"step": step, "guide_version": guide_version, "step_text": step.text}
+    if explanation := Explanation.objects.filter(**cache_key).first():
         return explanation.text or None
     try:
         return generate_explanation(step)

@@ -3,7 +3,7 @@ import re
 import unicodedata
 
 from assistant.interface import MAX_SUGGESTION_COUNT, AssistantError, GuideSuggestion, get_assistant
-from catalogue.selectors import get_published_guides
+from catalogue.selectors import get_published_guides_by_id
 from config.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
@@ -28,7 +28,7 @@ def suggest_guides(query: str) -> list[GuideSuggestion]:
         logger.warning("Guide suggestion failed: %s", error)
         raise ApiError(ErrorCode.ASSISTANT_UNAVAILABLE, "The assistant failed.") from error
 
-    published_ids = {str(pk) for pk in get_published_guides().values_list("pk", flat=True)}
+    published_ids = {str(pk) for pk in get_published_guides_by_id()}
     suggestions_by_guide_id = {
         suggestion.guide_id: suggestion
         for suggestion in suggestions

@@ -7,10 +7,8 @@ from dataclasses import dataclass
 from functools import lru_cache
 from uuid import UUID
 
-from django.db.models import Count, QuerySet
-
-from catalogue.models import Guide, Organisation, Topic
-from catalogue.selectors import get_guide_or_raise, get_published_guides
+from catalogue.models import Organisation, Topic
+from catalogue.selectors import GuideNotFoundError, get_published_guides
 from catalogue.serializers import CatalogueSerializer, GuideSerializer
 
 MAX_CACHED_GUIDE_COUNT = 1000
@@ -30,15 +28,10 @@ def build_document(data: object) -> Document:
     return Document(body, gzip.compress(body), etag)
 
 
-def get_serializable_guides() -> QuerySet[Guide]:
-    guides = get_published_guides().select_related("organisation")
-    return guides.annotate(step_count=Count("steps")).order_by("slug")
-
-
 @lru_cache(maxsize=1)
 def render_catalogue(revision: UUID | None) -> Document:
     """`revision` is the cache key."""
-    guides = list(get_serializable_guides())
+    guides = list(get_published_guides())
     organisations = Organisation.objects.filter(pk__in={guide.organisation_id for guide in guides})
     catalogue = {"topics": Topic.objects.all(), "organisations": organisations, "guides": guides}
     return build_document(CatalogueSerializer(catalogue).data)
@@ -47,5 +40,7 @@ def render_catalogue(revision: UUID | None) -> Document:
 @lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
 def render_guide(revision: UUID | None, slug: str) -> Document:
     """`revision` is part of the cache key."""
-    guide = get_guide_or_raise(get_serializable_guides(), slug=slug)
+    guide = get_published_guides().filter(slug=slug).first()
+    if guide is None:
+        raise GuideNotFoundError
     return build_document(GuideSerializer(guide).data)

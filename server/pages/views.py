@@ -1,5 +1,7 @@
 import json
+from functools import lru_cache
 from pathlib import Path
+from uuid import UUID
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
@@ -10,16 +12,24 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from catalogue.selectors import get_published_guides
+from catalogue.documents import MAX_CACHED_GUIDE_COUNT
+from catalogue.models import Guide
+from catalogue.selectors import get_content_revision, get_published_guides
 from config.api import PublicAPIView
 
 # The app's privacy screen imports the same file.
 PRIVACY_SECTIONS = json.loads(Path(__file__).with_name("privacy_notice.json").read_bytes())
 
 
+@lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
+def find_guide_with_topic(revision: UUID | None, slug: str) -> Guide | None:
+    """`revision` is part of the cache key."""
+    return get_published_guides().select_related("organisation__topic").filter(slug=slug).first()
+
+
 @require_safe
 def render_guide_page(request: HttpRequest, slug: str) -> HttpResponse:
-    guide = get_published_guides().select_related("organisation__topic").filter(slug=slug).first()
+    guide = find_guide_with_topic(get_content_revision(), slug)
     context = {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
     if guide is None:
         return render(request, "pages/guide_unavailable.html", context, status=404)

@@ -13,7 +13,7 @@ from assistant.interface import AssistantError
 
 MAX_OUTPUT_TOKENS = 400
 # Must be below the thread count in gunicorn.conf.py, so that a hung model leaves threads free.
-MAX_CONCURRENT_REQUESTS = 3
+MAX_CONCURRENT_REQUESTS = 2
 
 # `enum` constrains generation only: the caller drops unknown values and keeps the rest.
 OutputValidator = jsonschema.validators.extend(

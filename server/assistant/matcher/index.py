@@ -73,8 +73,9 @@ class GuideIndex:
 
 
 @lru_cache(maxsize=1)
-def build_guide_index(_content_revision: UUID | None) -> GuideIndex:
-    return GuideIndex(list(get_published_guides().select_related("organisation")))
+def build_guide_index(revision: UUID | None) -> GuideIndex:
+    """`revision` is the cache key."""
+    return GuideIndex(list(get_published_guides()))
 
 
 def get_guide_index() -> GuideIndex:

@@ -16,7 +16,7 @@
 {% block content %}
 <div class="organisation">
   <img src="{{ guide.organisation.logo.url }}" alt="" width="64" height="64">
-  {% with step_count=guide.steps.count %}
+  {% with step_count=guide.step_count %}
   <p><strong>{{ guide.organisation.name }}</strong><br>{{ step_count }} step{{ step_count|pluralize }} · About {{ guide.minutes }} minute{{ guide.minutes|pluralize }}</p>
   {% endwith %}
 </div>
