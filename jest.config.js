@@ -6,6 +6,7 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['<rootDir>/test/build/', '<rootDir>/test/scripts/'],
+    clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };

@@ -1,1 +1,19 @@
-export {};
+import { AppState, DeviceEventEmitter, Dimensions, Linking } from 'react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  // React Native's own mocks discard these listeners.
+  for (const module of [AppState, Linking]) {
+    module.addEventListener = (eventName, listener) =>
+      DeviceEventEmitter.addListener(eventName, listener);
+  }
+  Linking.openURL = jest.fn(async () => {});
+});
+
+afterEach(() => jest.clearAllTimers());

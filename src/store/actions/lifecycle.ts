@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { resetStore } from '../persistence';
 import type { AppRuntime } from '../runtime';
 import { loadStoredFileNames } from './images';
 import { clearStaleSignInAttempt } from './signIn';
@@ -15,8 +16,9 @@ export async function hydrateRuntime(runtime: AppRuntime): Promise<void> {
     loadStoredFileNames(runtime),
   ]);
   clearStaleSignInAttempt(runtime);
-  // The iOS keychain survives a reinstall, which the stored member does not.
+  // These outlive the member if the session value is corrupt, and the iOS keychain a reinstall.
   if (runtime.stores.session.getState().member === null) {
+    resetStore(runtime.stores.memberGuides);
     void deleteToken(runtime);
   }
 }

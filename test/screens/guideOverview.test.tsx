@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildGuide, buildProgress } from '../support/builders';
+import { createDevice } from '../support/FakeDevice';
+import { completeSignIn, getButton, getHeading, pressButtons } from '../support/interactions';
+import { GUIDE_PATH, renderApp, renderMemberApp } from '../support/renderApp';
+
+function renderWithProgress(progress, guide = buildGuide()) {
+  const device = createDevice(guide);
+  device.server.getAccount().progress[guide.id] = buildProgress(progress);
+  return renderMemberApp(device, GUIDE_PATH);
+}
+
+test('repeats the independence note', async () => {
+  await renderApp(createDevice(), GUIDE_PATH);
+
+  expect(screen.getByText('We are not Barclays. Tapalong is independent.')).toBeOnTheScreen();
+});
+
+test.each([
+  [null, /Your screens may look different/],
+  ['2027-02-03', /checked this guide on 3 February 2027/],
+])('describes verifiedOn %s', async (verifiedOn, expectedText) => {
+  await renderApp(createDevice(buildGuide({ verifiedOn })), GUIDE_PATH);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("the introduction says how to return on the device's platform", async () => {
+  await renderApp(createDevice(), GUIDE_PATH);
+
+  const expectedText = Platform.select({ ios: /Home button/, android: /middle button/ });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the introduction is omitted once a guide is finished', async () => {
+  await renderWithProgress({ state: 'finished' });
+
+  expect(screen.queryByText('How it works')).toBeNull();
+});
+
+test('resumes at currentStep when guideVersion matches', async () => {
+  await renderWithProgress({ currentStep: 3 });
+
+  await pressButtons('Resume at step 3');
+
+  expect(getHeading(/^Step 3 of 6/)).toBeOnTheScreen();
+});
+
+test('resumes at step 1 with a notice when guideVersion differs', async () => {
+  await renderWithProgress({ guideVersion: 1 }, buildGuide({ version: 2 }));
+
+  await pressButtons(/^Resume/);
+
+  expect(getHeading(/^Step 1 of 6/)).toBeOnTheScreen();
+  expect(screen.getByText(/This guide was updated/)).toBeOnTheScreen();
+});
+
+test.each(['in_progress', 'finished'])('Start again resets %s progress', async (state) => {
+  const { server } = await renderWithProgress({ state });
+
+  await pressButtons('Start again');
+
+  const expected = { currentStep: 1, state: 'in_progress' };
+  expect(server.getAccount().progress['freeze-card']).toMatchObject(expected);
+});
+
+test('a member reads all the steps as one list', async () => {
+  await renderMemberApp(createDevice(), GUIDE_PATH);
+
+  await pressButtons('Read all the steps');
+
+  expect(screen.getAllByText(/^Instruction/)).toHaveLength(6);
+});
+
+test('a visitor who presses Save returns from sign-in with the guide saved', async () => {
+  await renderApp(createDevice(), GUIDE_PATH);
+  await pressButtons('Save');
+
+  await completeSignIn();
+
+  expect(getButton('Unsave')).toBeOnTheScreen();
+});
+
+test('a saved guide is listed on Home', async () => {
+  await renderMemberApp(createDevice(), GUIDE_PATH);
+
+  await pressButtons('Save', 'Back');
+
+  expect(getButton('Freeze a lost card, Barclays · Works offline')).toBeOnTheScreen();
+});
+
+test('an unsaved guide is not listed on Home', async () => {
+  await renderMemberApp(createDevice(), GUIDE_PATH);
+
+  await pressButtons('Save', 'Unsave', 'Back');
+
+  expect(screen.queryByText('Saved guides')).toBeNull();
+});
+
+test('Share sends only the title and the link', async () => {
+  const { sharedMessages } = await renderMemberApp(createDevice(), GUIDE_PATH);
+
+  await pressButtons('Share');
+
+  expect(sharedMessages).toEqual(['Freeze a lost card\nhttps://tapalong.test/g/freeze-card']);
+});

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButtons, pressControl, setAppState, setOnline } from '../support/interactions';
+import { renderApp, renderMemberApp, renderStepScreen } from '../support/renderApp';
+
+function selectOption(name) {
+  return pressControl(screen.getByRole('radio', { name }));
+}
+
+test("a visitor's text size changes the sample", async () => {
+  await renderApp();
+  await pressButtons('Settings');
+
+  await selectOption('Extra large');
+
+  expect(screen.getByText('Steps will look like this.')).toHaveStyle({ fontSize: 40 });
+});
+
+test('the speech sample uses the chosen rate', async () => {
+  const { speechEngine } = await renderApp();
+  await pressButtons('Settings');
+  await selectOption('Slow');
+
+  await pressButtons('Hear a sample');
+
+  expect(speechEngine.utterance.rate).toBe('slow');
+});
+
+test("a member's setting is sent to the account", async () => {
+  const { server } = await renderMemberApp();
+  await pressButtons('Settings');
+
+  await selectOption('Large');
+
+  expect(server.getAccount().member.textBoost).toBe('large');
+});
+
+test("the privacy notice names the server's operator", async () => {
+  await renderApp();
+
+  await pressButtons('Settings', 'Privacy notice');
+
+  expect(screen.getByText(/run by Example Ltd.*privacy@example.test/)).toBeOnTheScreen();
+});
+
+test('the switch in the privacy notice is the one in Settings', async () => {
+  await renderApp();
+  await pressButtons('Settings', 'Privacy notice');
+
+  await pressControl(screen.getByRole('switch'));
+  await pressButtons('Back');
+
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('a revoked token returns to Home with an explanation', async () => {
+  const { server } = await renderStepScreen();
+  server.accountsByToken.clear();
+
+  await setAppState('active');
+
+  expect(screen.getByText(/You have been signed out/)).toBeOnTheScreen();
+});
+
+describe('Sign out', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderStepScreen();
+  });
+
+  test('revokes the token', async () => {
+    await pressButtons('Stop for now', 'Settings', 'Sign out');
+
+    expect(device.server.accountsByToken.size).toBe(0);
+  });
+
+  test('leaves nothing of the member on the device', async () => {
+    await pressButtons('Stop for now', 'Settings', 'Sign out');
+
+    const values = [...device.keyValueStorage.values].filter(([key]) => key !== 'catalogue');
+    const deviceData = [...values, ...device.imageStorage.fileNames, device.tokenStorage.token];
+    expect(deviceData.join()).not.toMatch(/freeze-card|7700900123|member-|token-/);
+  });
+
+  test('sends pending changes first', async () => {
+    device.network.isOnline = false;
+    await pressButtons('Continue', 'Stop for now', 'Settings');
+    device.network.isOnline = true;
+
+    await pressButtons('Sign out');
+
+    expect(device.server.getAccount().progress['freeze-card'].currentStep).toBe(2);
+  });
+
+  test('needs confirmation to discard changes that cannot be sent', async () => {
+    await setOnline(device, false);
+    await pressButtons('Continue', 'Stop for now', 'Settings', 'Sign out');
+    expect(device.tokenStorage.token).not.toBeNull();
+
+    await pressButtons('Sign out anyway');
+
+    expect(device.tokenStorage.token).toBeNull();
+  });
+});

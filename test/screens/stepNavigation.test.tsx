@@ -1,0 +1,133 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { buildGuide } from '../support/builders';
+import { createDevice } from '../support/FakeDevice';
+import {
+  advanceTime,
+  getButton,
+  getHeading,
+  pressButtons,
+  pressSystemBack,
+  setAppState,
+} from '../support/interactions';
+import { renderStepScreen } from '../support/renderApp';
+
+test('Continue waits for no request', async () => {
+  const { network } = await renderStepScreen();
+  network.delayResponses('', 60_000);
+
+  await pressButtons('Continue');
+
+  expect(screen.getByText('Instruction 2.')).toBeOnTheScreen();
+});
+
+test('Back saves the previous step', async () => {
+  const { server } = await renderStepScreen();
+
+  await pressButtons('Continue', 'Continue', 'Back');
+
+  expect(server.getAccount().progress['freeze-card'].currentStep).toBe(2);
+});
+
+test('Continue pressed while a sync is in flight is also saved', async () => {
+  const { network, server } = await renderStepScreen();
+  network.delayResponses('PUT /progress', 3_000);
+
+  await pressButtons('Continue', 'Continue');
+  await advanceTime(10_000);
+
+  expect(server.getAccount().progress['freeze-card'].currentStep).toBe(3);
+});
+
+test('Back from step 1 opens the overview when the step was opened from Home', async () => {
+  await renderStepScreen();
+  await pressButtons('Stop for now', /^Freeze a lost card/);
+
+  await pressButtons('Back');
+
+  expect(getButton('Resume at step 1')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the system Back button moves one step back', async () => {
+    await renderStepScreen();
+    await pressButtons('Continue', 'Continue');
+
+    await pressSystemBack();
+
+    expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
+  });
+}
+
+test('Stop for now keeps the step for Home to reopen', async () => {
+  await renderStepScreen();
+  await pressButtons('Continue', 'Stop for now');
+
+  await pressButtons('Freeze a lost card, Barclays, Step 2 of 6');
+
+  expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
+});
+
+test('a double tap on Continue moves one step', async () => {
+  await renderStepScreen();
+
+  fireEvent.press(getButton('Continue'));
+  await advanceTime(400);
+  await pressButtons('Continue');
+
+  expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
+});
+
+test("a double tap on Finish does not press the next screen's button", async () => {
+  await renderStepScreen(createDevice(buildGuide({ stepCount: 1 })));
+
+  fireEvent.press(getButton('Finish'));
+  await advanceTime(400);
+  await pressButtons('Back to home');
+
+  expect(getHeading('You finished')).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'updated',
+    [buildGuide({ version: 2, updatedAt: '2027-02-02T00:00:00Z', step: { text: 'New.' } })],
+  ],
+  ['withdrawn', []],
+])('the steps do not change when the guide is %s meanwhile', async (_change, guides) => {
+  const { server } = await renderStepScreen();
+  server.guides = guides;
+
+  await setAppState('active');
+  await pressButtons('Continue');
+
+  expect(screen.getByText('Instruction 2.')).toBeOnTheScreen();
+});
+
+test('the display is kept awake on Step only', async () => {
+  const device = await renderStepScreen();
+  expect(device.isKeptAwake).toBe(true);
+
+  await pressButtons('Stop for now');
+
+  expect(device.isKeptAwake).toBe(false);
+});
+
+test('the website button names the host and opens linkUrl', async () => {
+  const linkUrl = 'https://www.gov.uk/check-mot-status';
+  await renderStepScreen(createDevice(buildGuide({ step: { linkUrl } })));
+
+  await pressButtons('Open the website gov.uk');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(linkUrl);
+});
+
+test.each([true, false])(
+  'the warning strip follows passwordWarning %s',
+  async (passwordWarning) => {
+    await renderStepScreen(createDevice(buildGuide({ step: { passwordWarning } })));
+
+    expect(screen.queryByText(/^Never type passwords here/) !== null).toBe(passwordWarning);
+  },
+);

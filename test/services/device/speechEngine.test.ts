@@ -1,0 +1,71 @@
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+
+import { createSpeechEngine } from '../../../src/services/device/speechEngine';
+
+jest.mock('expo-speech');
+
+function buildUtterance(rate = 'normal') {
+  return { text: 'Hello.', rate, onStart: jest.fn(), onEnd: jest.fn() };
+}
+
+function getSpeechOptions() {
+  return Speech.speak.mock.calls[0][1];
+}
+
+beforeEach(() => {
+  Speech.getAvailableVoicesAsync.mockResolvedValue([
+    { identifier: 'us-local', language: 'en-US' },
+    { identifier: 'gb-network', language: 'en-GB' },
+    { identifier: 'gb-local', language: 'en-GB' },
+  ]);
+});
+
+test('the slow rate is below the normal rate', async () => {
+  await createSpeechEngine().startSpeech(buildUtterance('slow'));
+
+  expect(getSpeechOptions().rate).toBeLessThan(1);
+});
+
+test('an utterance that is stopped while the engine starts is never spoken', async () => {
+  const engine = createSpeechEngine();
+
+  await Promise.all([engine.startSpeech(buildUtterance()), engine.stopSpeech()]);
+
+  expect(Speech.speak).not.toHaveBeenCalled();
+});
+
+test('a replaced utterance gets no callback', async () => {
+  const engine = createSpeechEngine();
+  const firstUtterance = buildUtterance();
+  await engine.startSpeech(firstUtterance);
+  await engine.startSpeech(buildUtterance());
+
+  getSpeechOptions().onDone();
+
+  expect(firstUtterance.onEnd).not.toHaveBeenCalled();
+});
+
+test('selects a British voice', async () => {
+  await createSpeechEngine().startSpeech(buildUtterance());
+
+  const expected = Platform.select({ ios: { language: 'en-GB' }, android: { voice: 'gb-local' } });
+  expect(getSpeechOptions()).toMatchObject(expected);
+});
+
+test('speaks even if the voice list never arrives', async () => {
+  Speech.getAvailableVoicesAsync.mockReturnValue(new Promise(() => {}));
+
+  createSpeechEngine().startSpeech(buildUtterance());
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(Speech.speak).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'ios') {
+  test('avoids the audio session that the silent switch mutes', async () => {
+    await createSpeechEngine().startSpeech(buildUtterance());
+
+    expect(getSpeechOptions().useApplicationAudioSession).toBe(false);
+  });
+}

@@ -1,0 +1,90 @@
+import { openGuide } from '../../src/store/actions/guides';
+import { saveGuide } from '../../src/store/actions/memberGuides';
+import { listStoredSlugs } from '../../src/store/guideStorage';
+import { buildGuide, buildGuides } from '../support/builders';
+import { createDevice } from '../support/FakeDevice';
+import { flushPromises, launchMemberRuntime, launchRuntime } from '../support/runtime';
+
+const guides = buildGuides(21);
+
+let device;
+let runtime;
+
+async function openGuides(openedGuides) {
+  for (const { slug } of openedGuides) {
+    await openGuide(runtime, slug);
+    await flushPromises();
+  }
+}
+
+beforeEach(async () => {
+  device = createDevice(...guides);
+  runtime = await launchMemberRuntime(device);
+});
+
+describe('opening a 21st guide', () => {
+  test('keeps the latest 20', async () => {
+    await openGuides(guides);
+
+    const expectedSlugs = guides.slice(1).map((guide) => guide.slug);
+    expect(await listStoredSlugs(device.keyValueStorage)).toEqual(expectedSlugs);
+  });
+
+  test("deletes the oldest guide's images", async () => {
+    await openGuides(guides);
+
+    expect(device.imageStorage.countStepImages('guide-0')).toBe(0);
+  });
+
+  test("keeps the oldest guide's images if it is saved", async () => {
+    saveGuide(runtime, guides[0]);
+
+    await openGuides(guides);
+
+    expect(device.imageStorage.countStepImages('guide-0')).toBe(6);
+  });
+
+  test('evicts nothing if it fails', async () => {
+    await openGuides(guides.slice(0, 20));
+    device.network.setOnline(false);
+
+    await openGuides([guides[20]]);
+
+    expect(device.imageStorage.countStepImages('guide-0')).toBe(6);
+  });
+});
+
+describe('a later launch', () => {
+  beforeEach(async () => {
+    await openGuides([guides[0]]);
+    device.network.requests = [];
+    device.imageStorage.downloadCount = 0;
+  });
+
+  test.each(['GET /catalogue', 'GET /guides'])(
+    'only revalidates an unchanged %s',
+    async (route) => {
+      await openGuide(await launchRuntime(device), 'guide-0');
+
+      expect(device.network.listRequests(route)).toMatchObject([{ responseStatus: 304 }]);
+    },
+  );
+
+  test('downloads no image again', async () => {
+    await openGuide(await launchRuntime(device), 'guide-0');
+
+    expect(device.imageStorage.downloadCount).toBe(0);
+  });
+
+  test('replaces the images of an edited guide', async () => {
+    device.server.guides[0] = buildGuide({
+      slug: 'guide-0',
+      updatedAt: '2027-02-02T00:00:00Z',
+      step: { imageUrl: '/media/new.webp' },
+    });
+
+    await launchRuntime(device);
+
+    expect([...device.imageStorage.fileNames]).toEqual(['banking.webp', 'logo.webp', 'new.webp']);
+  });
+});

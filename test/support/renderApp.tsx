@@ -1,0 +1,32 @@
+import { cleanupAsync, render } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { createDevice } from './FakeDevice';
+import { advanceTime, emitLayout, pressButtons } from './interactions';
+import { launchMemberRuntime } from './runtime';
+
+export const GUIDE_PATH = '/g/freeze-card';
+export const OFFLINE_MESSAGE = "You're offline. Try again when connected.";
+
+/** Cold-starts the app on `device`, and kills any earlier launch. Each helper returns `device`. */
+export async function renderApp(device = createDevice(), launchPath = null) {
+  const services = device.createServices(launchPath);
+  await cleanupAsync();
+  render(<App services={services} />);
+  // Once to read the device's storage, and once for the first screen's requests.
+  await advanceTime(0);
+  await advanceTime(0);
+  return device;
+}
+
+export async function renderMemberApp(device = createDevice(), launchPath = null) {
+  await launchMemberRuntime(device);
+  return renderApp(device, launchPath);
+}
+
+export async function renderStepScreen(device = createDevice()) {
+  await renderMemberApp(device, GUIDE_PATH);
+  await pressButtons(/^Start$|^Resume/);
+  emitLayout('image-viewport', 356, 300);
+  return device;
+}
