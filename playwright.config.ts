@@ -31,6 +31,7 @@ export default defineConfig({
         BROWSER: 'none',
         EXPO_PUBLIC_API_PORT: API_PORT,
         EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_WEB_SETUP: '0',
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
       },

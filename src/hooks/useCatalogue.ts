@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,10 +9,19 @@ import { useRuntime } from './useRuntime';
 
 const EMPTY_CATALOGUE: Catalogue = { topics: [], organisations: [], guides: [] };
 
+// Shared between components, each of which would otherwise build its own index.
+const indexesByCatalogue = new WeakMap<Catalogue, CatalogueIndex>();
+
+function getCatalogueIndex(catalogue: Catalogue): CatalogueIndex {
+  const index = indexesByCatalogue.get(catalogue) ?? buildCatalogueIndex(catalogue, Platform.OS);
+  indexesByCatalogue.set(catalogue, index);
+  return index;
+}
+
 /** Returns the catalogue on the device, which is empty until the first download. */
 export function useCatalogue(): CatalogueIndex {
   const catalogue = useStore(useRuntime().stores.catalogue, (state) => state.catalogue);
-  return useMemo(() => buildCatalogueIndex(catalogue ?? EMPTY_CATALOGUE, Platform.OS), [catalogue]);
+  return getCatalogueIndex(catalogue ?? EMPTY_CATALOGUE);
 }
 
 interface CatalogueStatus {

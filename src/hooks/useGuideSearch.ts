@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { GuideEntry } from '../utils/catalogueIndex';
@@ -9,7 +9,8 @@ import { useRuntime } from './useRuntime';
 
 /** Returns keyword matches from the device. Offline, only cached guides are searched. */
 export function useGuideSearch(query: string): GuideEntry[] {
-  const { guideEntries } = useCatalogue();
+  // Initially empty, so that the screen appears before the search index is built.
+  const guideEntries = useDeferredValue(useCatalogue().guideEntries, []);
   const isOnline = useIsOnline();
   const cacheEntries = useStore(useRuntime().stores.guideCache, (state) =>
     isOnline ? null : state.entries,

@@ -43,16 +43,21 @@ export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       transform.set(
         scaleAboutPoint(transform.get(), scaleChange, { x: focalX, y: focalY }, bounds),
       );
     })
-    .onEnd(() => scheduleOnRN(setSettledScale, transform.get().scale));
+    .onEnd(() => {
+      'worklet';
+      scheduleOnRN(setSettledScale, transform.get().scale);
+    });
 
   const pan = Gesture.Pan()
     .withTestId('zoom-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const { scale, x, y } = transform.get();
       transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, bounds));
     });
@@ -61,6 +66,7 @@ export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
     .withTestId('zoom-double-tap')
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
+      'worklet';
       const nextTransform =
         transform.get().scale > MIN_ZOOM_SCALE
           ? INITIAL_TRANSFORM
