@@ -3,21 +3,30 @@ from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 
 from accounts.hashing import hash_token
-from accounts.models import SessionToken
+from accounts.models import Member
+
+# Every member request runs this, and compiling it in the ORM takes longer than running it.
+MEMBER_BY_TOKEN_SQL = """
+    SELECT * FROM accounts_member
+    WHERE id = (SELECT member_id FROM accounts_sessiontoken WHERE token_hash = %s)
+"""
 
 
 class BearerTokenAuthentication(TokenAuthentication):
+    """Sets `request.user` to the member, and `request.auth` to the token's hash."""
+
     keyword = "Bearer"
 
-    def authenticate_credentials(self, key: str) -> tuple[object, SessionToken]:
-        try:
-            session = SessionToken.objects.select_related("member").get(pk=hash_token(key))
-        except SessionToken.DoesNotExist as error:
-            raise AuthenticationFailed("The token is unknown or revoked.") from error
-        return session.member, session
+    def authenticate_credentials(self, key: str) -> tuple[Member, str]:
+        token_hash = hash_token(key)
+        members = list(Member.objects.raw(MEMBER_BY_TOKEN_SQL, [token_hash]))
+        if not members:
+            raise AuthenticationFailed("The token is unknown or revoked.")
+        return members[0], token_hash
 
 
-def get_session(request: Request) -> SessionToken:
-    if not isinstance(request.auth, SessionToken):
+def get_member(request: Request) -> Member:
+    user: object = request.user
+    if not isinstance(user, Member):
         raise NotAuthenticated
-    return request.auth
+    return user

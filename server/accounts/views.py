@@ -4,7 +4,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_session
+from accounts.authentication import get_member
 from accounts.members import delete_member, update_member
 from accounts.rate_limits import RESEND_COOLDOWN
 from accounts.serializers import (
@@ -37,21 +37,21 @@ class VerifyView(PublicAPIView):
 class LogoutView(APIView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        get_session(request).delete()
+        get_member(request).sessiontoken_set.filter(token_hash=request.auth).delete()
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class AccountView(APIView):
     @extend_schema(responses=MemberSerializer)
     def get(self, request: Request) -> Response:
-        return Response(MemberSerializer(get_session(request).member).data)
+        return Response(MemberSerializer(get_member(request)).data)
 
     @extend_schema(request=SettingsSerializer, responses=MemberSerializer)
     def patch(self, request: Request) -> Response:
         body = validate_body(request, SettingsSerializer)
-        return Response(MemberSerializer(update_member(get_session(request).member, body)).data)
+        return Response(MemberSerializer(update_member(get_member(request), body)).data)
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
-        delete_member(get_session(request).member)
+        delete_member(get_member(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
