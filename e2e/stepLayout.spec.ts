@@ -73,6 +73,15 @@ test.describe('a step of twenty words at the default text size', () => {
   });
 });
 
+test('a password warning does not hide the instruction on a small phone', async ({ page }) => {
+  const [step] = (await fetchJson(`/guides/${FREEZE_CARD_SLUG}`)).steps;
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await startGuide(page);
+
+  await expect(getVisibleText(page, step.text)).toBeInViewport({ ratio: 1 });
+});
+
 test('a double click on Continue moves one step', async ({ page }) => {
   await startGuide(page);
 

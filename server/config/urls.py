@@ -9,6 +9,7 @@ admin.site.site_header = "Tapalong"
 admin.site.site_title = "Tapalong editors"
 admin.site.index_title = "Guides and reports"
 admin.site.site_url = None
+admin.site.enable_nav_sidebar = False
 
 urlpatterns = [
     path("", include("catalogue.urls")),

@@ -7,5 +7,5 @@ export function parseUkMobile(input: string): string | null {
 }
 
 export function formatUkMobile(phoneE164: string): string {
-  return `0${phoneE164.slice(3, 7)} ${phoneE164.slice(7)}`;
+  return `0${phoneE164.slice(3, 7)}\u00A0${phoneE164.slice(7)}`;
 }

@@ -41,7 +41,9 @@ export function StatusView({
       <ScaledText role="heading" variant="screenTitle" isCentred>
         {title}
       </ScaledText>
-      <ScaledText isCentred>{message}</ScaledText>
+      <ScaledText variant="label" weight="regular" isCentred>
+        {message}
+      </ScaledText>
       <View style={styles.action}>{children}</View>
     </View>
   );

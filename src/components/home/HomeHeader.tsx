@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
@@ -12,10 +12,14 @@ import { ScaledText } from '../common/ScaledText';
 import { TouchTarget } from '../common/TouchTarget';
 import { BrandMark } from './BrandMark';
 
+// In a narrower window the mark would push Settings onto a second row.
+const MIN_WIDTH_FOR_BRAND_MARK = 350;
+
 export function HomeHeader(): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
   const { hasDecoration } = useTextScale();
+  const { width } = useWindowDimensions();
   const headingRef = useAccessibilityFocus();
 
   return (
@@ -24,7 +28,7 @@ export function HomeHeader(): ReactNode {
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <View ref={headingRef} accessible role="heading" style={styles.brand}>
-            <BrandMark />
+            {width >= MIN_WIDTH_FOR_BRAND_MARK && <BrandMark />}
             <ScaledText variant="compactTitle" color="onHeader">
               {strings.appName}
             </ScaledText>

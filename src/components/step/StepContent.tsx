@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,6 +13,19 @@ import { PasswordWarning } from './PasswordWarning';
 import { StepImage } from './StepImage';
 import { StepToolbar } from './StepToolbar';
 import { WebsiteButton } from './WebsiteButton';
+
+// Window heights below which the image would push the whole instruction out of view.
+const MIN_HEIGHT_FOR_IMAGE_FIRST = 540;
+const MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST = 700;
+
+function useIsInstructionFirst(hasNotice: boolean): boolean {
+  const { height } = useWindowDimensions();
+  const { hasDecoration } = useTextScale();
+  if (hasNotice) {
+    return height < MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST || !hasDecoration;
+  }
+  return height < MIN_HEIGHT_FOR_IMAGE_FIRST;
+}
 
 function getSpokenText(step: Step): string {
   const { passwordWarningTitle, passwordWarning } = strings.step;
@@ -53,6 +66,7 @@ interface FocusState {
 export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps): ReactNode {
   const navigation = useAppNavigation();
   const { isStacked } = useTextScale();
+  const isInstructionFirst = useIsInstructionFirst(step.passwordWarning || showsUpdateNotice);
   const [focus, setFocus] = useState<FocusState>({ stepId: step.id, target: 'heading' });
   if (focus.stepId !== step.id) {
     setFocus({ stepId: step.id, target: 'heading' });
@@ -70,6 +84,7 @@ export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps
     navigation.navigate('Explanation', { step, guideVersion: guide.version });
   }
 
+  const instruction = <ScaledText variant="instruction">{step.text}</ScaledText>;
   return (
     <>
       <StepHeading
@@ -80,8 +95,9 @@ export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps
       />
       {showsUpdateNotice && <GuideUpdatedNotice />}
       {step.passwordWarning && <PasswordWarning />}
+      {isInstructionFirst && instruction}
       <StepImage ref={imageRef} step={step} nextStep={guide.steps[step.index]} onPress={openZoom} />
-      <ScaledText variant="instruction">{step.text}</ScaledText>
+      {!isInstructionFirst && instruction}
       {step.linkUrl !== null && <WebsiteButton key={`link-${step.id}`} url={step.linkUrl} />}
       <StepToolbar
         key={`toolbar-${step.id}`}

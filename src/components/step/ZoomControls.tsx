@@ -15,8 +15,8 @@ const PAN_BUTTONS = [
   { label: strings.zoom.panRight, icon: 'arrow-forward', direction: { x: 1, y: 0 } },
 ] as const;
 
-// The row width, in points at a text scale of 1, that four labels need.
-const UNSCALED_ROW_WIDTH = 270;
+// The row width, in points at a text scale of 1, that the labels need.
+const UNSCALED_ROW_WIDTH = 295;
 // In a shorter window a second row would leave no room for the image.
 const MIN_HEIGHT_FOR_PAN_BUTTONS = 500;
 

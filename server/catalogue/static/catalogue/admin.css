@@ -43,7 +43,7 @@ html:root {
 }
 
 #step-list {
-  margin: 0;
+  margin: 0 0 16px;
   padding: 0;
 }
 .step {
