@@ -9,6 +9,7 @@ import { tourScreens } from './support/screenTour';
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
 };
 const TEXT_SIZES = { default: {}, largest: { fontScale: 3.571, textBoost: 'Extra large' } };
@@ -42,8 +43,11 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
           if (screenshotDirectory) {
             await saveScreenshot(page, `${configurationName}/${stateName}`);
           }
-          const found = [...(await findLayoutProblems(page)), ...(await findAxeViolations(page))];
-          problems.push(...found.map((problem) => `${stateName}: ${problem}`));
+          const screenProblems = [
+            ...(await findLayoutProblems(page)),
+            ...(await findAxeViolations(page)),
+          ];
+          problems.push(...screenProblems.map((problem) => `${stateName}: ${problem}`));
         });
 
         expect(problems).toEqual([]);

@@ -13,14 +13,24 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceServices } from './services/device/types';
 import { hydrateRuntime, startBackgroundTasks } from './store/actions/lifecycle';
 import { createRuntime } from './store/createRuntime';
+import type { AppRuntime } from './store/runtime';
 import { fontAssets } from './theme/fontAssets';
 
 interface AppProps {
   services: DeviceServices;
 }
 
+// Android can mount the app again in the same process. A second runtime would sync stale changes.
+const runtimesByServices = new WeakMap<DeviceServices, AppRuntime>();
+
+function getRuntime(services: DeviceServices): AppRuntime {
+  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}
+
 export function App({ services }: AppProps): ReactNode {
-  const [runtime] = useState(() => createRuntime(services));
+  const runtime = getRuntime(services);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {

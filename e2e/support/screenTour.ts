@@ -48,7 +48,7 @@ async function tourBrowsing(page, visitState) {
   await pressButtons(page, /^Freeze a lost card/);
   await visitState('guide-offline', "You're offline");
   await page.context().setOffline(false);
-  await visitState('overview', 'What you need');
+  await visitState('overview', 'Works offline');
 }
 
 async function tourSignIn(page, visitState) {
@@ -65,6 +65,8 @@ async function tourGuide(page, visitState) {
   await visitState('step-password-warning', 'Step 1 of');
   await pressButtons(page, 'Continue', 'Continue', 'Continue');
   await visitState('step', 'Step 4 of');
+  await pressButtons(page, 'Read aloud');
+  await visitState('step-speaking', 'No sound?');
   await pressButtons(page, /Enlarge$/);
   await visitState('zoom', 'Bigger');
   await pressButtons(page, 'Close', 'Explain differently');

@@ -12,20 +12,20 @@ interface AskState {
   errorCode?: ErrorCode;
 }
 
-interface Ask extends AskState {
+interface SuggestionRequest extends AskState {
   submitQuery(query: string): Promise<void>;
-  /** Also discards the answer to any request in flight. */
-  clearAnswer(): void;
+  /** Also discards the response to any request in flight. */
+  clearSuggestions(): void;
 }
 
-export function useAsk(): Ask {
+export function useAsk(): SuggestionRequest {
   const runtime = useRuntime();
   const [state, setState] = useState<AskState>({});
   const latestRequestId = useRef(0);
 
   useReconnect(() => setState((current) => (current.errorCode === 'offline' ? {} : current)));
 
-  function clearAnswer(): void {
+  function clearSuggestions(): void {
     latestRequestId.current += 1;
     setState({});
   }
@@ -43,5 +43,5 @@ export function useAsk(): Ask {
     }
   }
 
-  return { ...state, submitQuery, clearAnswer };
+  return { ...state, submitQuery, clearSuggestions };
 }

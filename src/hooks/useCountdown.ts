@@ -9,7 +9,7 @@ export function useCountdown(startTime: number, durationSeconds: number): number
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
-  }, [startTime]);
+  }, []);
 
   return clampNumber(Math.ceil(durationSeconds - (now - startTime) / 1000), 0, durationSeconds);
 }

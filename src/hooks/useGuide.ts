@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { openGuide } from '../store/actions/guides';
 import type { GuideResult } from '../store/loadedGuides.store';
+import { useAppStateListener } from './useAppStateListener';
 import { useIsOnline } from './useIsOnline';
 import { useRuntime } from './useRuntime';
 
@@ -20,7 +21,17 @@ export function useGuide(slug: string): GuideRequest {
     void openGuide(runtime, slug);
   }, [runtime, slug, isOnline]);
 
-  return { ...result, retryLoad: () => void openGuide(runtime, slug) };
+  function retryLoad(): void {
+    void openGuide(runtime, slug);
+  }
+
+  useAppStateListener('active', () => {
+    if (result?.errorCode) {
+      retryLoad();
+    }
+  });
+
+  return { ...result, retryLoad };
 }
 
 /** Keeps the first copy that loads, so that an update or withdrawal cannot change the steps. */

@@ -5,6 +5,7 @@ import { recordUsageEvent } from '../store/actions/usageEvents';
 import type { Guide } from '../types/api';
 import { getResumeStepIndex, isProgressOutdated } from '../utils/progress';
 import { useRuntime } from './useRuntime';
+import { useUsageEvent } from './useUsageEvent';
 
 interface GuideSession {
   stepIndex: number;
@@ -35,9 +36,7 @@ export function useGuideSession(guide: Guide, shouldRestart: boolean): GuideSess
     }
   }, [runtime, guide, initialProgress]);
 
-  useEffect(() => {
-    recordUsageEvent(runtime, { name: 'step_viewed', guideId: guide.id, stepIndex });
-  }, [runtime, guide, stepIndex]);
+  useUsageEvent('step_viewed', guide.id, stepIndex);
 
   function moveToStep(index: number): void {
     setStepIndex(index);

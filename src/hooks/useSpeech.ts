@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { useAppStateListener } from './useAppStateListener';
 import { useRuntime } from './useRuntime';
 import { useSetting } from './useSetting';
 
@@ -51,14 +51,7 @@ export function useSpeech(text: string): Speech {
 
   useEffect(() => () => stopSpeech('idle'), [stopSpeech, text]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') {
-        stopSpeech('idle');
-      }
-    });
-    return () => subscription.remove();
-  }, [stopSpeech]);
+  useAppStateListener('background', () => stopSpeech('idle'));
 
   // The engine reports most failures only by never starting.
   useEffect(() => {

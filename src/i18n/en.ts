@@ -146,6 +146,7 @@ export const strings = {
   speech: {
     start: 'Read aloud',
     stop: 'Stop reading',
+    volumeHint: 'No sound? Turn the volume up and switch silent mode off.',
     failed: 'Your phone did not start reading. Check that the volume is up, then try again.',
   },
   zoom: {
@@ -214,7 +215,6 @@ export const strings = {
     speechRate: { slow: 'Slow', normal: 'Normal' },
     playSample: 'Hear a sample',
     speechSample: 'This is how your steps will sound.',
-    volumeHint: 'No sound? Turn the volume up and switch silent mode off.',
     statistics: 'Usage statistics',
     statisticsDetail: 'Never linked to you',
     on: 'On',

@@ -16,7 +16,7 @@ function defineRule(kind: UrgentAdviceKind, ...commaSeparatedGroups: string[]): 
 export const URGENT_RULES: UrgentRule[] = [
   defineRule(
     'medical',
-    `heart attack, cardiac arrest, stroke, unconscious, unresponsive, collapsed, passed out,
+    `heart attack, heartattack, cardiac arrest, stroke, unconscious, unresponsive, collapsed, passed out,
      seizure*, having a fit, choking, overdos*, anaphyla*, ambulance, 999, poisoned, coughing blood,
      coughing up blood, vomiting blood, wont wake, cant wake, cannot wake, not waking, slurr*`,
   ),
@@ -24,26 +24,31 @@ export const URGENT_RULES: UrgentRule[] = [
   defineRule(
     'medical',
     'breath*',
-    'cant, cannot, not, isnt, stopped, struggl*, difficult*, trouble, hard*, short, gasp*, fight*',
+    'cant, cannot, not, isnt, stopped, struggl*, difficult*, trouble, hard*, short*, gasp*, fight*',
   ),
   defineRule('medical', 'bleed*', 'stop*, heav*, bad*, lot, lots, head'),
   defineRule('medical', 'face, mouth', 'droop*, dropped, numb'),
   defineRule('medical', 'lips, tongue, throat', 'blue, swell*, swollen, closing'),
-  defineRule('medical', 'fallen, fell, fall', 'get up, stand, move, head, broken, hip, floor'),
+  defineRule(
+    'medical',
+    'fallen, fell, fall',
+    'get up, getup, stand, move, head, broken, hip, floor',
+  ),
   defineRule('medical', 'taken, took, swallowed', 'too many, too much, bleach'),
   defineRule(
     'suicide',
-    `suicid*, kill myself, killing myself, end my life, ending my life, end it all, ending it all,
+    `suicid*, kill myself, kill my self, killing myself, end my life, ending my life, end it all, ending it all,
      my own life, want to die, wish i was dead, wish i were dead, better off dead, harm myself,
      better off without me, self harm*, want to hurt myself, dont want to live, not want to live,
      dont want to be here, dont want to be alive, reason to live, nothing to live for,
      worth living, point in living, point living, cant go on any*, cant go on like`,
   ),
-  defineRule('scam', 'safe account, been scammed, been conned, was scammed'),
+  defineRule('scam', 'safe account, scammed, conned'),
+  defineRule('scam', 'gave away, given away, gave out, given out', 'code, pin, password, details'),
   defineRule(
     'scam',
     'told, tell*, asked, asks, asking, wants, wanted, says, said, rang, called, phoned, caller',
-    'move, moving, transfer*, send, withdraw*, hand over, take out',
+    'move, moving, transfer*, send, another account, new account, withdraw*, hand over, take out',
     'money, savings, cash, funds, pounds',
   ),
   defineRule(

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../hooks/useRuntime';
+import { restartPressLock } from '../store/pressLock.store';
 
 /**
  * Hides a covered screen from screen readers, and absorbs touches during the press lock so that
@@ -11,11 +12,18 @@ import { useRuntime } from '../hooks/useRuntime';
  */
 export function ScreenContainer({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
-  const isLocked = useStore(useRuntime().stores.pressLock, (state) => state.isLocked);
+  const { pressLock } = useRuntime().stores;
+  const isLocked = useStore(pressLock, (state) => state.isLocked);
   return (
     <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
       {children}
-      {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isLocked && (
+        <View
+          collapsable={false}
+          onTouchStart={() => restartPressLock(pressLock)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

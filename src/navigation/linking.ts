@@ -15,16 +15,20 @@ export function createLinkingOptions(device: DeviceServices): LinkingOptions<Roo
   };
 }
 
-/** Reopens the code form if the app was killed during sign-in, unless a link launched it. */
+/** Reopens the code form if the app was killed during sign-in, unless another link launched it. */
 export function getRestoredNavigationState({
   device,
   stores,
 }: AppRuntime): InitialState | undefined {
   const { signInAttempt } = stores.session.getState();
-  if (signInAttempt === null || device.getLaunchUrl()?.includes('/g/')) {
+  if (signInAttempt === null) {
     return undefined;
   }
   const { intent } = signInAttempt;
+  const linkedSlug = device.getLaunchUrl()?.match(/\/g\/([\w-]+)/)?.[1];
+  if (linkedSlug !== undefined && linkedSlug !== intent?.guide.slug) {
+    return undefined;
+  }
   const overviewRoutes = intent
     ? [{ name: 'GuideOverview', params: { slug: intent.guide.slug } }]
     : [];

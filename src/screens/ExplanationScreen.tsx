@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { ActionButton } from '../components/common/ActionButton';
 import { BottomSheet } from '../components/common/BottomSheet';
-import { ErrorMessage } from '../components/common/ErrorMessage';
 import { ScaledText } from '../components/common/ScaledText';
 import { LoadingView } from '../components/common/StatusView';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { SpeechButton } from '../components/step/SpeechButton';
+import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useExplanation } from '../hooks/useExplanation';
 import { useSpeech } from '../hooks/useSpeech';
 import { useSystemBack } from '../hooks/useSystemBack';
@@ -41,8 +41,8 @@ export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanatio
           </ScaledText>
         ))}
       </SurfacePanel>
+      <SpeechStatus speech={speech} />
       <SpeechButton speech={speech} disabled={isLoading} />
-      {speech.hasFailed && <ErrorMessage message={strings.speech.failed} />}
       {!isMismatchReported && (
         <ActionButton
           icon="help-circle-outline"

@@ -27,15 +27,16 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const isOnline = useIsOnline();
   const keywordMatches = useGuideSearch(query);
-  const { isPending, suggestions, errorCode, submitQuery, clearAnswer } = useAsk();
+  const { isPending, suggestions, errorCode, submitQuery, clearSuggestions } = useAsk();
   const isQueryEmpty = query.trim() === '';
   const hasCardNumber = containsCardNumber(query) || errorCode === 'card_number_detected';
   const isOffline = !isOnline || errorCode === 'offline';
+  const urgentAdviceKinds = findUrgentAdvice(query);
   const remainingLength = MAX_QUERY_LENGTH - query.length;
 
   function changeQuery(text: string): void {
     setQuery(text);
-    clearAnswer();
+    clearSuggestions();
   }
 
   function askQuery(text: string): void {
@@ -48,7 +49,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <ScreenLayout>
-      <ScreenTitle title={strings.search.prompt} isCompact />
+      <ScreenTitle title={strings.search.prompt} isCompact takesFocus={false} />
       <TextField
         label={strings.search.prompt}
         isLabelHidden
@@ -67,7 +68,7 @@ export function SearchScreen(): ReactNode {
           {strings.search.remainingLength(remainingLength)}
         </ScaledText>
       )}
-      {findUrgentAdvice(query).map((kind) => (
+      {urgentAdviceKinds.map((kind) => (
         <UrgentAdvice key={kind} kind={kind} />
       ))}
       <AdaptiveRow>
@@ -101,7 +102,8 @@ export function SearchScreen(): ReactNode {
       )}
       {suggestions && <AskResults suggestions={suggestions} />}
       {!suggestions && !isQueryEmpty && !hasCardNumber && (
-        <KeywordResults matches={keywordMatches} />
+        // Announcing the count would interrupt the urgent advice.
+        <KeywordResults matches={keywordMatches} isAnnounced={urgentAdviceKinds.length === 0} />
       )}
       <IconText icon="medkit-outline" color="mutedText" text={strings.search.emergencyLine} />
     </ScreenLayout>

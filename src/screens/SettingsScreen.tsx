@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../components/common/ActionButton';
-import { ErrorMessage } from '../components/common/ErrorMessage';
 import { IconText } from '../components/common/IconText';
 import { NavigationCard } from '../components/common/NavigationCard';
 import { ScaledText } from '../components/common/ScaledText';
@@ -13,6 +12,7 @@ import { SignOutControl } from '../components/settings/SignOutControl';
 import { StatisticsSwitch } from '../components/settings/StatisticsSwitch';
 import { SignInButton } from '../components/signIn/SignInButton';
 import { SpeechButton } from '../components/step/SpeechButton';
+import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSession } from '../hooks/useSession';
 import { useSetting } from '../hooks/useSetting';
@@ -50,10 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onSelect={setSpeechRate}
         />
         <SpeechButton speech={speech} startLabel={strings.settings.playSample} />
-        {speech.hasFailed && <ErrorMessage message={strings.speech.failed} />}
-        <ScaledText variant="caption" color="mutedText">
-          {strings.settings.volumeHint}
-        </ScaledText>
+        <SpeechStatus speech={speech} />
       </SurfacePanel>
       <StatisticsSwitch />
       <NavigationCard

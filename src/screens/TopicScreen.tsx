@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OrganisationList } from '../components/catalogue/OrganisationList';
-import { TopicPicture } from '../components/catalogue/TopicGrid';
+import { TopicImage } from '../components/catalogue/TopicGrid';
 import { ScreenTitle } from '../components/common/ScreenTitle';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useTextScale } from '../hooks/useTextScale';
@@ -19,8 +19,8 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
   const header = topic && (
     <>
       {hasDecoration && (
-        <View style={styles.picture}>
-          <TopicPicture topic={topic} />
+        <View style={styles.image}>
+          <TopicImage topic={topic} />
         </View>
       )}
       <ScreenTitle title={topic.name} />
@@ -30,5 +30,5 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden', borderRadius: radii.panel },
+  image: { overflow: 'hidden', borderRadius: radii.panel },
 });

@@ -9,7 +9,7 @@ import { ScreenFrame } from '../components/common/ScreenFrame';
 import { HighlightOverlay } from '../components/step/HighlightOverlay';
 import { ZoomControls } from '../components/step/ZoomControls';
 import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
-import { useImageUri } from '../hooks/useStoredImages';
+import { useImageUri } from '../hooks/useImageUri';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { useZoom } from '../hooks/useZoom';
 import { strings } from '../i18n/en';
@@ -60,6 +60,7 @@ export function ZoomScreen({ navigation, route }: ScreenProps<'Zoom'>): ReactNod
                   accessibilityLabel=""
                   accessibilityIgnoresInvertColors
                   source={uri}
+                  cachePolicy="memory"
                   contentFit="contain"
                   allowDownscaling={false}
                   style={content}

@@ -8,6 +8,7 @@ import { flushUsageEvents } from './actions/usageEvents';
 import { createAskHistoryStore } from './askHistory.store';
 import { createCatalogueStore } from './catalogue.store';
 import { createConnectionStore } from './connection.store';
+import { createCredentialsStore } from './credentials.store';
 import { createGuideCacheStore } from './guideCache.store';
 import { createImagesStore } from './images.store';
 import { createLoadedGuidesStore } from './loadedGuides.store';
@@ -47,6 +48,7 @@ export function createRuntime(device: DeviceServices): AppRuntime {
       askHistory: createAskHistoryStore(device),
       usageEvents: createUsageEventsStore(device),
       connection: createConnectionStore(),
+      credentials: createCredentialsStore(),
       pressLock: createPressLockStore(),
       images: createImagesStore(),
       loadedGuides: createLoadedGuidesStore(),

@@ -6,6 +6,7 @@ import type { Settings } from '../types/api';
 import type { AskHistoryState } from './askHistory.store';
 import type { CatalogueState } from './catalogue.store';
 import type { ConnectionState } from './connection.store';
+import type { CredentialsState } from './credentials.store';
 import type { GuideCacheState } from './guideCache.store';
 import type { ImagesState } from './images.store';
 import type { LoadedGuidesState } from './loadedGuides.store';
@@ -26,6 +27,7 @@ export interface AppStores {
   askHistory: PersistedStore<AskHistoryState>;
   usageEvents: PersistedStore<UsageEventsState>;
   connection: StoreApi<ConnectionState>;
+  credentials: StoreApi<CredentialsState>;
   pressLock: StoreApi<PressLockState>;
   images: StoreApi<ImagesState>;
   loadedGuides: StoreApi<LoadedGuidesState>;

@@ -45,7 +45,9 @@ export function scaleAboutPoint(
   bounds: ZoomBounds,
 ): ZoomTransform {
   'worklet';
-  const scale = clampNumber(transform.scale * factor, MIN_ZOOM_SCALE, bounds.maxScale);
+  // Rounded, so that zooming in and out again returns exactly to MIN_ZOOM_SCALE.
+  const requestedScale = Math.round(transform.scale * factor * 1e6) / 1e6;
+  const scale = clampNumber(requestedScale, MIN_ZOOM_SCALE, bounds.maxScale);
   const ratio = scale / transform.scale;
   const focalX = focalPoint.x - bounds.viewport.width / 2;
   const focalY = focalPoint.y - bounds.viewport.height / 2;

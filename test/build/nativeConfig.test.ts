@@ -16,7 +16,13 @@ test('iOS associates the link domain', () => {
   ]);
 });
 
-test('Android requests only internet access', () => {
+test("netinfo's Wi-Fi permission is removed", () => {
+  expect(manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': 'android.permission.ACCESS_WIFI_STATE', 'tools:node': 'remove' },
+  });
+});
+
+test("the app's Android manifest requests only internet access", () => {
   const names = manifest['uses-permission']
     .filter((permission) => permission.$['tools:node'] !== 'remove')
     .map((permission) => permission.$['android:name']);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '../support/FakeServer';
 import { enterText, pressButtons, pressControl, setOnline } from '../support/interactions';
 import { OFFLINE_MESSAGE, renderApp, renderStepScreen } from '../support/renderApp';
 
@@ -79,4 +80,15 @@ describe('after a lost response', () => {
 
     expect(screen.getByText(/Your account is closed/)).toBeOnTheScreen();
   });
+});
+
+test('a revocation long after a failed deletion is not reported as a deletion', async () => {
+  device.network.stubResponses('DELETE /account', buildErrorResponse(503, 'service_unavailable'));
+  await submitDeletion();
+  await renderApp(device);
+  device.server.accountsByToken.clear();
+
+  await renderApp(device);
+
+  expect(screen.getByText(/You have been signed out/)).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import { buildGuide } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
 import {
   advanceTime,
-  getButton,
   getHeading,
   pressButtons,
   pressControl,
@@ -32,7 +31,7 @@ test('an uncached guide shows the offline message until reconnect', async () => 
 
   await setOnline(device, true);
 
-  expect(getButton('Start')).toBeOnTheScreen();
+  expect(screen.getByText('Works offline')).toBeOnTheScreen();
 });
 
 describe('a download cut off half way', () => {

@@ -160,3 +160,9 @@ test.each([
 
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
+
+test('no announcement interrupts urgent advice', () => {
+  enterText('I have chest pains');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toContain('call 999');
+});

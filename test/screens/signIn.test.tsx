@@ -28,12 +28,11 @@ test('opens step 1 of the chosen guide', async () => {
   expect(getHeading(/^Step 1 of 6/)).toBeOnTheScreen();
 });
 
-test('Back from step 1 skips the sign-in screen', async () => {
+test('leaves no sign-in screen in the stack', async () => {
   await completeSignIn();
 
-  await pressButtons('Back');
-
-  expect(getHeading('Freeze a lost card')).toBeOnTheScreen();
+  const signInTitle = /Enter your code|Your mobile number/;
+  expect(screen.queryByText(signInTitle, { includeHiddenElements: true })).toBeNull();
 });
 
 test('a returning member resumes instead of restarting', async () => {
@@ -51,9 +50,9 @@ test('a landline number is refused without a request', async () => {
   expect(device.network.listRequests('POST /auth/code')).toEqual([]);
 });
 
-test('continues to the chosen guide after the app is killed on the code form', async () => {
+test.each([null, GUIDE_PATH])('the code form survives a relaunch with path %s', async (path) => {
   await submitPhoneNumber();
-  await renderApp(device);
+  await renderApp(device, path);
 
   await submitCode();
 
@@ -128,7 +127,7 @@ test('shows the offline message until reconnect', async () => {
   expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
 });
 
-test('a retry after a failed first sync does not resend the consumed code', async () => {
+test('a retry after a failed first download does not resend the consumed code', async () => {
   device.network.dropResponses('GET /progress');
   await completeSignIn();
   device.network.clearFaults();
@@ -137,4 +136,15 @@ test('a retry after a failed first sync does not resend the consumed code', asyn
 
   expect(getHeading(/^Step 1 of 6/)).toBeOnTheScreen();
   expect(device.network.listRequests('POST /auth/verify')).toHaveLength(1);
+});
+
+test("Start cannot overwrite the account's progress after a failed first download", async () => {
+  const { progress } = device.server.getAccount();
+  progress['freeze-card'] = buildProgress({ currentStep: 4 });
+  device.network.dropResponses('GET /progress');
+  await completeSignIn();
+
+  await pressButtons('Back', 'Start');
+
+  expect(progress['freeze-card'].currentStep).toBe(4);
 });

@@ -67,3 +67,11 @@ test('shows a volume hint if speech never starts', async () => {
 
   expect(screen.getByText(/Check that the volume is up/)).toBeOnTheScreen();
 });
+
+test('shows a hint about silent mode while speaking', async () => {
+  await renderStepScreen();
+
+  await pressButtons('Read aloud');
+
+  expect(screen.getByText(/switch silent mode off/)).toBeOnTheScreen();
+});

@@ -69,12 +69,13 @@ test('Stop for now keeps the step for Home to reopen', async () => {
   expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
 });
 
-test('a double tap on Continue moves one step', async () => {
+test.each([2, 4])('a burst of %d taps on Continue moves one step', async (tapCount) => {
   await renderStepScreen();
 
-  fireEvent.press(getButton('Continue'));
-  await advanceTime(400);
-  await pressButtons('Continue');
+  for (let count = 0; count < tapCount; count += 1) {
+    fireEvent.press(getButton('Continue'));
+    await advanceTime(400);
+  }
 
   expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ test('Bigger scales the image', async () => {
 });
 
 test('Smaller returns to the whole image', async () => {
-  await pressButtons('Bigger', 'Smaller');
+  await pressButtons('Bigger', 'Bigger', 'Smaller', 'Smaller');
 
   expect(getTransform().scale).toBe(1);
 });

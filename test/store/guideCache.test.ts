@@ -88,3 +88,14 @@ describe('a later launch', () => {
     expect([...device.imageStorage.fileNames]).toEqual(['banking.webp', 'logo.webp', 'new.webp']);
   });
 });
+
+test('a corrupt index evicts nothing', async () => {
+  await openGuides([guides[0]]);
+  device.keyValueStorage.values.set('guideCache', '{');
+  device.network.setOnline(false);
+  runtime = await launchRuntime(device);
+
+  await openGuides([guides[0]]);
+
+  expect(device.imageStorage.countStepImages('guide-0')).toBe(6);
+});

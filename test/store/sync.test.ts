@@ -192,3 +192,11 @@ test("at sign-in, non-default device settings win and the account's fill the res
 
   expect(stores.settings.getState()).toMatchObject({ statsEnabled: false, textBoost: 'xlarge' });
 });
+
+test('an older cached version does not overwrite progress in a newer one', async () => {
+  saveProgress(runtime, { ...guide, version: 2 }, 5, 'in_progress');
+
+  await moveToStep(runtime, 1);
+
+  expect(getServerStep()).toBe(5);
+});

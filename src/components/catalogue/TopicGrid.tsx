@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useImageUri } from '../../hooks/useStoredImages';
+import { useImageUri } from '../../hooks/useImageUri';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import { spacing, useColors } from '../../theme';
@@ -18,12 +18,12 @@ interface TopicProps {
   topic: Topic;
 }
 
-export function TopicPicture({ topic }: TopicProps): ReactNode {
+export function TopicImage({ topic }: TopicProps): ReactNode {
   const colors = useColors();
   const uri = useImageUri(topic.pictureUrl);
   return (
-    <View style={[styles.pictureFrame, { backgroundColor: colors.tint }]}>
-      <View style={styles.pictureSpacer} />
+    <View style={[styles.imageFrame, { backgroundColor: colors.tint }]}>
+      <View style={styles.imageSpacer} />
       <Image accessibilityLabel="" source={uri} style={StyleSheet.absoluteFill} />
     </View>
   );
@@ -38,7 +38,7 @@ function TopicTile({ topic }: TopicProps): ReactNode {
       onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
       style={[usePanelStyle(), styles.tile, { flexBasis: isStacked ? '100%' : '40%' }]}
     >
-      <TopicPicture topic={topic} />
+      <TopicImage topic={topic} />
       <ScaledText variant="label" style={styles.label}>
         {topic.name}
       </ScaledText>
@@ -63,8 +63,8 @@ export function TopicGrid(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  // The frame is never wider than the picture's own shape, so only its sides are cropped.
-  pictureFrame: { minHeight: 104 },
-  pictureSpacer: { width: '100%', aspectRatio: 10 / 3 },
+  // The frame is never wider than the image's own shape, so only its sides are cropped.
+  imageFrame: { minHeight: 104 },
+  imageSpacer: { width: '100%', aspectRatio: 10 / 3 },
   label: { padding: spacing.md },
 });

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useImageUri } from '../../hooks/useStoredImages';
+import { useImageUri } from '../../hooks/useImageUri';
 import { useTextScale } from '../../hooks/useTextScale';
 import { radii, useColors } from '../../theme';
 

@@ -8,7 +8,7 @@ interface BoundaryState {
   hasError: boolean;
 }
 
-/** Retrying mounts the navigator again, at Home. The stores live above it and keep their state. */
+/** Retrying mounts the navigator again. The stores live above it and keep their state. */
 export class RenderErrorBoundary extends Component<PropsWithChildren, BoundaryState> {
   state = { hasError: false };
 

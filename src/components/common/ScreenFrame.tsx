@@ -1,33 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { strings } from '../../i18n/en';
 import { contentColumn, spacing, useColors } from '../../theme';
-import { ActionButton } from './ActionButton';
+import { BackPill } from './BackPill';
 
 export interface ScreenFrameProps {
   /** Replaces the default Back button. Null omits the bar. */
   topBar?: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
-}
-
-interface BackPillProps {
-  onPress?(): void;
-}
-
-export function BackPill({ onPress }: BackPillProps): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <ActionButton
-      variant="pill"
-      icon="chevron-back"
-      label={strings.common.back}
-      onPress={onPress ?? navigation.goBack}
-    />
-  );
 }
 
 /** Keeps a screen's bars and content clear of the safe-area insets and the keyboard. */

@@ -1,33 +1,42 @@
-import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScrollViewContext } from '../../hooks/useScrollAboveKeyboard';
 import { contentColumn, spacing } from '../../theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
-interface ScrollContentProps extends PropsWithChildren {
-  ref?: Ref<ScrollView>;
-}
-
-export function ScrollContent({ ref, children }: ScrollContentProps): ReactNode {
-  return (
-    <ScrollView
-      ref={ref}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      persistentScrollbar
-    >
-      {children}
-    </ScrollView>
-  );
+interface ScreenLayoutProps extends PropsWithChildren<ScreenFrameProps> {
+  /** The content scrolls to the top whenever this changes. */
+  scrollResetKey?: number;
 }
 
 export function ScreenLayout({
+  scrollResetKey,
   children,
   ...frameProps
-}: PropsWithChildren<ScreenFrameProps>): ReactNode {
+}: ScreenLayoutProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        persistentScrollbar
+      >
+        <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
+      </ScrollView>
     </ScreenFrame>
   );
 }

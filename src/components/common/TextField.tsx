@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useScrollAboveKeyboard } from '../../hooks/useScrollAboveKeyboard';
 import { useFontSize } from '../../hooks/useTextScale';
 import { fontFamilies, radii, sizes, spacing, useColors } from '../../theme';
 import { ErrorMessage } from './ErrorMessage';
@@ -21,13 +22,14 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const fontSize = useFontSize('input');
+  const handleLayout = useScrollAboveKeyboard();
   const colorStyle = {
     color: colors.text,
     backgroundColor: colors.surface,
     borderColor: errorMessage === null ? colors.controlBorder : colors.danger,
   };
   return (
-    <View style={styles.field}>
+    <View onLayout={handleLayout} style={styles.field}>
       {!isLabelHidden && <ScaledText variant="label">{label}</ScaledText>}
       <TextInput
         aria-label={label}

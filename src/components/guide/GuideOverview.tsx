@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberGuides } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
-import { useIsGuideCached } from '../../hooks/useStoredImages';
+import { useIsGuideCached } from '../../hooks/useIsGuideCached';
 import { useUsageEvent } from '../../hooks/useUsageEvent';
 import { strings } from '../../i18n/en';
 import type { GuideEntry } from '../../utils/catalogueIndex';
@@ -20,7 +20,11 @@ import { GuideUpdatedNotice } from './GuideUpdatedNotice';
 import { IntroductionPanel } from './IntroductionPanel';
 import { SaveAndShareButtons } from './SaveAndShareButtons';
 
-export function GuideOverview({ guide, organisation }: GuideEntry): ReactNode {
+interface GuideOverviewProps extends GuideEntry {
+  errorNotice?: ReactNode;
+}
+
+export function GuideOverview({ guide, organisation, errorNotice }: GuideOverviewProps): ReactNode {
   const navigation = useAppNavigation();
   const { member } = useSession();
   const { progressRecords, hasFinishedGuide } = useMemberGuides();
@@ -55,6 +59,7 @@ export function GuideOverview({ guide, organisation }: GuideEntry): ReactNode {
 
   return (
     <ScreenLayout footer={startButton}>
+      {errorNotice}
       <OrganisationHeader
         logoUrl={organisation.logoUrl}
         detail={strings.common.guideLength(guide.stepCount, guide.minutes)}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCatalogue } from '../../hooks/useCatalogue';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useIsGuideCached } from '../../hooks/useStoredImages';
+import { useIsGuideCached } from '../../hooks/useIsGuideCached';
 import { strings } from '../../i18n/en';
 import { removeProgress, unsaveGuide } from '../../store/actions/memberGuides';
 import type { Progress, SavedGuide } from '../../types/api';
-import type { GuideEntry } from '../../utils/catalogueIndex';
 import { getResumeStepIndex } from '../../utils/progress';
 import { ActionButton } from '../common/ActionButton';
 import { NavigationCard } from '../common/NavigationCard';
@@ -37,13 +37,12 @@ function UnavailableCard({ title, onRemove }: UnavailableCardProps): ReactNode {
 
 export interface MemberGuideCardProps<GuideRecord> {
   record: GuideRecord;
-  /** Undefined if the guide has been withdrawn. */
-  entry: GuideEntry | undefined;
 }
 
-export function InProgressCard({ record, entry }: MemberGuideCardProps<Progress>): ReactNode {
+export function InProgressCard({ record }: MemberGuideCardProps<Progress>): ReactNode {
   const navigation = useAppNavigation();
   const runtime = useRuntime();
+  const entry = useCatalogue().guideEntriesById.get(record.guideId);
   if (entry === undefined) {
     return (
       <UnavailableCard
@@ -67,9 +66,10 @@ export function InProgressCard({ record, entry }: MemberGuideCardProps<Progress>
   );
 }
 
-export function SavedGuideCard({ record, entry }: MemberGuideCardProps<SavedGuide>): ReactNode {
+export function SavedGuideCard({ record }: MemberGuideCardProps<SavedGuide>): ReactNode {
   const navigation = useAppNavigation();
   const runtime = useRuntime();
+  const entry = useCatalogue().guideEntriesById.get(record.guideId);
   const isCached = useIsGuideCached(record.guideId);
   if (entry === undefined) {
     return (

@@ -1,6 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import { useCatalogue } from '../../hooks/useCatalogue';
 import { ListLayout } from '../common/ScreenLayout';
 import { ScreenTitle } from '../common/ScreenTitle';
 import { EmptyListLayout } from '../common/StatusLayout';
@@ -17,7 +16,6 @@ export function MemberGuideList<GuideRecord extends { guideId: string }>({
   records,
   CardComponent,
 }: MemberGuideListProps<GuideRecord>): ReactNode {
-  const { guideEntriesById } = useCatalogue();
   if (records.length === 0) {
     return <EmptyListLayout />;
   }
@@ -26,9 +24,7 @@ export function MemberGuideList<GuideRecord extends { guideId: string }>({
       header={<ScreenTitle title={title} isCompact />}
       items={records}
       getKey={(record) => record.guideId}
-      renderItem={(record) => (
-        <CardComponent record={record} entry={guideEntriesById.get(record.guideId)} />
-      )}
+      renderItem={(record) => <CardComponent record={record} />}
     />
   );
 }

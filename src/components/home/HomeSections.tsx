@@ -16,7 +16,7 @@ const MAX_ORGANISATION_COUNT = 8;
 
 export function HomeSections(): ReactNode {
   const navigation = useAppNavigation();
-  const { organisationEntries, guideEntriesById } = useCatalogue();
+  const { organisationEntries } = useCatalogue();
   const { unfinishedRecords, savedGuides } = useMemberGuides();
   const entriesByGuideCount = [...organisationEntries].sort(
     (first, second) => second.guides.length - first.guides.length,
@@ -28,13 +28,7 @@ export function HomeSections(): ReactNode {
         title={strings.home.inProgress}
         items={unfinishedRecords}
         maxItemCount={MAX_GUIDE_COUNT}
-        renderItem={(record) => (
-          <InProgressCard
-            key={record.guideId}
-            record={record}
-            entry={guideEntriesById.get(record.guideId)}
-          />
-        )}
+        renderItem={(record) => <InProgressCard key={record.guideId} record={record} />}
         getShowAllLabel={strings.home.showAllInProgress}
         onShowAll={() => navigation.navigate('InProgressGuides')}
       />
@@ -42,13 +36,7 @@ export function HomeSections(): ReactNode {
         title={strings.home.saved}
         items={savedGuides}
         maxItemCount={MAX_GUIDE_COUNT}
-        renderItem={(record) => (
-          <SavedGuideCard
-            key={record.guideId}
-            record={record}
-            entry={guideEntriesById.get(record.guideId)}
-          />
-        )}
+        renderItem={(record) => <SavedGuideCard key={record.guideId} record={record} />}
         getShowAllLabel={strings.home.showAllSaved}
         onShowAll={() => navigation.navigate('SavedGuides')}
       />

@@ -40,12 +40,13 @@ function ResultList({ title, results }: ResultListProps): ReactNode {
 
 interface KeywordResultsProps {
   matches: GuideEntry[];
+  isAnnounced: boolean;
 }
 
-export function KeywordResults({ matches }: KeywordResultsProps): ReactNode {
+export function KeywordResults({ matches, isAnnounced }: KeywordResultsProps): ReactNode {
   const isOnline = useIsOnline();
   const { keywordMatches, noKeywordMatches, noCachedMatches, resultCount } = strings.search;
-  useAnnouncement(resultCount(matches.length));
+  useAnnouncement(isAnnounced ? resultCount(matches.length) : null);
   if (matches.length === 0) {
     return <ScaledText>{isOnline ? noKeywordMatches : noCachedMatches}</ScaledText>;
   }

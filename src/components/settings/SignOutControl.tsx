@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n/en';
@@ -9,15 +10,22 @@ import { NoticeBanner } from '../common/NoticeBanner';
 
 /** Sends pending changes first, and asks before discarding any that remain. */
 export function SignOutControl(): ReactNode {
+  const navigation = useAppNavigation();
   const runtime = useRuntime();
   const { isPending, runSubmission } = useSubmission();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function hasPendingChanges(): boolean {
+    return runtime.stores.pendingChanges.getState().changes.length > 0;
+  }
+
   async function syncAndSignOut(): Promise<void> {
-    await runtime.tasks.syncAccount();
-    if (runtime.stores.pendingChanges.getState().changes.length > 0) {
+    if (hasPendingChanges()) {
+      await runtime.tasks.syncAccount();
+    }
+    if (hasPendingChanges()) {
       setIsConfirming(true);
-    } else {
+    } else if (navigation.isFocused()) {
       await signOut(runtime);
     }
   }

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useImageUri } from '../../hooks/useStoredImages';
+import { useImageUri } from '../../hooks/useImageUri';
 import type { Step } from '../../types/api';
 import type { Size } from '../../types/geometry';
 import { computeImageRect } from '../../utils/cropRect';
@@ -32,6 +32,7 @@ export function CroppedImage({ step, viewport, isVisible, onError }: CroppedImag
           accessibilityLabel=""
           accessibilityIgnoresInvertColors
           source={uri}
+          cachePolicy="memory"
           contentFit="contain"
           onError={() => onError(uri)}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,4 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGuideSession } from '../../hooks/useGuideSession';
@@ -9,8 +8,8 @@ import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import type { Guide } from '../../types/api';
 import { ActionButton } from '../common/ActionButton';
-import { BackPill, ScreenFrame } from '../common/ScreenFrame';
-import { ScrollContent } from '../common/ScreenLayout';
+import { BackPill } from '../common/BackPill';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { StepContent } from './StepContent';
 
 interface GuideStepperProps {
@@ -22,7 +21,6 @@ export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): React
   const navigation = useAppNavigation();
   const { isStacked } = useTextScale();
   const { stepIndex, ...session } = useGuideSession(guide, shouldRestart);
-  const scrollRef = useRef<ScrollView>(null);
   const step = guide.steps[stepIndex - 1];
   const isLastStep = stepIndex === guide.stepCount;
 
@@ -45,9 +43,6 @@ export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): React
 
   useKeepAwake();
   useSystemBack(moveBack);
-  useLayoutEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [stepIndex]);
 
   const exitButton = (
     <ActionButton
@@ -74,17 +69,15 @@ export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): React
   );
 
   return (
-    <ScreenFrame topBar={topBar} footer={forwardButton}>
-      <ScrollContent ref={scrollRef}>
-        {step && (
-          <StepContent
-            guide={guide}
-            step={step}
-            showsUpdateNotice={session.wasGuideUpdated && stepIndex === 1}
-          />
-        )}
-        {isStacked && exitButton}
-      </ScrollContent>
-    </ScreenFrame>
+    <ScreenLayout topBar={topBar} footer={forwardButton} scrollResetKey={stepIndex}>
+      {step && (
+        <StepContent
+          guide={guide}
+          step={step}
+          showsUpdateNotice={session.wasGuideUpdated && stepIndex === 1}
+        />
+      )}
+      {isStacked && exitButton}
+    </ScreenLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useImageUri } from '../../hooks/useStoredImages';
+import { useImageUri } from '../../hooks/useImageUri';
 import { strings } from '../../i18n/en';
 import { radii, useColors } from '../../theme';
 import type { Step } from '../../types/api';

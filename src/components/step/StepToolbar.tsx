@@ -8,8 +8,8 @@ import { strings } from '../../i18n/en';
 import { NEXT_TEXT_BOOST } from '../../utils/fontSize';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
-import { ErrorMessage } from '../common/ErrorMessage';
 import { SpeechButton } from './SpeechButton';
+import { SpeechStatus } from './SpeechStatus';
 
 interface StepToolbarProps {
   spokenText: string;
@@ -29,6 +29,8 @@ export function StepToolbar({
 
   return (
     <>
+      {/* The status goes on the side where it does not move the button that was just pressed. */}
+      {!isStacked && <SpeechStatus speech={speech} />}
       <AdaptiveRow>
         <SpeechButton speech={speech} iconPosition={iconPosition} />
         <ActionButton
@@ -46,7 +48,7 @@ export function StepToolbar({
           iconPosition={iconPosition}
         />
       </AdaptiveRow>
-      {speech.hasFailed && <ErrorMessage message={strings.speech.failed} />}
+      {isStacked && <SpeechStatus speech={speech} />}
     </>
   );
 }

@@ -18,7 +18,8 @@ const PAN_BUTTONS = [
 // The row width, in points at a text scale of 1, that the labels need.
 const UNSCALED_ROW_WIDTH = 295;
 // In a shorter window a second row would leave no room for the image.
-const MIN_HEIGHT_FOR_PAN_BUTTONS = 500;
+const MIN_HEIGHT_FOR_TWO_ROWS = 500;
+const MIN_WIDTH_FOR_FULL_ROW = 540;
 
 interface ZoomControlsProps {
   zoom: Zoom;
@@ -28,47 +29,51 @@ interface ZoomControlsProps {
 export function ZoomControls({ zoom }: ZoomControlsProps): ReactNode {
   const textLayout = useTextScale();
   const { width, height } = useWindowDimensions();
+  const hasTwoRows = height >= MIN_HEIGHT_FOR_TWO_ROWS;
+  const hasOneFullRow = !hasTwoRows && width >= MIN_WIDTH_FOR_FULL_ROW;
+  const unscaledRowWidth = hasOneFullRow ? MIN_WIDTH_FOR_FULL_ROW : UNSCALED_ROW_WIDTH;
   const systemScale = Math.min(
     textLayout.systemScale * BOOST_FACTORS[textLayout.textBoost],
-    Math.min(width, sizes.maxContentWidth) / UNSCALED_ROW_WIDTH,
+    Math.min(width, sizes.maxContentWidth) / unscaledRowWidth,
   );
+
+  const scaleButtons = [
+    {
+      label: strings.zoom.zoomOut,
+      icon: 'remove',
+      disabled: !zoom.isZoomed,
+      onPress: zoom.zoomOut,
+    },
+    { label: strings.zoom.zoomIn, icon: 'add', disabled: !zoom.canZoomIn, onPress: zoom.zoomIn },
+  ] as const;
+  const panButtons = PAN_BUTTONS.map(({ label, icon, direction }) => (
+    <ActionButton
+      key={label}
+      icon={icon}
+      iconPosition="top"
+      label={label}
+      disabled={!zoom.isZoomed}
+      allowsRepeat
+      onPress={() => zoom.panTowards(direction)}
+      style={styles.button}
+    />
+  ));
 
   return (
     <TextScaleContext value={{ ...textLayout, systemScale, textBoost: 'off', hasDecoration: true }}>
       <View style={styles.row}>
-        <ActionButton
-          icon="remove"
-          label={strings.zoom.zoomOut}
-          disabled={!zoom.isZoomed}
-          allowsRepeat
-          onPress={zoom.zoomOut}
-          style={styles.button}
-        />
-        <ActionButton
-          icon="add"
-          label={strings.zoom.zoomIn}
-          disabled={!zoom.canZoomIn}
-          allowsRepeat
-          onPress={zoom.zoomIn}
-          style={styles.button}
-        />
+        {scaleButtons.map((buttonProps) => (
+          <ActionButton
+            key={buttonProps.label}
+            {...buttonProps}
+            iconPosition={hasOneFullRow ? 'top' : 'start'}
+            allowsRepeat
+            style={styles.button}
+          />
+        ))}
+        {hasOneFullRow && panButtons}
       </View>
-      {height >= MIN_HEIGHT_FOR_PAN_BUTTONS && (
-        <View style={styles.row}>
-          {PAN_BUTTONS.map(({ label, icon, direction }) => (
-            <ActionButton
-              key={label}
-              icon={icon}
-              iconPosition="top"
-              label={label}
-              disabled={!zoom.isZoomed}
-              allowsRepeat
-              onPress={() => zoom.panTowards(direction)}
-              style={styles.button}
-            />
-          ))}
-        </View>
-      )}
+      {hasTwoRows && <View style={styles.row}>{panButtons}</View>}
     </TextScaleContext>
   );
 }

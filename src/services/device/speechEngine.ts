@@ -13,7 +13,8 @@ const VOICE_LIST_TIMEOUT_MS = 3_000;
 /** On Android this also waits for the engine, which cannot stop speech queued while it starts. */
 function listVoices(): Promise<Speech.Voice[]> {
   return Promise.race([
-    Speech.getAvailableVoicesAsync(),
+    // Without a list, the phone's default voice speaks.
+    Speech.getAvailableVoicesAsync().catch(() => []),
     new Promise<Speech.Voice[]>((resolve) => setTimeout(() => resolve([]), VOICE_LIST_TIMEOUT_MS)),
   ]);
 }

@@ -2,7 +2,8 @@ import { getErrorCode, isPermanentRejection } from '../../services/http.client';
 import { getCatalogueImageUrls, getGuideImageUrls } from '../../utils/imageNames';
 import { deleteStoredGuide, listStoredSlugs } from '../guideStorage';
 import type { AppRuntime } from '../runtime';
-import { cacheGuide, findCacheEntry, markGuideUnavailable, removeCacheEntry } from './guides';
+import { findCacheEntry, removeCacheEntry } from './cacheIndex';
+import { cacheGuide, markGuideUnavailable } from './guides';
 import { deleteImagesExcept, downloadImages } from './images';
 import { getMemberGuides } from './memberGuides';
 
@@ -45,7 +46,11 @@ export async function evictGuides(runtime: AppRuntime): Promise<void> {
 }
 
 /** Makes no request for a guide that is complete and that the catalogue shows as unchanged. */
-async function completeGuide(runtime: AppRuntime, slug: string, updatedAt = ''): Promise<void> {
+async function downloadMissingGuideFiles(
+  runtime: AppRuntime,
+  slug: string,
+  updatedAt = '',
+): Promise<void> {
   const entry = findCacheEntry(runtime, slug);
   if (entry === undefined || Date.parse(updatedAt) > Date.parse(entry.updatedAt)) {
     await cacheGuide(runtime, slug).catch((error: unknown) => {
@@ -75,7 +80,7 @@ export async function updateGuideCache(runtime: AppRuntime): Promise<void> {
 
   await downloadImages(runtime, getCatalogueImageUrls(catalogue)).catch(collectError);
   for (const slug of getRetainedSlugs(runtime)) {
-    await completeGuide(runtime, slug, updatedAtBySlug.get(slug)).catch(collectError);
+    await downloadMissingGuideFiles(runtime, slug, updatedAtBySlug.get(slug)).catch(collectError);
   }
   if (errors.length > 0) {
     throw errors[0];

@@ -1,27 +1,11 @@
 import { fetchGuide } from '../../services/catalogue.service';
 import { getErrorCode, isPermanentRejection } from '../../services/http.client';
 import type { Guide } from '../../types/api';
-import { getGuideImageUrls } from '../../utils/imageNames';
-import type { GuideCacheState } from '../guideCache.store';
 import { readStoredGuide, writeStoredGuide } from '../guideStorage';
 import type { GuideResult } from '../loadedGuides.store';
 import type { AppRuntime } from '../runtime';
+import { findCacheEntry, markGuideRecent, removeCacheEntry, setCacheEntry } from './cacheIndex';
 import { downloadImages } from './images';
-
-const MAX_RECENT_GUIDE_COUNT = 20;
-
-export function findCacheEntry(
-  { stores }: AppRuntime,
-  slug: string,
-): GuideCacheState['entries'][number] | undefined {
-  return stores.guideCache.getState().entries.find((entry) => entry.slug === slug);
-}
-
-export function removeCacheEntry({ stores }: AppRuntime, slug: string): void {
-  stores.guideCache.setState(({ entries }) => ({
-    entries: entries.filter((entry) => entry.slug !== slug),
-  }));
-}
 
 function getLoadedGuide({ stores }: AppRuntime, slug: string): Guide | undefined {
   return stores.loadedGuides.getState().resultsBySlug.get(slug)?.guide;
@@ -58,7 +42,7 @@ export async function cacheGuide(
   slug: string,
   onDownload?: () => void,
 ): Promise<void> {
-  const { device, http, stores } = runtime;
+  const { device, http } = runtime;
   const document = await fetchGuide(http, slug, findCacheEntry(runtime, slug)?.etag ?? '');
   if (document === null) {
     return;
@@ -67,23 +51,7 @@ export async function cacheGuide(
   setGuideResult(runtime, slug, { guide });
   onDownload?.();
   await writeStoredGuide(device.keyValueStorage, guide);
-  const entry = {
-    id: guide.id,
-    slug,
-    etag,
-    updatedAt: guide.updatedAt,
-    imageUrls: getGuideImageUrls(guide),
-  };
-  stores.guideCache.setState(({ entries }) => ({
-    entries: [entry, ...entries.filter((other) => other.slug !== slug)],
-  }));
-}
-
-/** Only for a guide that has loaded: one that fails to open must not evict another. */
-function markGuideRecent({ stores }: AppRuntime, slug: string): void {
-  stores.guideCache.setState(({ recentSlugs }) => ({
-    recentSlugs: [...new Set([slug, ...recentSlugs])].slice(0, MAX_RECENT_GUIDE_COUNT),
-  }));
+  setCacheEntry(runtime, guide, etag);
 }
 
 /** Loads the guide into `loadedGuides`, from the device first and then from the server. */

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { resetStore } from '../persistence';
 import type { AppRuntime } from '../runtime';
+import { rebuildCacheIndex } from './cacheIndex';
 import { loadStoredFileNames } from './images';
 import { clearStaleSignInAttempt } from './signIn';
 import { deleteToken } from './token';
@@ -15,6 +16,9 @@ export async function hydrateRuntime(runtime: AppRuntime): Promise<void> {
     ...persistedStores.map((store) => store.persist.rehydrate()),
     loadStoredFileNames(runtime),
   ]);
+  if (runtime.stores.guideCache.getState().entries.length === 0) {
+    await rebuildCacheIndex(runtime);
+  }
   clearStaleSignInAttempt(runtime);
   // These outlive the member if the session value is corrupt, and the iOS keychain a reinstall.
   if (runtime.stores.session.getState().member === null) {

@@ -30,6 +30,10 @@ export function saveProgress(
     ...runtime.stores.memberGuides.getState().progressRecords,
     ...getMemberGuides(runtime).progressRecords,
   ].filter((record) => record.guideId === guide.id);
+  // Another device is following a newer version than the one cached here.
+  if (replacedRecords.some((record) => record.guideVersion > guide.version)) {
+    return;
+  }
   const record: Progress = {
     guideId: guide.id,
     guideTitle: guide.title,

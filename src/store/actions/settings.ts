@@ -6,11 +6,20 @@ import { DEFAULT_SETTINGS } from '../settings.store';
 import { recordChange } from './memberGuides';
 
 /** Changes the device's settings without sending them to the account. */
-export function applySettings({ stores }: AppRuntime, settings: Partial<Settings>): void {
+function applySettings({ stores }: AppRuntime, settings: Partial<Settings>): void {
   stores.settings.setState(settings);
   if (settings.statsEnabled === false) {
     resetStore(stores.usageEvents);
   }
+}
+
+/** Adopts the account's settings, except those that have a pending change. */
+export function applyAccountSettings(
+  runtime: AppRuntime,
+  { statsEnabled, textBoost, speechRate }: Settings,
+): void {
+  const pendingSettings = getPendingSettings(runtime.stores.pendingChanges.getState().changes);
+  applySettings(runtime, { statsEnabled, textBoost, speechRate, ...pendingSettings });
 }
 
 export function updateSettings(runtime: AppRuntime, settings: Partial<Settings>): void {

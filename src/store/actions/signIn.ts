@@ -1,11 +1,13 @@
 import { postCodeRequest, postVerification } from '../../services/account.service';
-import { ApiError } from '../../services/http.client';
+import { ApiError, authorizeClient } from '../../services/http.client';
+import { fetchMemberGuides } from '../../services/memberGuides.service';
+import type { Schemas } from '../../types/api';
 import type { SignInIntent } from '../../types/navigation';
 import { parseUkMobile } from '../../utils/phoneNumber';
 import { removeBlankCharacters } from '../../utils/text';
 import { resetStore } from '../persistence';
 import type { AppRuntime } from '../runtime';
-import { getNonDefaultSettings, updateSettings } from './settings';
+import { applyAccountSettings, getNonDefaultSettings, updateSettings } from './settings';
 import { storeToken } from './token';
 
 // Longer than a code's lifetime, so that someone who returns late can ask for a new one.
@@ -27,6 +29,7 @@ export async function requestCode(
     }
     throw error;
   });
+  resetStore(stores.credentials);
   stores.session.setState({
     signInAttempt: { phoneE164, sentAt: Date.now(), resendAfterSeconds, intent },
   });
@@ -44,36 +47,46 @@ export function clearStaleSignInAttempt(runtime: AppRuntime): void {
   }
 }
 
-async function startSession(runtime: AppRuntime, phoneE164: string, code: string): Promise<void> {
-  const { http, stores } = runtime;
-  const { token, member } = await postVerification(http, { phoneE164, code });
-  await storeToken(runtime, token);
-  resetStore(stores.memberGuides);
-  if (stores.pendingChanges.getState().memberId !== member.id) {
-    resetStore(stores.pendingChanges);
+/** Reuses an earlier success for the number, because that consumed the code. */
+async function verifyCode(
+  { http, stores }: AppRuntime,
+  phoneE164: string,
+  codeInput: string,
+): Promise<Schemas['Session']> {
+  const earlierSession = stores.credentials.getState().verifiedSession;
+  if (earlierSession?.member.phoneE164 === phoneE164) {
+    return earlierSession;
   }
-  stores.session.setState({ member: { id: member.id, phoneE164 }, endReason: null });
-  updateSettings(runtime, getNonDefaultSettings(stores.settings.getState()));
+  const code = removeBlankCharacters(codeInput);
+  if (!/^[0-9]{6}$/.test(code)) {
+    throw new ApiError('validation_error');
+  }
+  const verifiedSession = await postVerification(http, { phoneE164, code });
+  stores.credentials.setState({ verifiedSession });
+  return verifiedSession;
 }
 
-/**
- * Resolves once the account's progress is on the device, so that Start cannot overwrite it.
- * If only that download fails, calling again retries it without the consumed code.
- */
+/** The session starts only once the account's progress is loaded, so Start cannot overwrite it. */
 export async function signIn(
   runtime: AppRuntime,
   phoneE164: string,
   codeInput: string,
 ): Promise<void> {
-  const code = removeBlankCharacters(codeInput);
-  if (!/^[0-9]{6}$/.test(code)) {
-    throw new ApiError('validation_error');
+  const { http, stores, tasks } = runtime;
+  const { token, member } = await verifyCode(runtime, phoneE164, codeInput);
+  const memberGuides = await fetchMemberGuides(authorizeClient(http, token));
+  await storeToken(runtime, token);
+
+  if (stores.pendingChanges.getState().memberId !== member.id) {
+    resetStore(stores.pendingChanges);
   }
-  if (runtime.stores.session.getState().member?.phoneE164 !== phoneE164) {
-    await startSession(runtime, phoneE164, code);
+  stores.memberGuides.setState(memberGuides);
+  stores.session.setState({ member: { id: member.id, phoneE164 }, endReason: null });
+  const deviceSettings = getNonDefaultSettings(stores.settings.getState());
+  if (Object.keys(deviceSettings).length > 0) {
+    updateSettings(runtime, deviceSettings);
   }
-  void runtime.tasks.refreshCatalogue();
-  if (!(await runtime.tasks.syncAccount())) {
-    throw new ApiError('offline');
-  }
+  applyAccountSettings(runtime, member);
+  void tasks.refreshCatalogue();
+  void tasks.syncAccount();
 }

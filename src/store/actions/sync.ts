@@ -8,10 +8,10 @@ import {
   sendSavedState,
 } from '../../services/memberGuides.service';
 import type { PendingChange } from '../../types/pendingChange';
-import { applyChanges, getPendingSettings } from '../../utils/pendingChanges';
+import { applyChanges } from '../../utils/pendingChanges';
 import type { AppRuntime } from '../runtime';
 import { handleRejectedToken } from './endSession';
-import { applySettings } from './settings';
+import { applyAccountSettings } from './settings';
 import { getMemberClient } from './token';
 
 /** Resolves to the change as the server stored it. Every request is idempotent. */
@@ -52,14 +52,12 @@ async function pullServerState(runtime: AppRuntime, http: HttpClient): Promise<v
   const { stores } = runtime;
   const [memberGuides, account] = await Promise.all([fetchMemberGuides(http), fetchAccount(http)]);
   stores.memberGuides.setState(memberGuides);
-  const { statsEnabled, textBoost, speechRate } = account;
-  const pendingSettings = getPendingSettings(stores.pendingChanges.getState().changes);
-  applySettings(runtime, { statsEnabled, textBoost, speechRate, ...pendingSettings });
+  applyAccountSettings(runtime, account);
 }
 
 /** Sends the pending changes, then fetches the server's state. Run it through `tasks`. */
 export async function syncAccount(runtime: AppRuntime): Promise<void> {
-  const { member } = runtime.stores.session.getState();
+  const { member, isDeletionUnconfirmed } = runtime.stores.session.getState();
   if (member === null) {
     return;
   }
@@ -81,6 +79,10 @@ export async function syncAccount(runtime: AppRuntime): Promise<void> {
     const http: HttpClient = async (config) => checkSession(await memberClient(config));
     await pushPendingChanges(runtime, http);
     await pullServerState(runtime, http);
+    if (isDeletionUnconfirmed) {
+      // The token still works, so the deletion failed.
+      runtime.stores.session.setState({ isDeletionUnconfirmed: false });
+    }
     void runtime.tasks.updateGuideCache();
   } catch (error) {
     if (hasSessionEnded()) {

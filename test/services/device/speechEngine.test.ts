@@ -53,8 +53,19 @@ test('selects a British voice', async () => {
   expect(getSpeechOptions()).toMatchObject(expected);
 });
 
-test('speaks even if the voice list never arrives', async () => {
-  Speech.getAvailableVoicesAsync.mockReturnValue(new Promise(() => {}));
+test('clears the native queue before speaking', async () => {
+  await createSpeechEngine().startSpeech(buildUtterance());
+
+  expect(Speech.stop.mock.invocationCallOrder[0]).toBeLessThan(
+    Speech.speak.mock.invocationCallOrder[0],
+  );
+});
+
+test.each([
+  ['never arrives', () => new Promise(() => {})],
+  ['fails', () => Promise.reject(new Error('No voices'))],
+])('speaks even if the voice list %s', async (_description, listVoices) => {
+  Speech.getAvailableVoicesAsync.mockImplementation(listVoices);
 
   createSpeechEngine().startSpeech(buildUtterance());
   await jest.advanceTimersByTimeAsync(3_000);

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { strings } from '../../i18n/en';
+import { ActionButton } from './ActionButton';
+
+interface BackPillProps {
+  onPress?(): void;
+}
+
+export function BackPill({ onPress }: BackPillProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ActionButton
+      variant="pill"
+      icon="chevron-back"
+      label={strings.common.back}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
