@@ -980,7 +980,6 @@ components:
           - guide_not_found
           - step_not_found
           - method_not_allowed
-          - not_acceptable
           - payload_too_large
           - unsupported_media_type
           - resend_cooldown_active

@@ -6,7 +6,7 @@ from accounts.hashing import hash_token
 from accounts.models import Member
 
 # Every member request runs this, and compiling it in the ORM takes longer than running it.
-MEMBER_BY_TOKEN_SQL = """
+SESSION_MEMBER_SQL = """
     SELECT * FROM accounts_member
     WHERE id = (SELECT member_id FROM accounts_sessiontoken WHERE token_hash = %s)
 """
@@ -19,7 +19,7 @@ class BearerTokenAuthentication(TokenAuthentication):
 
     def authenticate_credentials(self, key: str) -> tuple[Member, str]:
         token_hash = hash_token(key)
-        members = list(Member.objects.raw(MEMBER_BY_TOKEN_SQL, [token_hash]))
+        members = list(Member.objects.raw(SESSION_MEMBER_SQL, [token_hash]))
         if not members:
             raise AuthenticationFailed("The token is unknown or revoked.")
         return members[0], token_hash

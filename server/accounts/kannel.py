@@ -24,7 +24,9 @@ class KannelSmsGateway:
             )
         except httpx.TransportError as error:
             message = f"Kannel request failed with {type(error).__name__}"
-            raise SmsDeliveryError(message, is_temporary=True) from error
+            # After a read timeout Kannel has the text, and a retry would replace its code.
+            is_temporary = not isinstance(error, httpx.ReadTimeout)
+            raise SmsDeliveryError(message, is_temporary=is_temporary) from error
         if response.status_code != httpx.codes.ACCEPTED:
             message = f"Kannel returned status {response.status_code}"
             raise SmsDeliveryError(message, is_temporary=response.is_server_error)

@@ -4,9 +4,9 @@ import logging
 import secrets
 
 from celery import current_app
+from celery.exceptions import OperationalError
 from django.db import transaction
 from django.db.models import F
-from kombu.exceptions import OperationalError
 
 from accounts.codes import CODE_LIFETIME, get_valid_codes
 from accounts.hashing import hash_code, hash_token

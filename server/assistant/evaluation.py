@@ -27,8 +27,10 @@ def compute_hit_rate(results: Sequence[QueryResult]) -> float | None:
         if result.expected_slugs:
             groups[result.expected_slugs].append(result.is_correct)
     rates = [mean(group) for group in groups.values() if len(group) >= MIN_GROUP_SIZE]
-    if pooled := [hit for group in groups.values() if len(group) < MIN_GROUP_SIZE for hit in group]:
-        rates.append(mean(pooled))
+    if pooled_outcomes := [
+        hit for group in groups.values() if len(group) < MIN_GROUP_SIZE for hit in group
+    ]:
+        rates.append(mean(pooled_outcomes))
     return mean(rates) if rates else None
 
 

@@ -1,7 +1,9 @@
 import logging
+from contextlib import suppress
 from functools import lru_cache
 from uuid import UUID
 
+from django.db import IntegrityError
 from django.db.models import F, QuerySet
 from django.utils import timezone
 
@@ -55,9 +57,11 @@ def generate_explanation(step: Step) -> str | None:
     if rewording is None:
         return None
     text = rewording if is_safe_rewording(step.text, rewording) else ""
-    Explanation.objects.update_or_create(
-        step=step,
-        guide_version=step.guide.version,
-        defaults={"step_text": step.text, "text": text, "created_at": timezone.now()},
-    )
+    # An editor may have removed the step during the call.
+    with suppress(IntegrityError):
+        Explanation.objects.update_or_create(
+            step=step,
+            guide_version=step.guide.version,
+            defaults={"step_text": step.text, "text": text, "created_at": timezone.now()},
+        )
     return text or None

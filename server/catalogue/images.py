@@ -1,6 +1,7 @@
 """Converts an uploaded or imported image to WebP, stored under a hash of its content."""
 
 import hashlib
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -35,28 +36,27 @@ class ProcessedImage:
 
 
 def decode_image(content: bytes) -> Image.Image:
+    """Returns the image as RGBA, rotated by its EXIF orientation."""
     try:
         image = Image.open(BytesIO(content), formats=["PNG", "JPEG", "WEBP"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise ValidationError("The image is larger than 50 megapixels.")
-        image.load()
+        return ImageOps.exif_transpose(image).convert("RGBA")
     except UnidentifiedImageError as error:
         raise ValidationError("The file is not a PNG, JPEG or WebP image.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
         raise ValidationError("The image file is truncated or corrupt.") from error
-    return image
 
 
-def process_image(source_file: IO[bytes]) -> ProcessedImage:
+def process_image(source_file: IO[bytes], *, keep_simple_webp: bool = False) -> ProcessedImage:
     """Raises a ValidationError that names the cause if `source_file` is not acceptable."""
     content = source_file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
         raise ValidationError("The file is larger than 20 MB.")
-    source_image = decode_image(content)
-
-    image = ImageOps.exif_transpose(source_image).convert("RGBA")
+    image = decode_image(content)
+    source_size = image.size
     image.thumbnail(MAX_STORED_SIZE, Image.Resampling.LANCZOS)
-    if content[8:16] in SIMPLE_WEBP_SIGNATURES and image.size == source_image.size:
+    if keep_simple_webp and content[8:16] in SIMPLE_WEBP_SIGNATURES and image.size == source_size:
         # Encoding it again would only lose sharpness.
         return ProcessedImage(content, *image.size)
 

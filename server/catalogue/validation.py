@@ -24,7 +24,8 @@ class RuleViolation:
 
 
 def split_sentences(text: str) -> list[str]:
-    return SENTENCE_BOUNDARY_PATTERN.split(text.strip())
+    curly_quoted_text = re.sub(r'"([^"]*)"', r"“\1”", text.strip())
+    return SENTENCE_BOUNDARY_PATTERN.split(curly_quoted_text)
 
 
 def find_rule_violations(guide: Guide, steps: Sequence[Step]) -> list[RuleViolation]:
@@ -40,12 +41,14 @@ def find_rule_violations(guide: Guide, steps: Sequence[Step]) -> list[RuleViolat
     for expected_index, step in enumerate(steps, start=1):
         violations += [
             RuleViolation(field, message, expected_index)
-            for field, message in check_step(guide, step, expected_index)
+            for field, message in find_step_violations(guide, step, expected_index)
         ]
     return violations
 
 
-def check_step(guide: Guide, step: Step, expected_index: int) -> Iterator[tuple[str, str]]:
+def find_step_violations(
+    guide: Guide, step: Step, expected_index: int
+) -> Iterator[tuple[str, str]]:
     """Yields the field name and message of each violation."""
     if step.index != expected_index:
         yield "index", f"Indexes must be consecutive: expected {expected_index}, got {step.index}."

@@ -16,7 +16,6 @@ class ErrorCode(Enum):
     GUIDE_NOT_FOUND = "guide_not_found", 404
     STEP_NOT_FOUND = "step_not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
-    NOT_ACCEPTABLE = "not_acceptable", 406
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", 415
     RESEND_COOLDOWN_ACTIVE = "resend_cooldown_active", 429

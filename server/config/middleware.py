@@ -1,6 +1,9 @@
 from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
+from django.utils.deprecation import MiddlewareMixin
+
+from config.exception_handler import handle_exception
 
 
 class DefaultNoStoreMiddleware:
@@ -13,3 +16,10 @@ class DefaultNoStoreMiddleware:
         response = self.get_response(request)
         response.headers.setdefault("Cache-Control", "no-store")
         return response
+
+
+class ApiErrorMiddleware(MiddlewareMixin):
+    """Gives views outside DRF the same 503 when the database is unavailable."""
+
+    def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
+        return handle_exception(exception, context={})

@@ -47,6 +47,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "config.middleware.DefaultNoStoreMiddleware",
+    "config.middleware.ApiErrorMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -84,9 +85,9 @@ LANGUAGE_CODE = "en-gb"
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var/media")))
+MEDIA_ROOT = Path(get_required_variable("MEDIA_ROOT"))
 MEDIA_URL = env.str("MEDIA_URL", default="/media/")
-STATIC_ROOT = Path(env.str("STATIC_ROOT", default=str(BASE_DIR / "var/static")))
+STATIC_ROOT = Path(get_required_variable("STATIC_ROOT"))
 STATIC_URL = "/static/"
 
 # HTTPS. nginx terminates TLS and overwrites the X-Forwarded-* headers.

@@ -1,10 +1,15 @@
 import os
+from pathlib import Path
+
+DATA_DIRECTORY = Path(__file__).resolve().parent.parent / "var"
 
 DEFAULT_ENVIRONMENT = {
     "SECRET_KEY": "development-only",
     "ALLOWED_HOSTS": "*",
     "DATABASE_URL": "postgres:///tapalong",
     "REDIS_URL": "memory://",
+    "MEDIA_ROOT": str(DATA_DIRECTORY / "media"),
+    "STATIC_ROOT": str(DATA_DIRECTORY / "static"),
     "KANNEL_URL": "unused",
     "KANNEL_USERNAME": "unused",
     "KANNEL_PASSWORD": "unused",

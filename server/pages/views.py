@@ -7,15 +7,11 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
-from drf_spectacular.utils import extend_schema, inline_serializer
-from rest_framework import serializers
-from rest_framework.request import Request
-from rest_framework.response import Response
 
 from catalogue.documents import MAX_CACHED_GUIDE_COUNT
 from catalogue.models import Guide
 from catalogue.selectors import get_content_revision, get_published_guides
-from config.api import PublicAPIView
+from pages.operator import get_operator
 
 # The app's privacy screen imports the same file.
 PRIVACY_SECTIONS = json.loads(Path(__file__).with_name("privacy_notice.json").read_bytes())
@@ -45,17 +41,3 @@ def render_guide_page(request: HttpRequest, slug: str) -> HttpResponse:
 def render_privacy_page(request: HttpRequest) -> HttpResponse:
     context = {"sections": PRIVACY_SECTIONS, "operator": get_operator()}
     return render(request, "pages/privacy.html", context)
-
-
-def get_operator() -> dict[str, str]:
-    return {"name": settings.OPERATOR_NAME, "contact": settings.OPERATOR_CONTACT}
-
-
-class OperatorView(PublicAPIView):
-    @extend_schema(
-        responses=inline_serializer(
-            "Operator", {"name": serializers.CharField(), "contact": serializers.CharField()}
-        )
-    )
-    def get(self, request: Request) -> Response:
-        return Response(get_operator())

@@ -14,6 +14,8 @@ PRODUCTION_ENVIRONMENT = {
     "ALLOWED_HOSTS": "tapalong.example",
     "DATABASE_URL": "postgres:///unused",
     "REDIS_URL": "redis://localhost",
+    "MEDIA_ROOT": "unused/media",
+    "STATIC_ROOT": "unused/static",
     "KANNEL_URL": "http://localhost:13013/cgi-bin/sendsms",
     "KANNEL_USERNAME": "tapalong",
     "KANNEL_PASSWORD": "secret",

@@ -3,7 +3,7 @@ import logging
 import textwrap
 from typing import Any
 
-from assistant.interface import MAX_SUGGESTION_COUNT, AssistantError, GuideSuggestion
+from assistant.interface import AssistantError, GuideSuggestion
 from assistant.language_model.client import request_completion
 from assistant.matcher.assistant import MatcherAssistant
 from assistant.matcher.index import get_guide_index
@@ -74,7 +74,7 @@ class LanguageModelAssistant:
             )
             for item in output["suggestions"]
             if item["guideId"] in guide_ids_by_slug
-        ][:MAX_SUGGESTION_COUNT]
+        ]
 
     def explain_step(self, step_text: str) -> str | None:
         output = request_completion(

@@ -14,8 +14,8 @@ STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
 
 
 def split_words(text: str) -> list[str]:
-    ascii_text = re.sub(r"['’\u0300-\u036f]", "", unicodedata.normalize("NFKD", text).lower())
-    return re.findall(r"[a-z0-9]+", ascii_text)
+    normalized_text = re.sub(r"['’\u0300-\u036f]", "", unicodedata.normalize("NFKD", text).lower())
+    return re.findall(r"[a-z0-9]+", normalized_text)
 
 
 @lru_cache(maxsize=20_000)

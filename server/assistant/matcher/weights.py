@@ -21,10 +21,10 @@ def count_features(term_lists: Iterable[Sequence[str]]) -> Counter[Feature]:
     return Counter(feature for terms in term_lists for feature in extract_features(terms))
 
 
-def compute_weight(feature: Feature, group_count: int, total_count: int) -> float:
+def compute_weight(feature: Feature, group_text_count: int, total_text_count: int) -> float:
     """Nears 1 for a term that is in many of the group's texts and in few of the others'."""
-    frequency = group_count / (group_count + HALF_WEIGHT_TEXT_COUNT)
-    specificity = math.sqrt(group_count / total_count)
+    frequency = group_text_count / (group_text_count + HALF_WEIGHT_TEXT_COUNT)
+    specificity = math.sqrt(group_text_count / total_text_count)
     return frequency * specificity * (PAIR_WEIGHT if len(feature) > 1 else 1)
 
 

@@ -30,6 +30,8 @@ class LineListField(SimpleArrayField):
 
 
 class GuideForm(forms.ModelForm[Guide]):
+    loaded_updated_at = forms.CharField(widget=forms.HiddenInput, required=False)
+
     class Meta:
         field_classes = dict.fromkeys(LINE_LIST_FIELDS, LineListField)
         widgets = {
@@ -56,6 +58,20 @@ class GuideForm(forms.ModelForm[Guide]):
             "source_references": "One on each line: where the labels came from. Never shown.",
         }
 
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if not self.instance._state.adding:
+            self.initial["loaded_updated_at"] = self.instance.updated_at.isoformat()
+
+    def clean(self) -> None:
+        """Refuses a stale form, which would undo another save and delete the steps it added."""
+        super().clean()
+        if "loaded_updated_at" in self.changed_data:
+            raise forms.ValidationError(
+                "This guide has been changed since you opened it, so nothing was saved. "
+                "Open it in a new tab, and copy your changes there."
+            )
+
 
 @admin.register(Guide)
 class GuideAdmin(admin.ModelAdmin[Guide]):
@@ -74,7 +90,7 @@ class GuideAdmin(admin.ModelAdmin[Guide]):
         (
             "Search and sources",
             {
-                "fields": ["keywords", "example_queries", "source_references"],
+                "fields": ["keywords", "example_queries", "source_references", "loaded_updated_at"],
                 "classes": ["collapse"],
             },
         ),

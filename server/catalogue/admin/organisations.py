@@ -7,7 +7,8 @@ from django.contrib import admin
 from django.http import HttpRequest
 
 from catalogue.admin.image_upload import StoredImageField
-from catalogue.models import Organisation, Topic
+from catalogue.models import Organisation, Step, Topic
+from catalogue.validation import BANKING_TOPIC_SLUG
 
 SLUG_HELP_TEXT = "Lower-case words joined by hyphens. It cannot be changed later."
 
@@ -44,6 +45,15 @@ class OrganisationForm(forms.ModelForm[Organisation]):
             "independence_note": "Says that we are not this organisation, and must name it. "
             "The app shows the first sentence in bold.",
         }
+
+    def clean_topic(self) -> Topic:
+        topic: Topic = self.cleaned_data["topic"]
+        linked_steps = Step.objects.filter(guide__organisation=self.instance.pk).exclude(
+            link_url=""
+        )
+        if topic.slug == BANKING_TOPIC_SLUG and linked_steps.exists():
+            raise forms.ValidationError("Banking guides must not have links. Remove them first.")
+        return topic
 
 
 @admin.register(Organisation)

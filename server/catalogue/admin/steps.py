@@ -50,6 +50,13 @@ class StepForm(forms.ModelForm[Step]):
             "link_url": "Optional. Starts with https://. Not allowed in Banking.",
         }
 
+    def clean(self) -> None:
+        """Rounds, because Python and PostgreSQL can disagree at the constraint's tolerance."""
+        super().clean()
+        for field in HIGHLIGHT_FIELDS:
+            if value := self.cleaned_data.get(field):
+                self.cleaned_data[field] = round(value, 4)
+
     def save(self, commit: bool = True) -> Step:
         step = self.instance
         if "image" in self.changed_data and step.image:

@@ -1,7 +1,6 @@
 """Reads one YAML file and the images that it names, and reports errors by location."""
 
-import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
@@ -13,34 +12,7 @@ from ruamel.yaml import YAML
 from ruamel.yaml.error import YAMLError
 
 from catalogue.images import ProcessedImage, process_image
-
-
-class ContentError(Exception):
-    """The message names the file, the entry and the field."""
-
-
-def convert_to_camel_case(field_name: str) -> str:
-    return re.sub(r"_([a-z])", lambda match: match[1].upper(), field_name)
-
-
-def flatten_errors(errors: object, location: Sequence[str] = ()) -> Iterator[str]:
-    """Converts DRF's nested errors to lines such as "step 2: altText: This field is required."."""
-    if isinstance(errors, str):
-        yield ": ".join([*location, errors])
-    elif isinstance(errors, list) and all(isinstance(error, str) for error in errors):
-        for error in errors:
-            yield from flatten_errors(error, location)
-    elif isinstance(errors, list):
-        yield from flatten_errors(dict(enumerate(errors)), location)
-    elif isinstance(errors, dict):
-        for key, value in errors.items():
-            if isinstance(key, int):
-                entry_name = f"{location[-1].removesuffix('s')} {key + 1}"
-                yield from flatten_errors(value, [*location[:-1], entry_name])
-            elif key == "non_field_errors":
-                yield from flatten_errors(value, location)
-            else:
-                yield from flatten_errors(value, [*location, str(key)])
+from catalogue.importer.errors import ContentError, convert_to_camel_case, flatten_errors
 
 
 @dataclass(frozen=True)
@@ -70,7 +42,7 @@ class ContentFile:
             raise self.build_error(f"{prefix}: The path must be inside the YAML file's directory.")
         try:
             with image_path.open("rb") as image_file:
-                return process_image(image_file)
+                return process_image(image_file, keep_simple_webp=True)
         except OSError as error:
             raise self.build_error(f"{prefix}: {error.strerror}") from error
         except ValidationError as error:

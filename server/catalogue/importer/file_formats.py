@@ -51,13 +51,17 @@ class OrganisationsFileSerializer(VersionedFileSerializer):
     organisations = OrganisationEntrySerializer(many=True)
 
 
+class HighlightEntrySerializer(StrictSerializer, HighlightSerializer):
+    pass
+
+
 class StepEntrySerializer(StrictSerializer):
     text = serializers.CharField()
     altText = serializers.CharField(source="alt_text")
     image = serializers.CharField()
     imageAlt = serializers.CharField(source="image_alt")
     imageKind = serializers.ChoiceField(ImageKind.choices, source="image_kind")
-    highlight = HighlightSerializer(default=None)
+    highlight = HighlightEntrySerializer(default=None)
     passwordWarning = serializers.BooleanField(source="password_warning", default=False)
     linkUrl = serializers.CharField(source="link_url", default="")
 

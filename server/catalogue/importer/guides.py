@@ -7,10 +7,11 @@ from django.forms.models import model_to_dict
 
 from catalogue.editing import save_guide
 from catalogue.images import ProcessedImage
-from catalogue.importer.content_file import ContentFile, convert_to_camel_case
+from catalogue.importer.content_file import ContentFile
+from catalogue.importer.errors import format_violation
 from catalogue.importer.file_formats import GuideFileSerializer
 from catalogue.models import Guide, GuideStatus, Step
-from catalogue.validation import RuleViolation, find_rule_violations
+from catalogue.validation import find_rule_violations
 
 
 def import_guide(guide_file: ContentFile, *, publish: bool) -> tuple[bool, list[ProcessedImage]]:
@@ -24,7 +25,7 @@ def import_guide(guide_file: ContentFile, *, publish: bool) -> tuple[bool, list[
 
     for field, value in values.items():
         setattr(guide, field, value)
-    if publish and not guide.has_been_published:
+    if publish and guide.status == GuideStatus.DRAFT and not guide.has_been_published:
         guide.status = GuideStatus.PUBLISHED
     guide_file.validate_record(guide)
 
@@ -63,14 +64,9 @@ def reuse_step_ids(steps: Sequence[Step], stored_steps: Sequence[Step]) -> None:
     if len(steps) != len(stored_steps):
         return
     pairs = list(zip(steps, stored_steps, strict=True))
-    stored_texts = {stored.text for stored in stored_steps}
-    if any(step.text != stored.text and step.text in stored_texts for step, stored in pairs):
+    replaced_texts = {stored.text for step, stored in pairs if step.text != stored.text}
+    if any(step.text != stored.text and step.text in replaced_texts for step, stored in pairs):
         return
     for step, stored in pairs:
         step.pk = stored.pk
         step._state.adding = False
-
-
-def format_violation(violation: RuleViolation) -> str:
-    step_prefix = f"step {violation.step_index}: " if violation.step_index else ""
-    return f"{step_prefix}{convert_to_camel_case(violation.field)}: {violation.message}"

@@ -44,3 +44,13 @@ def test_refused_connection_is_temporary(kannel_server):
         send_message()
 
     assert raised.value.is_temporary
+
+
+def test_read_timeout_is_not_retried(kannel_server, monkeypatch):
+    monkeypatch.setattr("accounts.kannel.TIMEOUT_SECONDS", 0.5)
+    kannel_server.response_body, kannel_server.delay_per_byte_seconds = "OK", 2
+
+    with pytest.raises(SmsDeliveryError) as raised:
+        send_message()
+
+    assert not raised.value.is_temporary

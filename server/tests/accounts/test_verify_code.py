@@ -88,3 +88,19 @@ def test_concurrent_correct_attempts_create_one_session(sent_code):
     run_concurrently([lambda: verify_code(sent_code)] * 6)
 
     assert SessionToken.objects.count() == 1
+
+
+def test_failures_count_against_every_valid_code(sent_code, sms_gateway, clock):
+    clock.shift(timedelta(seconds=30))
+    request_code()
+
+    for _ in range(5):
+        verify_code(sms_gateway.get_incorrect_code())
+
+    assert verify_code(sent_code).json()["code"] == "code_expired"
+
+
+def test_code_hash_depends_on_secret_key(sent_code, settings):
+    settings.SECRET_KEY = "another key"
+
+    assert verify_code(sent_code).json()["code"] == "code_incorrect"

@@ -43,7 +43,7 @@ def guide(db):
     return GuideFactory(slug="pothole", title="Report a pothole", keywords=["pothole"])
 
 
-def ask_about_pothole(client):
+def fetch_suggestions(client):
     return client.post("/ask", {"text": "report a pothole"}).json()["suggestions"]
 
 
@@ -55,24 +55,24 @@ def test_ask_keeps_known_ids_and_drops_unknown(api_client, model_server, guide):
     items = [{"guideId": "invented", "reason": "No."}, {"guideId": "pothole", "reason": "Fits."}]
     model_server.response_body = build_completion(json.dumps({"suggestions": items}))
 
-    assert ask_about_pothole(api_client) == [{"guideId": str(guide.pk), "reason": "Fits."}]
+    assert fetch_suggestions(api_client) == [{"guideId": str(guide.pk), "reason": "Fits."}]
 
 
 def test_ask_falls_back_to_matcher(api_client, faulty_model_server, guide):
-    assert ask_about_pothole(api_client) == [{"guideId": str(guide.pk), "reason": guide.summary}]
+    assert fetch_suggestions(api_client) == [{"guideId": str(guide.pk), "reason": guide.summary}]
 
 
 def test_failure_log_omits_query(api_client, model_server, guide, caplog):
     model_server.response_body = build_completion('{"suggestions": "report a pothole"}')
 
-    ask_about_pothole(api_client)
+    fetch_suggestions(api_client)
 
     assert "Falling back" in caplog.text
     assert "pothole" not in caplog.text
 
 
 def test_request_carries_no_member_data(member, member_client, model_server, guide):
-    ask_about_pothole(member_client)
+    fetch_suggestions(member_client)
 
     [request] = model_server.requests
     assert "Authorization" not in request.headers

@@ -27,6 +27,7 @@ def submit_form(editor_client, image_name):
             "status": "published",
             "summary": "A summary.",
             "completion_text": "It worked.",
+            "loaded_updated_at": guide.updated_at.isoformat() if guide else "",
             "minutes": 3,
             "platform": "any",
             "steps-TOTAL_FORMS": len(step_overrides),
@@ -141,3 +142,26 @@ def test_upload_refusal_names_cause(editor_client):
 
 def test_upload_requires_sign_in(client, db):
     assert client.post(UPLOAD_URL).url.startswith("/admin/login/")
+
+
+def test_stale_form_does_not_undo_another_save(submit_form, guide):
+    submit_form([{}, {}, {}], guide, status="withdrawn")
+
+    response = submit_form([{}, {}, {}], guide, status="published")
+
+    assert "has been changed since you opened it" in response.text
+    assert Guide.objects.get().status == GuideStatus.WITHDRAWN
+
+
+def test_upload_requires_change_permission(editor, editor_client):
+    editor.groups.clear()
+
+    assert (
+        editor_client.post(UPLOAD_URL, {"image": BytesIO(build_image_bytes())}).status_code == 403
+    )
+
+
+def test_typed_highlight_is_rounded(submit_form):
+    submit_form([{"highlight_x": 0.7, "highlight_y": 0, "highlight_w": 0.300001, "highlight_h": 1}])
+
+    assert Guide.objects.get().steps.get().highlight_w == 0.3

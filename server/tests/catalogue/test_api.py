@@ -53,7 +53,10 @@ def test_guide_serializes_highlight_or_null(api_client, guide):
 def test_guide_omits_editorial_fields(api_client):
     guide = GuideFactory(example_queries=["private"], source_references=["private"])
 
-    assert "private" not in api_client.get(f"/guides/{guide.slug}").text
+    response = api_client.get(f"/guides/{guide.slug}")
+
+    assert response.status_code == 200
+    assert "private" not in response.text
 
 
 def test_public_endpoint_ignores_invalid_token(api_client):

@@ -55,10 +55,14 @@ def test_resizes_large_image():
     assert (image.width, image.height) == (1200, 2400)
 
 
-def test_keeps_small_plain_webp_unchanged():
+def test_strips_bytes_appended_to_simple_webp():
+    assert b"Private" not in process_bytes(build_image_bytes("WEBP") + b"Private").content
+
+
+def test_keeps_simple_webp_unchanged_on_request():
     content = build_image_bytes("WEBP")
 
-    assert process_bytes(content).content == content
+    assert process_image(BytesIO(content), keep_simple_webp=True).content == content
 
 
 @pytest.mark.parametrize(
@@ -67,6 +71,7 @@ def test_keeps_small_plain_webp_unchanged():
         (lambda: build_image_bytes("JPEG")[:2000], "truncated"),
         (lambda: build_image_bytes("PNG")[:2000], "truncated"),
         (lambda: build_image_bytes("WEBP")[:300], "truncated"),
+        (lambda: build_image_bytes("WEBP", exif=b"not a TIFF header"), "corrupt"),
         (lambda: build_image_bytes("GIF"), "not a PNG, JPEG or WebP"),
         (lambda: bytes(21 * 1024 * 1024), "20 MB"),
         (lambda: build_blank_png((8000, 7000)), "50 megapixels"),

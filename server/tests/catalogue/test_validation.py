@@ -1,7 +1,8 @@
 import pytest
 
+from catalogue.admin.organisations import OrganisationForm
 from catalogue.validation import find_rule_violations, split_sentences
-from tests.factories import GuideFactory, StepFactory
+from tests.factories import GuideFactory, StepFactory, TopicFactory
 
 
 def find_violated_fields(guide, **step_values):
@@ -48,7 +49,20 @@ def test_reports_guide_without_steps(guide):
 
 @pytest.mark.parametrize(
     ("text", "expected_count"),
-    [("Open GOV.UK now.", 1), ("Tap “Where to? Search” once.", 1), ("Tap “Go?” Then wait.", 2)],
+    [
+        ("Open GOV.UK now.", 1),
+        ("Tap “Where to? Search” once.", 1),
+        ("Tap “Go?” Then wait.", 2),
+        ('Tap "Where to? Search" once.', 1),
+    ],
 )
 def test_split_sentences_ignores_punctuation_within_names(text, expected_count):
     assert len(split_sentences(text)) == expected_count
+
+
+def test_organisation_with_links_cannot_move_to_banking(db):
+    guide = GuideFactory(step_count__link_url="https://bank.example")
+
+    form = OrganisationForm({"topic": TopicFactory(slug="banking").pk}, instance=guide.organisation)
+
+    assert "must not have links" in form.errors["topic"][0]

@@ -41,11 +41,12 @@ def test_health_is_200(api_client):
     assert api_client.get("/health").status_code == 200
 
 
-def test_health_is_503_without_database(api_client):
+@pytest.mark.parametrize("path", ["/health", "/g/any-guide"])
+def test_response_is_503_without_database(api_client, path):
     def fail_query(*arguments):
         raise OperationalError("connection refused")
 
     with connection.execute_wrapper(fail_query):
-        response = api_client.get("/health")
+        response = api_client.get(path)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

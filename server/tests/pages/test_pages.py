@@ -5,7 +5,7 @@ from tests.factories import GuideFactory
 pytestmark = pytest.mark.django_db
 
 
-@pytest.mark.parametrize("suffix", ["", "/", "?utm_source=chat"])
+@pytest.mark.parametrize("suffix", ["", "/", ".", "?utm_source=chat"])
 def test_guide_page_shows_independence_note(client, suffix):
     guide = GuideFactory(organisation__name="Barclays")
 

@@ -22,11 +22,17 @@ def test_concurrent_events_share_one_daily_count(clock):
     assert DailyCount.objects.get().count == 8
 
 
-@pytest.mark.parametrize(("age_days", "expected_age_days"), [(2, 2), (400, 0), (-5, 0)])
-def test_implausible_time_counts_as_today(clock, age_days, expected_age_days):
+def test_delayed_event_counts_on_its_own_day(clock):
+    post_event(at=timezone.now() - timedelta(days=2))
+
+    assert DailyCount.objects.get().date == timezone.localdate() - timedelta(days=2)
+
+
+@pytest.mark.parametrize("age_days", [400, -5])
+def test_implausible_time_counts_as_today(clock, age_days):
     post_event(at=timezone.now() - timedelta(days=age_days))
 
-    assert (timezone.localdate() - DailyCount.objects.get().date).days == expected_age_days
+    assert DailyCount.objects.get().date == timezone.localdate()
 
 
 def test_unknown_guide_is_ignored():

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from django.utils import timezone
 
 from member_guides.models import Feedback
@@ -49,3 +51,11 @@ def test_requires_view_permission(editor, editor_client):
     editor.groups.clear()
 
     assert editor_client.get(REPORT_URL).status_code == 403
+
+
+def test_omits_events_before_period(editor_client, guide):
+    record_event(name="guide_started", at=timezone.now() - timedelta(days=10), guide_id=guide.pk)
+
+    [report] = editor_client.get(REPORT_URL, {"period": "week"}).context["reports"]
+
+    assert report.start_count == 0

@@ -2,8 +2,8 @@ from pathlib import Path
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from catalogue.importer.content_file import ContentError
 from catalogue.importer.directory import import_catalogue
+from catalogue.importer.errors import ContentError
 
 
 class Command(BaseCommand):
@@ -12,7 +12,7 @@ class Command(BaseCommand):
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("directory", type=Path)
         parser.add_argument(
-            "--publish", action="store_true", help="Publish guides instead of adding drafts."
+            "--publish", action="store_true", help="Publish new guides instead of adding drafts."
         )
         parser.add_argument(
             "--update", action="store_true", help="Replace existing records, and editors' changes."
