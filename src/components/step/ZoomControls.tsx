@@ -80,5 +80,5 @@ export function ZoomControls({ zoom }: ZoomControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: 0 },
 });
