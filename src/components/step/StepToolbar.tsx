@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import type { View } from 'react-native';
+import { useWindowDimensions, type View } from 'react-native';
 
 import { useSetting } from '../../hooks/useSetting';
 import { useSpeech } from '../../hooks/useSpeech';
@@ -10,6 +10,9 @@ import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
 import { SpeechButton } from './SpeechButton';
 import { SpeechStatus } from './SpeechStatus';
+
+// In a shorter window the step scrolls, and its image has no spare height.
+const MIN_HEIGHT_FOR_STATUS_ABOVE = 700;
 
 interface StepToolbarProps {
   spokenText: string;
@@ -25,12 +28,14 @@ export function StepToolbar({
   const speech = useSpeech(spokenText);
   const [textBoost, setTextBoost] = useSetting('textBoost');
   const { isStacked } = useTextScale();
+  const { height } = useWindowDimensions();
+  // The status goes on the side where it does not move the button that was just pressed.
+  const isStatusAbove = !isStacked && height >= MIN_HEIGHT_FOR_STATUS_ABOVE;
   const iconPosition = isStacked ? 'start' : 'top';
 
   return (
     <>
-      {/* The status goes on the side where it does not move the button that was just pressed. */}
-      {!isStacked && <SpeechStatus speech={speech} />}
+      {isStatusAbove && <SpeechStatus speech={speech} />}
       <AdaptiveRow>
         <SpeechButton speech={speech} iconPosition={iconPosition} />
         <ActionButton
@@ -48,7 +53,7 @@ export function StepToolbar({
           iconPosition={iconPosition}
         />
       </AdaptiveRow>
-      {isStacked && <SpeechStatus speech={speech} />}
+      {!isStatusAbove && <SpeechStatus speech={speech} />}
     </>
   );
 }
