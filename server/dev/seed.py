@@ -20,7 +20,7 @@ def seed_catalogue() -> None:
     if not all(map(default_storage.exists, Topic.objects.values_list("picture", flat=True))):
         for image_path in CONTENT_DIRECTORY.rglob("*.webp"):
             with image_path.open("rb") as image_file:
-                store_image(process_image(image_file))
+                store_image(process_image(image_file, keep_simple_webp=True))
 
 
 def seed_editor() -> None:
