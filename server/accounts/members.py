@@ -9,12 +9,17 @@ from accounts.models import Member, SignInCode
 from config.errors import ApiError, ErrorCode
 
 
+class MemberDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.NOT_AUTHENTICATED, "The member has been deleted.")
+
+
 @contextmanager
 def lock_member(member: Member) -> Iterator[None]:
     """Opens a transaction that is serialised with the member's other writes and deletion."""
     with transaction.atomic():
         if not Member.objects.select_for_update().filter(pk=member.pk).exists():
-            raise ApiError(ErrorCode.NOT_AUTHENTICATED, "The member has been deleted.")
+            raise MemberDeletedError
         yield
 
 

@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from django.db import IntegrityError
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
-from accounts.members import lock_member
+from accounts.members import MemberDeletedError, lock_member
 from accounts.models import Member
 from catalogue.selectors import get_published_guide
 from member_guides.models import Feedback, Progress, SavedGuide
@@ -50,8 +51,13 @@ def save_progress(
 
 def add_saved_guide(*, member: Member, guide_id: UUID) -> None:
     guide = get_published_guide(guide_id)
-    with lock_member(member):
-        SavedGuide.objects.get_or_create(member=member, guide=guide)
+    # One statement needs no lock of its own: its foreign key check waits for a deletion's lock.
+    try:
+        SavedGuide.objects.bulk_create(
+            [SavedGuide(member=member, guide=guide)], ignore_conflicts=True
+        )
+    except IntegrityError as error:
+        raise MemberDeletedError from error
 
 
 def save_feedback(*, member: Member, guide_id: UUID, helpful: bool) -> None:

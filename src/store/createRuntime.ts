@@ -1,6 +1,6 @@
 import type { DeviceServices } from '../services/device/types';
 import { createHttpClient, getErrorCode } from '../services/http.client';
-import { createRetryingTask } from '../utils/serialTask';
+import { createRetryingTask } from '../utils/retryingTask';
 import { refreshCatalogue } from './actions/catalogue';
 import { updateGuideCache } from './actions/guideCache';
 import { syncAccount } from './actions/sync';

@@ -1,7 +1,11 @@
+from functools import partial
 from uuid import uuid4
 
+import pytest
+
+from member_guides.models import SavedGuide
 from tests.factories import MemberFactory
-from tests.helpers import build_member_client
+from tests.helpers import build_member_client, run_concurrently
 
 
 def get_saved_titles(client):
@@ -39,3 +43,14 @@ def test_other_member_cannot_delete_saved_guide(member_client, guide):
     build_member_client(MemberFactory()).delete(f"/saved/{guide.pk}")
 
     assert get_saved_titles(member_client) == [guide.title]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_save_during_account_deletion_leaves_no_row(guide):
+    for member in MemberFactory.create_batch(30):
+        delete_account = partial(build_member_client(member).delete, "/account")
+        save_guide = partial(build_member_client(member).put, f"/saved/{guide.pk}")
+
+        run_concurrently([delete_account, save_guide])
+
+    assert not SavedGuide.objects.exists()

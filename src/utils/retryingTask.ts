@@ -2,7 +2,7 @@
  * Wraps `task` so that runs never overlap. All calls made during a run share one following run,
  * so each caller's promise covers a run that started after its call.
  */
-export function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
+function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
   let latestRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<Result> | null = null;
 
