@@ -1,10 +1,11 @@
 """Helpers common to every app's API views."""
 
+from functools import cache
 from typing import Any
 
 from django.http import HttpRequest
 from rest_framework.request import Request
-from rest_framework.serializers import BaseSerializer
+from rest_framework.serializers import Serializer, ValidationError, as_serializer_error
 from rest_framework.views import APIView
 
 
@@ -14,10 +15,17 @@ class PublicAPIView(APIView):
     permission_classes = ()
 
 
-def validate_body(request: Request, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+@cache
+def get_shared_serializer(serializer_class: type[Serializer[Any]]) -> Serializer[Any]:
+    """Avoids copying the fields for each request. Call only methods that keep no state."""
+    return serializer_class()
+
+
+def validate_body(request: Request, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
+    try:
+        return dict(get_shared_serializer(serializer_class).run_validation(request.data))
+    except ValidationError as error:
+        raise ValidationError(as_serializer_error(error)) from error
 
 
 def get_client_address(request: HttpRequest) -> str:
