@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from django.db import transaction
 
 from accounts.models import Member, SignInCode
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 
 class MemberDeletedError(ApiError):

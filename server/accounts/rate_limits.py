@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from accounts.hashing import hash_rate_limit_key
 from accounts.models import CodeRequest, SignInCode
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 RESEND_COOLDOWN = timedelta(seconds=30)
 HOURLY_WINDOW = timedelta(hours=1)
@@ -19,14 +19,14 @@ DAILY_LIMIT_PER_NUMBER = 10
 ADVISORY_LOCK_KEY = 1
 
 
-def record_code_request(*, phone_e164: str, client_address: str) -> CodeRequest:
+def record_code_request(*, phone_e164: str, client_ip: str) -> CodeRequest:
     """Counts one request, or raises a 429. Must be called inside a transaction."""
     # One lock for all numbers, because the address and daily limits span numbers.
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(%s)", [ADVISORY_LOCK_KEY])
 
     phone_hash = hash_rate_limit_key(phone_e164)
-    address_hash = hash_rate_limit_key(client_address)
+    address_hash = hash_rate_limit_key(client_ip)
     unused_codes = SignInCode.objects.filter(phone_e164=phone_e164)
     requests = CodeRequest.objects.all()
 

@@ -4,7 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.models import Member, SpeechRate, TextBoost
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 UK_MOBILE_PATTERN = re.compile(r"\+447[0-9]{9}")
 

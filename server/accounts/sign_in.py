@@ -13,7 +13,7 @@ from accounts.hashing import hash_code, hash_token
 from accounts.models import Member, SessionToken, SignInCode
 from accounts.rate_limits import record_code_request
 from accounts.tasks import send_sign_in_code
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
@@ -21,9 +21,9 @@ logger = logging.getLogger(__name__)
 PUBLISH_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_timeout": 0.7, "socket_connect_timeout": 0.7}
 
 
-def request_sign_in_code(*, phone_e164: str, client_address: str) -> None:
+def request_sign_in_code(*, phone_e164: str, client_ip: str) -> None:
     with transaction.atomic():
-        code_request = record_code_request(phone_e164=phone_e164, client_address=client_address)
+        code_request = record_code_request(phone_e164=phone_e164, client_ip=client_ip)
         sign_in_code = SignInCode.objects.create(phone_e164=phone_e164)
     try:
         enqueue_sms(sign_in_code)

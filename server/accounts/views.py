@@ -16,21 +16,25 @@ from accounts.serializers import (
     VerificationSerializer,
 )
 from accounts.sign_in import request_sign_in_code, verify_sign_in_code
-from config.api import PublicAPIView, get_client_address, validate_body
+from core.client_ip import get_client_ip
+from core.views import PublicAPIView
 
 
 class CodeView(PublicAPIView):
     @extend_schema(request=PhoneNumberSerializer, responses={202: ResendCooldownSerializer})
     def post(self, request: Request) -> Response:
-        body = validate_body(request, PhoneNumberSerializer)
-        request_sign_in_code(client_address=get_client_address(request), **body)
+        serializer = PhoneNumberSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        request_sign_in_code(client_ip=get_client_ip(request), **serializer.validated_data)
         return Response({"resendAfterSeconds": RESEND_COOLDOWN.seconds}, status.HTTP_202_ACCEPTED)
 
 
 class VerifyView(PublicAPIView):
     @extend_schema(request=VerificationSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        token, member = verify_sign_in_code(**validate_body(request, VerificationSerializer))
+        serializer = VerificationSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        token, member = verify_sign_in_code(**serializer.validated_data)
         return Response(SessionSerializer({"token": token, "member": member}).data)
 
 
@@ -48,8 +52,11 @@ class AccountView(APIView):
 
     @extend_schema(request=SettingsSerializer, responses=MemberSerializer)
     def patch(self, request: Request) -> Response:
-        body = validate_body(request, SettingsSerializer)
-        return Response(MemberSerializer(update_member(get_member(request), body)).data)
+        serializer = SettingsSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        return Response(
+            MemberSerializer(update_member(get_member(request), serializer.validated_data)).data
+        )
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:

@@ -12,7 +12,7 @@ from assistant.models import Explanation
 from assistant.rewording import is_safe_rewording
 from catalogue.models import GuideStatus, Step
 from catalogue.selectors import get_content_revision
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 

@@ -4,7 +4,7 @@ import unicodedata
 
 from assistant.interface import MAX_SUGGESTION_COUNT, AssistantError, GuideSuggestion, get_assistant
 from catalogue.selectors import get_published_guides_by_id
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 

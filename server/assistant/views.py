@@ -10,17 +10,21 @@ from assistant.serializers import (
     SuggestionListSerializer,
 )
 from assistant.suggestions import suggest_guides
-from config.api import PublicAPIView, validate_body
+from core.views import PublicAPIView
 
 
 class AskView(PublicAPIView):
     @extend_schema(request=QuerySerializer, responses=SuggestionListSerializer)
     def post(self, request: Request) -> Response:
-        suggestions = suggest_guides(validate_body(request, QuerySerializer)["text"])
+        serializer = QuerySerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        suggestions = suggest_guides(serializer.validated_data["text"])
         return Response(SuggestionListSerializer({"suggestions": suggestions}).data)
 
 
 class ExplainView(PublicAPIView):
     @extend_schema(request=StepReferenceSerializer, responses=ExplanationSerializer)
     def post(self, request: Request) -> Response:
-        return Response({"text": explain_step(**validate_body(request, StepReferenceSerializer))})
+        serializer = StepReferenceSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        return Response({"text": explain_step(**serializer.validated_data)})

@@ -10,7 +10,7 @@ from django.db.models import Count, QuerySet
 from django_stubs_ext import WithAnnotations
 
 from catalogue.models import Guide, GuideStatus
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 
 class GuideAnnotations(TypedDict):

@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from catalogue import documents
 from catalogue.selectors import get_content_revision
 from catalogue.serializers import CatalogueSerializer, GuideSerializer
-from config.api import PublicAPIView
+from core.views import PublicAPIView
 
 
 def build_document_response(request: Request, document: documents.Document) -> HttpResponseBase:

@@ -2,8 +2,8 @@ from django.contrib import admin
 from django.urls import include, path, re_path
 from django.views.generic import RedirectView
 
-from config.exception_handler import handle_server_error, handle_unknown_path
-from config.health import HealthView
+from core.exception_handler import handle_server_error, handle_unknown_path
+from core.health import HealthView
 
 admin.site.site_header = "Tapalong"
 admin.site.site_title = "Tapalong editors"

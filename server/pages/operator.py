@@ -4,7 +4,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from config.api import PublicAPIView
+from core.views import PublicAPIView
 
 
 def get_operator() -> dict[str, str]:

@@ -22,7 +22,7 @@ def stack(tmp_path_factory):
 
 
 @pytest.fixture
-def client_address():
+def client_ip():
     """A loopback address for each test, so that tests share no rate limit."""
     return f"127.0.0.{next(test_numbers)}"
 
@@ -33,8 +33,8 @@ def phone_e164():
 
 
 @pytest.fixture
-def client(stack, client_address):
-    with stack.build_client(client_address) as client:
+def client(stack, client_ip):
+    with stack.build_client(client_ip) as client:
         yield client
 
 

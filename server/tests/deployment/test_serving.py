@@ -46,7 +46,7 @@ def test_limit_refuses_excess_requests_in_error_shape(client):
     assert error_codes == {"validation_error", "rate_limited"}
 
 
-def test_logs_hold_no_personal_data(stack, member_client, phone_e164, client_address):
+def test_logs_hold_no_personal_data(stack, member_client, phone_e164, client_ip):
     member_client.post("/ask", json={"text": "confidential question"})
     member_client.post("/ask", json={"text": "a" * 17_000})
     member_client.post("/events", json=EVENT)
@@ -56,5 +56,5 @@ def test_logs_hold_no_personal_data(stack, member_client, phone_e164, client_add
     logs = stack.read_operator_logs()
 
     assert "/ask" in logs
-    personal_values = [phone_e164[3:], code, token, "confidential", client_address]
+    personal_values = [phone_e164[3:], code, token, "confidential", client_ip]
     assert [value for value in personal_values if value in logs] == []

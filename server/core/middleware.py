@@ -3,7 +3,7 @@ from collections.abc import Callable
 from django.http import HttpRequest, HttpResponse
 from django.utils.deprecation import MiddlewareMixin
 
-from config.exception_handler import handle_exception
+from core.exception_handler import handle_exception
 
 
 class DefaultNoStoreMiddleware:

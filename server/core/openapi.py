@@ -1,6 +1,6 @@
 from typing import Any
 
-from config.errors import ErrorCode
+from core.errors import ErrorCode
 
 ERROR_SCHEMA = {
     "type": "object",

@@ -5,7 +5,7 @@ from typing import IO, Any
 from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 MAX_BODY_BYTES = 16 * 1024
 

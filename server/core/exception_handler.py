@@ -8,7 +8,7 @@ from django.http import HttpRequest, JsonResponse
 from django.views.decorators.csrf import csrf_exempt
 from rest_framework import exceptions
 
-from config.errors import ApiError, ErrorCode
+from core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
