@@ -109,6 +109,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
     # Validation messages quote the input, and a lone surrogate cannot be encoded as UTF-8.
     "UNICODE_JSON": False,
+    # With the default, `?format=html` gives Django's HTML 404 page.
+    "URL_FORMAT_OVERRIDE": None,
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Tapalong API",
@@ -135,6 +137,8 @@ AUTH_PASSWORD_VALIDATORS = [
     },
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
 ]
+# The guide form posts about 20 fields for each of up to 200 steps.
+DATA_UPLOAD_MAX_NUMBER_FIELDS = 10_000
 AXES_FAILURE_LIMIT = 5
 AXES_COOLOFF_TIME = timedelta(minutes=30)
 AXES_RESET_ON_SUCCESS = True

@@ -11,11 +11,13 @@ class ErrorCode(Enum):
     CODE_INCORRECT = "code_incorrect", 400
     CODE_EXPIRED = "code_expired", 400
     CARD_NUMBER_DETECTED = "card_number_detected", 400
+    BANK_DETAILS_DETECTED = "bank_details_detected", 400
     NOT_AUTHENTICATED = "not_authenticated", 401
     NOT_FOUND = "not_found", 404
     GUIDE_NOT_FOUND = "guide_not_found", 404
     STEP_NOT_FOUND = "step_not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    NOT_ACCEPTABLE = "not_acceptable", 406
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", 415
     RESEND_COOLDOWN_ACTIVE = "resend_cooldown_active", 429

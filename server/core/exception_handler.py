@@ -17,6 +17,7 @@ ERROR_CODES_BY_EXCEPTION_TYPE: dict[type[Exception], ErrorCode] = {
     exceptions.AuthenticationFailed: ErrorCode.NOT_AUTHENTICATED,
     exceptions.NotAuthenticated: ErrorCode.NOT_AUTHENTICATED,
     exceptions.MethodNotAllowed: ErrorCode.METHOD_NOT_ALLOWED,
+    exceptions.NotAcceptable: ErrorCode.NOT_ACCEPTABLE,
     exceptions.UnsupportedMediaType: ErrorCode.UNSUPPORTED_MEDIA_TYPE,
 }
 

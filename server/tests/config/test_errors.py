@@ -1,6 +1,8 @@
 import pytest
 from django.db import OperationalError, connection
 
+BROWSER_HEADERS = {"Accept": "text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8"}
+
 
 @pytest.mark.parametrize(
     "body",
@@ -35,6 +37,19 @@ def test_malformed_path_is_json_404(member_client, path):
 
 def test_wrong_method_is_json_405(api_client):
     assert api_client.post("/catalogue").json()["code"] == "method_not_allowed"
+
+
+@pytest.mark.parametrize("path", ["/catalogue", "/catalogue?format=html"])
+def test_endpoint_returns_json_to_browser(api_client, path):
+    response = api_client.get(path, headers=BROWSER_HEADERS)
+
+    assert (response.status_code, response["Content-Type"]) == (200, "application/json")
+
+
+def test_accept_header_that_excludes_json_is_json_406(api_client):
+    response = api_client.get("/catalogue", headers={"Accept": "text/html"})
+
+    assert (response.status_code, response.json()["code"]) == (406, "not_acceptable")
 
 
 def test_health_is_200(api_client):
