@@ -8,7 +8,7 @@ from functools import lru_cache
 from uuid import UUID
 
 from catalogue.models import Organisation, Topic
-from catalogue.selectors import GuideNotFoundError, get_published_guides
+from catalogue.selectors import GuideNotFoundError, get_document_guides
 from catalogue.serializers import CatalogueSerializer, GuideSerializer
 
 MAX_CACHED_GUIDE_COUNT = 1000
@@ -31,7 +31,7 @@ def build_document(data: object) -> Document:
 @lru_cache(maxsize=1)
 def render_catalogue(revision: UUID | None) -> Document:
     """`revision` is the cache key."""
-    guides = list(get_published_guides())
+    guides = list(get_document_guides())
     organisations = Organisation.objects.filter(pk__in={guide.organisation_id for guide in guides})
     catalogue = {"topics": Topic.objects.all(), "organisations": organisations, "guides": guides}
     return build_document(CatalogueSerializer(catalogue).data)
@@ -40,7 +40,7 @@ def render_catalogue(revision: UUID | None) -> Document:
 @lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
 def render_guide(revision: UUID | None, slug: str) -> Document:
     """`revision` is part of the cache key."""
-    guide = get_published_guides().filter(slug=slug).first()
+    guide = get_document_guides().filter(slug=slug).first()
     if guide is None:
-        raise GuideNotFoundError
+        raise GuideNotFoundError("slug", slug)
     return build_document(GuideSerializer(guide).data)

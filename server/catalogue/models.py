@@ -2,13 +2,22 @@ import uuid
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.exceptions import ValidationError
-from django.core.validators import MaxValueValidator, MinValueValidator, URLValidator
+from django.core.validators import (
+    MaxValueValidator,
+    MinValueValidator,
+    RegexValidator,
+    URLValidator,
+)
 from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Lower
 from django.utils import timezone
 
+from catalogue.icons import get_icon_choices
+
+BANKING_TOPIC_SLUG = "banking"
 MAX_STEP_COUNT = 50
+DEFAULT_GUIDE_SORT_ORDER = 100
 MAX_GUIDE_VERSION = 1_000_000
 HIGHLIGHT_FIELDS = ("highlight_x", "highlight_y", "highlight_w", "highlight_h")
 # Floating-point addition can exceed 1 for a highlight that ends exactly at the image's edge.
@@ -20,6 +29,7 @@ class Topic(models.Model):
     name = models.CharField(max_length=60)
     picture = models.ImageField()
     sort_order = models.PositiveSmallIntegerField(default=0)
+    updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
         ordering = ["sort_order", "name"]
@@ -34,6 +44,7 @@ class Organisation(models.Model):
     topic = models.ForeignKey(Topic, on_delete=models.PROTECT)
     logo = models.ImageField()
     independence_note = models.TextField()
+    updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
         ordering = [Lower("name")]
@@ -50,6 +61,37 @@ class Organisation(models.Model):
     def clean(self) -> None:
         if self.independence_note and self.name.casefold() not in self.independence_note.casefold():
             raise ValidationError({"independence_note": f"The note must name “{self.name}”."})
+
+
+class TargetApp(models.Model):
+    """An app in which the steps of guides are done."""
+
+    slug = models.SlugField(primary_key=True)
+    name = models.CharField(max_length=60)
+    android_package = models.CharField(
+        max_length=200,
+        blank=True,
+        validators=[
+            RegexValidator(
+                r"(?a)^[A-Za-z]\w*(\.[A-Za-z]\w*)+\Z", "Enter a name such as com.example.app."
+            )
+        ],
+    )
+    ios_url = models.CharField(
+        max_length=300,
+        blank=True,
+        validators=[
+            RegexValidator(r"^[a-z][a-z0-9+.-]*:\S*\Z", "Enter an address such as whatsapp://.")
+        ],
+    )
+    updated_at = models.DateTimeField(auto_now=True)
+
+    class Meta:
+        ordering = ["slug"]
+        verbose_name = "app"
+
+    def __str__(self) -> str:
+        return f"{self.name} ({self.slug})"
 
 
 class GuideStatus(models.TextChoices):
@@ -72,14 +114,27 @@ class Guide(models.Model):
     title = models.CharField(max_length=100)
     organisation = models.ForeignKey(Organisation, on_delete=models.PROTECT)
     platform = models.CharField(max_length=7, choices=Platform, default=Platform.ANY)
+    target_app = models.ForeignKey(TargetApp, on_delete=models.PROTECT, null=True, blank=True)
+    section = models.CharField(max_length=60, blank=True)
+    sort_order = models.PositiveSmallIntegerField(default=DEFAULT_GUIDE_SORT_ORDER)
+    icon = models.CharField(max_length=60, choices=get_icon_choices, blank=True)
     summary = models.CharField(max_length=300, blank=True)
+    warning_text = models.CharField(max_length=300, blank=True)
     prerequisites = ArrayField(models.CharField(max_length=300), default=list, blank=True)
+    prerequisite_guides = models.ManyToManyField("self", symmetrical=False, blank=True)
     minutes = models.PositiveSmallIntegerField(
         default=5, validators=[MinValueValidator(1), MaxValueValidator(120)]
     )
     completion_text = models.TextField(blank=True)
+    help_text = models.TextField(blank=True)
+    help_phone_number = models.CharField(
+        max_length=20,
+        blank=True,
+        validators=[RegexValidator(r"^[0-9][0-9 ]+[0-9]\Z", "Use only digits and spaces.")],
+    )
     keywords = ArrayField(models.CharField(max_length=60), default=list, blank=True)
     example_queries = ArrayField(models.CharField(max_length=300), default=list, blank=True)
+    counterexample_queries = ArrayField(models.CharField(max_length=300), default=list, blank=True)
     source_references = ArrayField(models.CharField(max_length=500), default=list, blank=True)
     status = models.CharField(max_length=9, choices=GuideStatus, default=GuideStatus.DRAFT)
     # Once true, links and progress may refer to the guide, whatever its status is now.
@@ -120,6 +175,12 @@ class Step(models.Model):
         max_length=300,
         blank=True,
         validators=[URLValidator(["https"], message="Enter an address that starts with https://.")],
+    )
+    # A branch is a labelled button that opens either a later step or another guide.
+    branch_label = models.CharField(max_length=60, blank=True)
+    branch_step_index = models.PositiveSmallIntegerField(null=True, blank=True)
+    branch_guide = models.ForeignKey(
+        Guide, on_delete=models.RESTRICT, null=True, blank=True, related_name="+"
     )
 
     class Meta:

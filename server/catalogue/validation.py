@@ -6,11 +6,10 @@ from dataclasses import dataclass
 
 from django.core.exceptions import ValidationError
 
-from catalogue.models import MAX_STEP_COUNT, Guide, Step
+from catalogue.models import BANKING_TOPIC_SLUG, MAX_STEP_COUNT, Guide, Step
 
 MAX_WORDS_PER_SENTENCE = 20
 MAX_SENTENCES_PER_STEP = 3
-BANKING_TOPIC_SLUG = "banking"
 
 # A full stop or question mark inside a quoted label, as in “Where to?”, does not end a sentence.
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+(?![^“”]*”)|(?<=[.!?]”)\s+(?=[A-Z])")
@@ -35,13 +34,18 @@ def find_rule_violations(guide: Guide, steps: Sequence[Step]) -> list[RuleViolat
         for field in ("summary", "completion_text")
         if not getattr(guide, field)
     ]
+    if guide.help_phone_number and not guide.help_text:
+        violations.append(RuleViolation("help_text", "Say whom the telephone number rings."))
     if not 1 <= len(steps) <= MAX_STEP_COUNT:
         message = f"A guide needs 1 to {MAX_STEP_COUNT} steps, but has {len(steps)}."
         violations.append(RuleViolation("steps", message))
     for expected_index, step in enumerate(steps, start=1):
         violations += [
             RuleViolation(field, message, expected_index)
-            for field, message in find_step_violations(guide, step, expected_index)
+            for field, message in (
+                *find_step_violations(guide, step, expected_index),
+                *find_branch_violations(guide, step, len(steps)),
+            )
         ]
     return violations
 
@@ -73,3 +77,16 @@ def find_step_violations(
         step.validate_constraints(exclude={"guide", "index"})
     except ValidationError as error:
         yield "highlight", " ".join(error.messages)
+
+
+def find_branch_violations(guide: Guide, step: Step, step_count: int) -> Iterator[tuple[str, str]]:
+    """Yields the field name and message of each violation."""
+    target_count = (step.branch_step_index is not None) + (step.branch_guide_id is not None)
+    if target_count and not step.branch_label:
+        yield "branch_label", "Must not be empty."
+    if step.branch_label and target_count != 1:
+        yield "branch_label", "The button must open either a later step or another guide."
+    if step.branch_step_index is not None and not step.index < step.branch_step_index <= step_count:
+        yield "branch_step_index", "Must be a later step of this guide."
+    if step.branch_guide_id and step.branch_guide_id == guide.pk:
+        yield "branch_guide", "Must be another guide."

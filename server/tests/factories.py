@@ -5,7 +5,7 @@ from factory.django import DjangoModelFactory
 from PIL import Image
 
 from accounts.models import Member
-from catalogue.models import Guide, GuideStatus, Organisation, Step, Topic
+from catalogue.models import Guide, GuideStatus, Organisation, Step, TargetApp, Topic
 
 IMAGE_NAME = "images/0123456789abcdef.webp"
 
@@ -35,6 +35,16 @@ class OrganisationFactory(DjangoModelFactory):
     topic = factory.SubFactory(TopicFactory)
     logo = IMAGE_NAME
     independence_note = factory.LazyAttribute(lambda record: f"We are not {record.name}.")
+
+
+class TargetAppFactory(DjangoModelFactory):
+    class Meta:
+        model = TargetApp
+
+    slug = factory.Sequence(lambda number: f"app-{number}")
+    name = "the Example app"
+    android_package = "com.example.app"
+    ios_url = "example://"
 
 
 class StepFactory(DjangoModelFactory):

@@ -14,7 +14,13 @@ from catalogue.editing import save_guide
 from catalogue.models import Guide, GuideStatus
 from catalogue.validation import find_rule_violations
 
-LINE_LIST_FIELDS = ("prerequisites", "keywords", "example_queries", "source_references")
+LINE_LIST_FIELDS = (
+    "prerequisites",
+    "keywords",
+    "example_queries",
+    "counterexample_queries",
+    "source_references",
+)
 
 
 class LineListField(SimpleArrayField):
@@ -83,14 +89,32 @@ class GuideAdmin(admin.ModelAdmin[Guide]):
     search_fields = ["title", "organisation__name"]
     fieldsets = [
         (None, {"fields": ["title", "organisation", "slug", "status", "verified_on"]}),
+        ("In the organisation’s list", {"fields": ["section", "sort_order", "icon"]}),
         (
-            "Overview and ending",
-            {"fields": ["summary", "prerequisites", "minutes", "platform", "completion_text"]},
+            "Before starting",
+            {
+                "fields": [
+                    "summary",
+                    "warning_text",
+                    "prerequisites",
+                    "prerequisite_guides",
+                    "minutes",
+                    "platform",
+                    "target_app",
+                ]
+            },
         ),
+        ("Help and ending", {"fields": ["help_text", "help_phone_number", "completion_text"]}),
         (
             "Search and sources",
             {
-                "fields": ["keywords", "example_queries", "source_references", "loaded_updated_at"],
+                "fields": [
+                    "keywords",
+                    "example_queries",
+                    "counterexample_queries",
+                    "source_references",
+                    "loaded_updated_at",
+                ],
                 "classes": ["collapse"],
             },
         ),

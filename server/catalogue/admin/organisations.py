@@ -7,8 +7,7 @@ from django.contrib import admin
 from django.http import HttpRequest
 
 from catalogue.admin.image_upload import StoredImageField
-from catalogue.models import Organisation, Step, Topic
-from catalogue.validation import BANKING_TOPIC_SLUG
+from catalogue.models import BANKING_TOPIC_SLUG, Organisation, Step, Topic
 
 SLUG_HELP_TEXT = "Lower-case words joined by hyphens. It cannot be changed later."
 

@@ -112,6 +112,7 @@ def format_error(step_index: int | None, field: str, message: str) -> str:
 
 class StepInline(admin.StackedInline[Step, Guide]):
     model = Step
+    fk_name = "guide"
     form = StepForm
     formset = StepFormSet
     template = "catalogue/step_inline.html"

@@ -50,7 +50,9 @@ class ContentFile:
 
     def validate_record(self, record: Model, location: Sequence[str] = ()) -> None:
         try:
-            record.full_clean(exclude={"guide"}, validate_unique=False, validate_constraints=False)
+            record.full_clean(
+                exclude={"guide", "branch_guide"}, validate_unique=False, validate_constraints=False
+            )
         except ValidationError as error:
             errors = {convert_to_camel_case(key): text for key, text in error.message_dict.items()}
             raise self.build_error(*flatten_errors(errors, location)) from error

@@ -3,14 +3,19 @@
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
+from uuid import uuid4
 
 from django.db import transaction
 
 from catalogue.images import ProcessedImage, store_image
 from catalogue.importer.content_file import ContentFile
-from catalogue.importer.file_formats import OrganisationsFileSerializer, TopicsFileSerializer
+from catalogue.importer.file_formats import (
+    AppsFileSerializer,
+    OrganisationsFileSerializer,
+    TopicsFileSerializer,
+)
 from catalogue.importer.guides import import_guide
-from catalogue.models import Guide, Organisation, Topic
+from catalogue.models import Guide, Organisation, TargetApp, Topic
 
 
 @dataclass
@@ -31,14 +36,20 @@ def import_catalogue(directory: Path, *, publish: bool, update: bool) -> ImportS
     organisations = organisations_file.read_values(OrganisationsFileSerializer)["organisations"]
     images += import_entries(organisations_file, organisations, Organisation, "logo", update=update)
 
+    apps_file = ContentFile(directory / "apps.yaml")
+    if apps_file.path.exists():
+        apps = apps_file.read_values(AppsFileSerializer)["apps"]
+        import_entries(apps_file, apps, TargetApp, None, update=update)
+
     summary = ImportSummary()
-    existing_slugs = set(Guide.objects.values_list("slug", flat=True))
+    existing_slugs = dict(Guide.objects.values_list("slug", "pk"))
+    guide_ids = {path.name: uuid4() for path in directory.glob("guides/*/")} | existing_slugs
     for guide_directory in sorted(directory.glob("guides/*/")):
         is_new = guide_directory.name not in existing_slugs
         is_changed = False
         if is_new or update:
             guide_file = ContentFile(guide_directory / "guide.yaml")
-            is_changed, guide_images = import_guide(guide_file, publish=publish)
+            is_changed, guide_images = import_guide(guide_file, guide_ids, publish=publish)
             images += guide_images
         if is_new:
             summary.added_count += 1
@@ -56,8 +67,8 @@ def import_catalogue(directory: Path, *, publish: bool, update: bool) -> ImportS
 def import_entries(
     content_file: ContentFile,
     entries: list[dict[str, Any]],
-    model: type[Topic] | type[Organisation],
-    image_field: str,
+    model: type[Topic] | type[Organisation] | type[TargetApp],
+    image_field: str | None,
     *,
     update: bool,
 ) -> list[ProcessedImage]:
@@ -70,9 +81,11 @@ def import_entries(
             raise content_file.build_error(f"{slug}: slug: Must be unique.")
         if slug in existing_slugs and not update:
             continue
-        image = content_file.read_image(entry[image_field], f"{slug}: {image_field}")
-        record = model(**entry | {image_field: image.name})
+        if image_field:
+            image = content_file.read_image(entry[image_field], f"{slug}: {image_field}")
+            entry[image_field] = image.name
+            images.append(image)
+        record = model(**entry)
         content_file.validate_record(record, [slug])
         record.save()
-        images.append(image)
     return images

@@ -5,7 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from catalogue.models import ImageKind, Platform
+from catalogue.models import DEFAULT_GUIDE_SORT_ORDER, ImageKind, Platform
 from catalogue.serializers import HighlightSerializer
 
 FORMAT_VERSION = 1
@@ -51,6 +51,23 @@ class OrganisationsFileSerializer(VersionedFileSerializer):
     organisations = OrganisationEntrySerializer(many=True)
 
 
+class AppEntrySerializer(StrictSerializer):
+    slug = serializers.SlugField()
+    name = serializers.CharField()
+    androidPackage = serializers.CharField(source="android_package", default="")
+    iosUrl = serializers.CharField(source="ios_url", default="")
+
+
+class AppsFileSerializer(VersionedFileSerializer):
+    apps = AppEntrySerializer(many=True)
+
+
+class BranchEntrySerializer(StrictSerializer):
+    label = serializers.CharField()  # type: ignore[assignment]
+    stepIndex = serializers.IntegerField(source="step_index", default=None)
+    guide = serializers.SlugField(default=None)
+
+
 class HighlightEntrySerializer(StrictSerializer, HighlightSerializer):
     pass
 
@@ -64,17 +81,27 @@ class StepEntrySerializer(StrictSerializer):
     highlight = HighlightEntrySerializer(default=None)
     passwordWarning = serializers.BooleanField(source="password_warning", default=False)
     linkUrl = serializers.CharField(source="link_url", default="")
+    branch = BranchEntrySerializer(default=None)
 
 
 class GuideFileSerializer(VersionedFileSerializer):
     title = serializers.CharField()
     organisation = serializers.SlugField(source="organisation_id")
     platform = serializers.ChoiceField(Platform.choices, default=Platform.ANY)
+    targetApp = serializers.SlugField(source="target_app_id", default=None)
+    section = serializers.CharField(default="")
+    sortOrder = serializers.IntegerField(source="sort_order", default=DEFAULT_GUIDE_SORT_ORDER)
+    icon = serializers.CharField(default="")
     minutes = serializers.IntegerField()
     summary = serializers.CharField()
+    warningText = serializers.CharField(source="warning_text", default="")
     prerequisites = TextListField(default=list)
+    prerequisiteGuides = TextListField(source="prerequisite_guides", default=list)
+    helpText = serializers.CharField(source="help_text", default="")
+    helpPhoneNumber = serializers.CharField(source="help_phone_number", default="")
     completionText = serializers.CharField(source="completion_text")
     keywords = TextListField(default=list)
     exampleQueries = TextListField(source="example_queries", default=list)
+    counterexampleQueries = TextListField(source="counterexample_queries", default=list)
     sourceReferences = TextListField(source="source_references", default=list)
     steps = StepEntrySerializer(many=True)

@@ -1,7 +1,8 @@
 """Imports one guide directory."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
 from django.forms.models import model_to_dict
 
@@ -14,12 +15,23 @@ from catalogue.models import Guide, GuideStatus, Step
 from catalogue.validation import find_rule_violations
 
 
-def import_guide(guide_file: ContentFile, *, publish: bool) -> tuple[bool, list[ProcessedImage]]:
+def import_guide(
+    guide_file: ContentFile, guide_ids: Mapping[str, UUID], *, publish: bool
+) -> tuple[bool, list[ProcessedImage]]:
     """Creates or replaces the guide. Returns whether it changed, and the images to store."""
+
+    def get_guide_id(slug: str, location: str) -> UUID:
+        if slug not in guide_ids:
+            raise guide_file.build_error(f"{location}: No guide has slug={slug!r}.")
+        return guide_ids[slug]
+
     values = guide_file.read_values(GuideFileSerializer)
     step_entries = values.pop("steps")
+    prerequisite_ids = {
+        get_guide_id(slug, "prerequisiteGuides") for slug in values.pop("prerequisite_guides")
+    }
     slug = guide_file.path.parent.name
-    guide = Guide.objects.filter(slug=slug).first() or Guide(slug=slug)
+    guide = Guide.objects.filter(slug=slug).first() or Guide(pk=guide_ids[slug], slug=slug)
     stored_steps = list(Step.objects.filter(guide_id=guide.pk))
     stored_content = serialize_content(guide, stored_steps)
 
@@ -32,19 +44,27 @@ def import_guide(guide_file: ContentFile, *, publish: bool) -> tuple[bool, list[
     steps, images = [], []
     for index, entry in enumerate(step_entries, start=1):
         image = guide_file.read_image(entry["image"], f"step {index}: image")
+        branch = entry.pop("branch")
         step = build_step(guide, index, entry, image)
+        if branch:
+            step.branch_label, step.branch_step_index = branch["label"], branch["step_index"]
+            if branch["guide"]:
+                step.branch_guide_id = get_guide_id(branch["guide"], f"step {index}: branch")
         guide_file.validate_record(step, [f"step {index}"])
         steps.append(step)
         images.append(image)
     if violations := find_rule_violations(guide, steps):
         raise guide_file.build_error(*map(format_violation, violations))
 
-    is_changed = serialize_content(guide, steps) != stored_content
+    is_changed = serialize_content(guide, steps) != stored_content or prerequisite_ids != set(
+        guide.prerequisite_guides.values_list("pk", flat=True)
+    )
     if is_changed:
         reuse_step_ids(steps, stored_steps)
         # No editor has followed the imported content on a phone.
         guide.verified_on = None
         save_guide(guide, steps)
+        guide.prerequisite_guides.set(prerequisite_ids)
     return is_changed, images
 
 

@@ -29,6 +29,7 @@ def submit_form(editor_client, image_name):
             "completion_text": "It worked.",
             "loaded_updated_at": guide.updated_at.isoformat() if guide else "",
             "minutes": 3,
+            "sort_order": 10,
             "platform": "any",
             "steps-TOTAL_FORMS": len(step_overrides),
             "steps-INITIAL_FORMS": len(step_ids),

@@ -187,3 +187,14 @@ def test_error_names_file_step_and_field(
         call_command("import_catalogue", content_directory)
 
     assert f"guides/first/guide.yaml: {expected_message}" in str(raised.value)
+
+
+def test_links_to_guide_that_is_imported_later(content_directory):
+    links = "    branch: {label: Not this, guide: second}\nprerequisiteGuides: [second]\n"
+    write_guide(content_directory, build_guide_yaml() + links)
+    write_guide(content_directory, build_guide_yaml(), slug="second")
+
+    call_command("import_catalogue", content_directory)
+
+    first, second = Guide.objects.all()
+    assert (first.prerequisite_guides.get(), first.steps.last().branch_guide) == (second, second)
