@@ -1,11 +1,11 @@
 """The catalogue and guide documents, rendered once for each content revision in each process."""
 
-import gzip
 import hashlib
-import json
 from dataclasses import dataclass
 from functools import lru_cache
 from uuid import UUID
+
+from rest_framework.renderers import JSONRenderer
 
 from catalogue.models import Organisation, Topic
 from catalogue.selectors import GuideNotFoundError, get_document_guides
@@ -17,15 +17,14 @@ MAX_CACHED_GUIDE_COUNT = 1000
 @dataclass(frozen=True)
 class Document:
     body: bytes
-    gzipped_body: bytes
     etag: str
 
 
 def build_document(data: object) -> Document:
-    body = json.dumps(data, ensure_ascii=False, separators=(",", ":")).encode()
+    body = JSONRenderer().render(data)
     # Derived from the body, so that editing one guide leaves the others' ETags unchanged.
     etag = f'W/"{hashlib.sha256(body).hexdigest()[:20]}"'
-    return Document(body, gzip.compress(body), etag)
+    return Document(body, etag)
 
 
 @lru_cache(maxsize=1)
@@ -33,7 +32,8 @@ def render_catalogue(revision: UUID | None) -> Document:
     """`revision` is the cache key."""
     guides = list(get_document_guides())
     organisations = Organisation.objects.filter(pk__in={guide.organisation_id for guide in guides})
-    catalogue = {"topics": Topic.objects.all(), "organisations": organisations, "guides": guides}
+    topics = Topic.objects.filter(pk__in={guide.organisation.topic_id for guide in guides})
+    catalogue = {"topics": topics, "organisations": organisations, "guides": guides}
     return build_document(CatalogueSerializer(catalogue).data)
 
 

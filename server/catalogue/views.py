@@ -10,12 +10,8 @@ from core.views import PublicAPIView
 
 
 def build_document_response(request: Request, document: documents.Document) -> HttpResponseBase:
-    headers = {"ETag": document.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-    body = document.body
-    if "gzip" in request.META.get("HTTP_ACCEPT_ENCODING", ""):
-        body = document.gzipped_body
-        headers["Content-Encoding"] = "gzip"
-    response = HttpResponse(body, content_type="application/json", headers=headers)
+    headers = {"ETag": document.etag, "Cache-Control": "no-cache"}
+    response = HttpResponse(document.body, content_type="application/json", headers=headers)
     return get_conditional_response(request, etag=document.etag, response=response) or response
 
 

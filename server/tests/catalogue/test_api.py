@@ -1,6 +1,3 @@
-import gzip
-import json
-
 import pytest
 
 from catalogue.models import Guide, GuideStatus
@@ -63,10 +60,12 @@ def test_public_endpoint_ignores_invalid_token(api_client):
     assert api_client.get("/catalogue", headers={"Authorization": "Bearer x"}).status_code == 200
 
 
-def test_body_is_gzipped_when_accepted(api_client, guide):
-    response = api_client.get("/catalogue", headers={"Accept-Encoding": "gzip"})
+def test_catalogue_omits_topic_without_published_guide(api_client, guide):
+    GuideFactory(status=GuideStatus.DRAFT)
 
-    assert json.loads(gzip.decompress(response.content)) == api_client.get("/catalogue").json()
+    topics = api_client.get("/catalogue").json()["topics"]
+
+    assert [topic["id"] for topic in topics] == [guide.organisation.topic_id]
 
 
 def test_guide_is_not_modified_after_another_guide_changes(api_client, guide):
