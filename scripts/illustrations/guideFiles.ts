@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import * as v from 'valibot';
 import { parseDocument } from 'yaml';
-import { z } from 'zod';
 
 import { GUIDES_DIRECTORY, SOURCES_DIRECTORY } from './constants';
 import type { Highlight } from './rules';
@@ -10,17 +10,19 @@ import { type Screen, screenSchema } from './screenSchema';
 import { readYamlFile, validateValue } from './yamlFiles';
 
 /** Only the fields that the renderer reads. The server's importer validates the rest. */
-const guideSchema = z.object({ steps: z.array(z.object({ text: z.string() })) });
+const guideSchema = v.object({ steps: v.array(v.object({ text: v.string() })) });
 
-const sharedScreensSchema = z.record(z.string(), z.looseObject({}));
+const partialScreenSchema = v.looseObject({ extends: v.optional(v.string()) });
+const sharedScreensSchema = v.record(v.string(), partialScreenSchema);
 
-const screensFileSchema = z.strictObject({
-  defaults: z.looseObject({}).optional(),
-  screens: z.array(z.looseObject({ extends: z.string().optional() })),
+const screensFileSchema = v.strictObject({
+  defaults: v.optional(v.looseObject({})),
+  screens: v.array(partialScreenSchema),
 });
 
-type SharedScreens = z.infer<typeof sharedScreensSchema>;
-type ScreensFile = z.infer<typeof screensFileSchema>;
+type PartialScreen = v.InferOutput<typeof partialScreenSchema>;
+type ScreensFile = v.InferOutput<typeof screensFileSchema>;
+export type SharedScreens = v.InferOutput<typeof sharedScreensSchema>;
 
 export interface StepSource {
   text: string;
@@ -55,21 +57,41 @@ export function resolveScreens(
   { defaults, screens }: ScreensFile,
   sharedScreens: SharedScreens,
 ): Screen[] {
-  return screens.map(({ extends: baseName, ...overrides }, index) => {
+  return screens.map((entry, index) => {
     const location = formatStepLocation(slug, index);
-    const baseScreen = baseName === undefined ? {} : sharedScreens[baseName];
-    if (baseScreen === undefined) {
-      throw new Error(`${location}: extends names an unknown shared screen, "${baseName}"`);
-    }
-    return validateValue(screenSchema, { ...defaults, ...baseScreen, ...overrides }, location);
+    const screen = { ...defaults, ...mergeBaseScreens(entry, sharedScreens, location) };
+    return validateValue(screenSchema, screen, location);
   });
 }
 
-export function loadStepSources(slug: string): StepSource[] {
+/** Follows `extends` recursively. `visitedNames` holds the shared screens already followed. */
+function mergeBaseScreens(
+  { extends: baseName, ...overrides }: PartialScreen,
+  sharedScreens: SharedScreens,
+  location: string,
+  visitedNames: string[] = [],
+): Record<string, unknown> {
+  if (baseName === undefined) {
+    return overrides;
+  }
+  const baseScreen = sharedScreens[baseName];
+  if (baseScreen === undefined) {
+    throw new Error(`${location}: extends names an unknown shared screen, "${baseName}"`);
+  }
+  if (visitedNames.includes(baseName)) {
+    throw new Error(`${location}: shared screen "${baseName}" extends itself`);
+  }
+  return {
+    ...mergeBaseScreens(baseScreen, sharedScreens, location, [...visitedNames, baseName]),
+    ...overrides,
+  };
+}
+
+export function loadStepSources(slug: string, sharedScreens: SharedScreens): StepSource[] {
   const guideDirectory = path.join(GUIDES_DIRECTORY, slug);
   const { steps } = readYamlFile(path.join(guideDirectory, 'guide.yaml'), guideSchema);
   const screensFile = readYamlFile(path.join(guideDirectory, 'screens.yaml'), screensFileSchema);
-  const screens = resolveScreens(slug, screensFile, loadSharedScreens());
+  const screens = resolveScreens(slug, screensFile, sharedScreens);
   if (screens.length > steps.length) {
     throw new Error(`${formatStepLocation(slug, steps.length)}: guide.yaml has no such step`);
   }
@@ -97,11 +119,17 @@ export function setImageFields(guideYaml: string, highlights: (Highlight | undef
   return document.toString({ lineWidth: 0 });
 }
 
-function loadSharedScreens(): SharedScreens {
-  const directory = path.join(SOURCES_DIRECTORY, 'screens');
-  const entries = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.yaml'))
-    .map((fileName) => readYamlFile(path.join(directory, fileName), sharedScreensSchema))
-    .flatMap((screens) => Object.entries(screens));
-  return Object.fromEntries(entries);
+export function loadSharedScreens(
+  directory: string = path.join(SOURCES_DIRECTORY, 'screens'),
+): SharedScreens {
+  const sharedScreens: SharedScreens = {};
+  for (const fileName of readdirSync(directory).filter((name) => name.endsWith('.yaml'))) {
+    const screens = readYamlFile(path.join(directory, fileName), sharedScreensSchema);
+    const duplicateName = Object.keys(screens).find((name) => name in sharedScreens);
+    if (duplicateName !== undefined) {
+      throw new Error(`${fileName}: shared screen "${duplicateName}" is also in another file`);
+    }
+    Object.assign(sharedScreens, screens);
+  }
+  return sharedScreens;
 }

@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Browser, Locator, Page } from '@playwright/test';
 
+import { SCREEN_SIZE, STYLES_DIRECTORY } from './constants';
 import type { Rect } from './rules';
 import type { Target } from './screenSchema';
 import type { Markup } from './templates/html';
+
+const DEVICE_SCALE_FACTOR = 2;
 
 const FONT_FACES = [
   ...[400, 500, 600, 700].map((weight) =>
@@ -18,25 +21,36 @@ const FONT_FACES = [
   ),
 ];
 
-/** Loads `markup` with the named files of styles/, and returns a PNG of its root element. */
-export async function captureMarkup(
-  page: Page,
-  markup: Markup,
-  stylesheetNames: string[],
-): Promise<Buffer> {
+/** Opens an empty page with the fonts and the named files of styles/, in cascade order. */
+export async function openPage(browser: Browser, stylesheetNames: string[]): Promise<Page> {
   const stylesheets = ['base', ...stylesheetNames].map((name) =>
-    readFileSync(path.join(__dirname, 'styles', `${name}.css`), 'utf8'),
+    readFileSync(path.join(STYLES_DIRECTORY, `${name}.css`), 'utf8'),
   );
   const css = [...FONT_FACES, ...stylesheets].join('\n');
-  await page.setContent(`<!doctype html><style>${css}</style><body>${markup.source}</body>`);
-  await page.evaluate(() => document.fonts.ready);
-  return page.locator('body > *').screenshot({ omitBackground: true });
+  const page = await browser.newPage({
+    viewport: SCREEN_SIZE,
+    deviceScaleFactor: DEVICE_SCALE_FACTOR,
+  });
+  await page.setContent(`<!doctype html><style>${css}</style><body></body>`);
+  await page.evaluate(async () => {
+    await Promise.all([...document.fonts].map((font) => font.load()));
+  });
+  return page;
+}
+
+/** Replaces the body of `page` with `markup`, and returns a PNG of its root element. */
+export async function captureMarkup(page: Page, markup: Markup): Promise<Buffer> {
+  await page.evaluate(async (source) => {
+    document.body.innerHTML = source;
+    await Promise.all([...document.images].map((image) => image.decode()));
+  }, markup.source);
+  return page.locator('body > *').screenshot();
 }
 
 /** Returns the rectangle of `target`, which must be unique, unclipped and uncovered. */
 export async function measureTarget(page: Page, target: Target): Promise<Rect> {
   const description = `mark ${JSON.stringify(target)}`;
-  const locator = page.locator(buildSelector(target));
+  const locator = await locateTarget(page, target);
   const matchCount = await locator.count();
   if (matchCount !== 1) {
     throw new Error(`${description} must match 1 element, got ${matchCount}`);
@@ -62,12 +76,21 @@ export async function measureTarget(page: Page, target: Target): Promise<Rect> {
   return rect;
 }
 
-function buildSelector({ label, sample, control, within }: Target): string {
-  const selector =
-    control === undefined
-      ? `[data-label=${JSON.stringify(label ?? sample)}]`
-      : `[data-control=${JSON.stringify(control)}]`;
-  return within === undefined ? selector : `[data-label=${JSON.stringify(within)}] ${selector}`;
+/** A label or sample matches the controls with that label, or else any element with that text. */
+async function locateTarget(page: Page, target: Target): Promise<Locator> {
+  const scope = page.locator(
+    target.within === undefined ? 'body' : buildLabelSelector(target.within),
+  );
+  const text = target.label ?? target.sample;
+  if (text === undefined) {
+    return scope.locator(`[data-control=${JSON.stringify(target.control)}]`);
+  }
+  const controls = scope.locator(buildLabelSelector(text));
+  return (await controls.count()) > 0 ? controls : scope.getByText(text, { exact: true });
+}
+
+function buildLabelSelector(label: string): string {
+  return `[data-label=${JSON.stringify(label)}]`;
 }
 
 /** Inlines the font, because a page loaded with `setContent` cannot read local files. */

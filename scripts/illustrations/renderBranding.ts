@@ -2,28 +2,22 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ASSETS_DIRECTORY, CONTENT_DIRECTORY, SOURCES_DIRECTORY } from './constants';
+import { loadOrganisations, type LogoGlyph } from './organisationFiles';
 import { captureMarkup } from './page';
 import { renderIcon } from './templates/graphics';
-import { html } from './templates/html';
+import { html, type Markup } from './templates/html';
 import { readYamlFile } from './yamlFiles';
 
 const APP_ICON_SIZE = 1024;
 const APP_ICON_BACKGROUND = '#16294A';
 const LOGO_SIZE = 192;
 
-const topicsSchema = z.object({
-  topics: z.array(z.object({ slug: z.string(), picture: z.string() })),
+const topicsSchema = v.object({
+  topics: v.array(v.object({ slug: v.string(), picture: v.string() })),
 });
-const organisationsSchema = z.object({
-  organisations: z.array(z.object({ slug: z.string(), topic: z.string(), logo: z.string() })),
-});
-const logosSchema = z.record(
-  z.string(),
-  z.union([z.strictObject({ icon: z.string() }), z.strictObject({ initials: z.string() })]),
-);
 
 /** Writes the topic images, the organisation logos and the app icons. */
 export async function renderBranding(page: Page): Promise<void> {
@@ -42,21 +36,20 @@ async function renderTopicImages(): Promise<void> {
 }
 
 async function renderLogos(page: Page): Promise<void> {
-  const organisationsPath = path.join(CONTENT_DIRECTORY, 'organisations.yaml');
-  const { organisations } = readYamlFile(organisationsPath, organisationsSchema);
-  const glyphs = readYamlFile(path.join(SOURCES_DIRECTORY, 'logos.yaml'), logosSchema);
-  for (const { slug, topic, logo } of organisations) {
-    const glyph = glyphs[slug];
-    if (glyph === undefined) {
-      throw new Error(`content/sources/logos.yaml has no entry for organisation "${slug}"`);
-    }
-    const content = 'icon' in glyph ? renderIcon(glyph.icon) : glyph.initials;
-    const markup = html`<div class="logo ${topic}">${content}</div>`;
-    await sharp(await captureMarkup(page, markup, ['logo']))
+  for (const { logo, glyph } of loadOrganisations()) {
+    await sharp(await captureMarkup(page, renderLogo(glyph)))
       .resize(LOGO_SIZE)
       .webp({ lossless: true })
       .toFile(path.join(CONTENT_DIRECTORY, logo));
   }
+}
+
+function renderLogo(glyph: LogoGlyph): Markup {
+  const content =
+    'icon' in glyph
+      ? renderIcon(glyph.icon)
+      : html`<span data-length="${glyph.initials.length}">${glyph.initials}</span>`;
+  return html`<div class="logo" style="background: ${glyph.background}">${content}</div>`;
 }
 
 async function renderAppIcons(): Promise<void> {

@@ -1,53 +1,69 @@
 /**
- * Usage: npm run content:render -- [--review <directory>] [<slug> ...]
+ * Usage: npm run content:render -- [--review <directory>] [--branding] [<slug> ...]
  *
- * Without slugs, renders every guide, the topic images, the logos and the app icons.
+ * `--branding` renders the topic images, the logos and the app icons. With neither that option nor
+ * a slug, renders those and every guide.
  */
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium } from '@playwright/test';
+import { type Browser, chromium } from '@playwright/test';
 
 import { findChromiumPath } from '../chromium';
-import { SCREEN_SIZE } from './constants';
-import { listGuideSlugs } from './guideFiles';
+import { listGuideSlugs, loadSharedScreens } from './guideFiles';
+import { openPage } from './page';
 import { renderBranding } from './renderBranding';
-import { renderGuide } from './renderGuide';
+import { countImageBytes, renderGuide, SCREEN_STYLESHEET_NAMES } from './renderGuide';
 import { writeReviewSheet } from './reviewSheet';
-
-const DEVICE_SCALE_FACTOR = 2;
 
 async function renderContent(): Promise<void> {
   const { values, positionals: requestedSlugs } = parseArgs({
-    options: { review: { type: 'string' } },
+    options: { review: { type: 'string' }, branding: { type: 'boolean' } },
     allowPositionals: true,
   });
-  const isFullRender = requestedSlugs.length === 0;
+  const isFullRender = requestedSlugs.length === 0 && !values.branding;
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
     // Hinting and subpixel antialiasing depend on the host and look wrong once an image is scaled.
     args: ['--font-render-hinting=none', '--disable-lcd-text'],
   });
   try {
-    const page = await browser.newPage({
-      viewport: SCREEN_SIZE,
-      deviceScaleFactor: DEVICE_SCALE_FACTOR,
-    });
-    if (isFullRender) {
-      await renderBranding(page);
+    if (isFullRender || values.branding) {
+      await renderBranding(await openPage(browser, ['logo']));
+      console.log('Rendered the topic images, logos and app icons');
     }
-    for (const slug of isFullRender ? listGuideSlugs() : requestedSlugs) {
-      const steps = await renderGuide(page, slug);
-      if (values.review !== undefined) {
-        await writeReviewSheet(page, steps, path.join(values.review, `${slug}.png`));
-      }
-    }
+    await renderGuides(browser, isFullRender ? listGuideSlugs() : requestedSlugs, values.review);
   } finally {
     await browser.close();
   }
 }
 
-renderContent().catch((error: unknown) => {
+/** A guide that fails is reported, and the remaining guides are still rendered. */
+async function renderGuides(
+  browser: Browser,
+  slugs: string[],
+  reviewDirectory: string | undefined,
+): Promise<void> {
+  const sharedScreens = loadSharedScreens();
+  const screenPage = await openPage(browser, SCREEN_STYLESHEET_NAMES);
+  const reviewPage = await openPage(browser, ['review']);
+  for (const [index, slug] of slugs.entries()) {
+    try {
+      const steps = await renderGuide(screenPage, slug, sharedScreens);
+      if (reviewDirectory !== undefined) {
+        await writeReviewSheet(reviewPage, steps, path.join(reviewDirectory, `${slug}.png`));
+      }
+      const kilobytes = Math.round(countImageBytes(steps) / 1000);
+      console.log(`[${index + 1}/${slugs.length}] ${slug}: ${steps.length} steps, ${kilobytes} kB`);
+    } catch (error) {
+      reportFailure(error);
+    }
+  }
+}
+
+function reportFailure(error: unknown): void {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
-});
+}
+
+renderContent().catch(reportFailure);

@@ -1,16 +1,17 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { GUIDES_DIRECTORY } from './constants';
+import { GUIDES_DIRECTORY, THEMES_DIRECTORY } from './constants';
 import {
   formatStepLocation,
   getImageFileName,
   loadStepSources,
   type RenderedStep,
   setImageFields,
+  type SharedScreens,
   type StepSource,
 } from './guideFiles';
 import { captureMarkup, measureTarget } from './page';
@@ -18,24 +19,34 @@ import { assertGuideSize, assertLabelsQuoted, computeHighlight } from './rules';
 import { renderScreen } from './templates/screen';
 
 /** In cascade order. */
-const STYLESHEET_NAMES = [
+export const SCREEN_STYLESHEET_NAMES = [
   'frame',
+  'navigation',
   'layers',
-  'text',
-  'forms',
-  'lists',
-  'phone',
-  'themes',
-  'variants',
+  'blocks/text',
+  'blocks/forms',
+  'blocks/lists',
+  'blocks/grids',
+  'blocks/typing',
+  'blocks/banking',
+  'blocks/calls',
+  'blocks/system',
+  ...readdirSync(THEMES_DIRECTORY)
+    .filter((name) => name.endsWith('.css'))
+    .map((name) => `themes/${path.parse(name).name}`),
 ];
 /** In CSS pixels. Keeps the app's ring clear of text at the edge of a marked element. */
 const HIGHLIGHT_PADDING = 4;
 const WEBP_OPTIONS = { quality: 75, effort: 6 };
 
 /** Writes a guide's images and highlights. Writes nothing if any step breaks a rule. */
-export async function renderGuide(page: Page, slug: string): Promise<RenderedStep[]> {
+export async function renderGuide(
+  page: Page,
+  slug: string,
+  sharedScreens: SharedScreens,
+): Promise<RenderedStep[]> {
   const steps: RenderedStep[] = [];
-  for (const [index, source] of loadStepSources(slug).entries()) {
+  for (const [index, source] of loadStepSources(slug, sharedScreens).entries()) {
     try {
       steps.push(await renderStep(page, source));
     } catch (error) {
@@ -43,16 +54,18 @@ export async function renderGuide(page: Page, slug: string): Promise<RenderedSte
       throw new Error(`${formatStepLocation(slug, index)}: ${message}`, { cause: error });
     }
   }
-  const byteCount = steps.reduce((total, step) => total + step.image.length, 0);
-  assertGuideSize(slug, byteCount);
+  assertGuideSize(slug, countImageBytes(steps));
   writeSteps(slug, steps);
-  console.log(`${slug}: ${steps.length} steps, ${Math.round(byteCount / 1000)} kB`);
   return steps;
+}
+
+export function countImageBytes(steps: RenderedStep[]): number {
+  return steps.reduce((total, step) => total + step.image.length, 0);
 }
 
 async function renderStep(page: Page, { text, screen }: StepSource): Promise<RenderedStep> {
   assertLabelsQuoted(text, screen.mark);
-  const png = await captureMarkup(page, renderScreen(screen), STYLESHEET_NAMES);
+  const png = await captureMarkup(page, renderScreen(screen));
   const rects = await Promise.all(screen.mark.map((target) => measureTarget(page, target)));
   const image = await sharp(png).removeAlpha().webp(WEBP_OPTIONS).toBuffer();
   return { text, image, highlight: computeHighlight(rects, HIGHLIGHT_PADDING) };

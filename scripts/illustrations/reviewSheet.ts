@@ -16,7 +16,7 @@ export async function writeReviewSheet(
 ): Promise<void> {
   const sheet = html`<main>${steps.map(renderFigure)}</main>`;
   mkdirSync(path.dirname(outputPath), { recursive: true });
-  writeFileSync(outputPath, await captureMarkup(page, sheet, ['review']));
+  writeFileSync(outputPath, await captureMarkup(page, sheet));
 }
 
 function renderFigure({ text, image, highlight }: RenderedStep, index: number): Markup {

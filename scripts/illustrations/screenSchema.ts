@@ -1,89 +1,82 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { blockSchema, tileSchema, withLabelShorthand } from './blockSchema';
+import { blockSchema } from './blockSchema';
+import {
+  artworkNameSchema,
+  iconNamesSchema,
+  themeNameSchema,
+  tileSchema,
+  withLabelShorthand,
+} from './valueSchemas';
 
-/** Each has a `.theme-<name>` rule in styles/themes.css. */
-const themeSchema = z.enum([
-  'android',
-  'barclays',
-  'council',
-  'dark',
-  'fixmystreet',
-  'google',
-  'gov',
-  'halifax',
-  'hsbc',
-  'ios',
-  'ios-plain',
-  'lloyds',
-  'natwest',
-  'nhs-web',
-  'nhs-app',
-  'paybyphone',
-  'railcard',
-  'tapalong',
-  'tfl',
-  'wallpaper',
-  'whatsapp',
-]);
+const optionalStringSchema = v.optional(v.string());
+const blocksSchema = v.optional(v.array(blockSchema), []);
 
-const blocksSchema = z.array(blockSchema).default([]);
-
-const headerSchema = z.strictObject({
-  title: z.string().optional(),
+const headerSchema = v.strictObject({
+  title: optionalStringSchema,
   /** `true` draws the arrow alone; a string adds a label to it. */
-  back: z.union([z.literal(true), z.string()]).optional(),
-  startLabel: z.string().optional(),
-  avatar: z.string().optional(),
-  icons: z.array(z.string()).default([]),
-  endLabel: z.string().optional(),
+  back: v.optional(v.union([v.literal(true), v.string()])),
+  startLabel: optionalStringSchema,
+  avatar: optionalStringSchema,
+  icons: v.optional(iconNamesSchema, []),
+  endLabel: optionalStringSchema,
 });
 
 const targetSchema = withLabelShorthand(
-  z
-    .strictObject({
+  v.pipe(
+    v.strictObject({
       /** A fixed label, which the step's text must quote. */
-      label: z.string().optional(),
+      label: optionalStringSchema,
       /** Sample text, which differs on the user's screen and need not be quoted. */
-      sample: z.string().optional(),
+      sample: optionalStringSchema,
       /** A control without text: an icon name, or a `data-control` value such as `slider`. */
-      control: z.string().optional(),
+      control: optionalStringSchema,
       /** The text of an enclosing element, for a target that occurs more than once. */
-      within: z.string().optional(),
-    })
-    .refine(
+      within: optionalStringSchema,
+    }),
+    v.check(
       ({ label, sample, control }) => [label, sample, control].filter(Boolean).length === 1,
       'A target must have exactly one of label, sample and control',
     ),
+  ),
 );
 
-const appViewSchema = z.strictObject({
-  theme: themeSchema,
-  header: headerSchema.optional(),
+/** Names the artwork `gesture-<name>`, which `.gesture.<name>` in blocks/system.css positions. */
+const gestureSchema = v.pipe(
+  v.string(),
+  v.check(
+    (name) => v.is(artworkNameSchema, `gesture-${name}`),
+    ({ input }) => `content/sources/artwork has no file "gesture-${input}.svg"`,
+  ),
+);
+
+const appViewSchema = v.strictObject({
+  theme: themeNameSchema,
+  header: v.optional(headerSchema),
   body: blocksSchema,
   footer: blocksSchema,
 });
 
-export const screenSchema = appViewSchema.extend({
-  device: z.enum(['ios', 'android', 'android-buttons']).default('ios'),
+const recentAppSchema = v.strictObject({ ...tileSchema.entries, view: appViewSchema });
+
+export const screenSchema = v.strictObject({
+  ...appViewSchema.entries,
+  device: v.optional(v.picklist(['ios', 'android', 'android-buttons', 'samsung']), 'ios'),
   /** Draws the browser's address bar and toolbar. `null` overrides a default. */
-  url: z.string().nullish(),
+  url: v.nullish(v.string()),
   /** Artwork names, drawn in order behind the blocks. */
-  backdrop: z.array(z.string()).default([]),
-  overlay: z
-    .strictObject({ kind: z.enum(['dialog', 'sheet', 'menu']), body: blocksSchema })
-    .optional(),
+  backdrop: v.optional(v.array(artworkNameSchema), []),
+  overlay: v.optional(
+    v.strictObject({ kind: v.picklist(['dialog', 'sheet', 'menu']), body: blocksSchema }),
+  ),
   /** Three app switcher cards; the second is centred. */
-  recentApps: z
-    .array(tileSchema.extend({ view: appViewSchema }))
-    .length(3)
-    .optional(),
-  gesture: z.enum(['up', 'sideways']).optional(),
+  recentApps: v.optional(v.pipe(v.array(recentAppSchema), v.length(3))),
+  gesture: v.optional(gestureSchema),
   /** The highlight is the bounding box of these elements. */
-  mark: z.array(targetSchema).default([]),
+  mark: v.optional(v.array(targetSchema), []),
 });
 
-export type AppView = z.infer<typeof appViewSchema>;
-export type Header = z.infer<typeof headerSchema>;
-export type Screen = z.infer<typeof screenSchema>;
-export type Target = z.infer<typeof targetSchema>;
+export type AppView = v.InferOutput<typeof appViewSchema>;
+export type Header = v.InferOutput<typeof headerSchema>;
+export type Screen = v.InferOutput<typeof screenSchema>;
+export type Target = v.InferOutput<typeof targetSchema>;

@@ -1,23 +1,29 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { GUIDES_DIRECTORY } from '../../scripts/illustrations/constants';
-import { listGuideSlugs, loadStepSources } from '../../scripts/illustrations/guideFiles';
+import {
+  listGuideSlugs,
+  loadSharedScreens,
+  loadStepSources,
+} from '../../scripts/illustrations/guideFiles';
 import { assertLabelsQuoted, MAX_GUIDE_BYTES } from '../../scripts/illustrations/rules';
 import { renderScreen } from '../../scripts/illustrations/templates/screen';
 import { readYamlFile } from '../../scripts/illustrations/yamlFiles';
 
-const guideSchema = z.object({
-  exampleQueries: z.array(z.string()),
-  steps: z.array(z.object({ image: z.string(), highlight: z.object({}).optional() })),
+const guideSchema = v.object({
+  exampleQueries: v.array(v.string()),
+  steps: v.array(v.object({ image: v.string(), highlight: v.optional(v.object({})) })),
 });
+
+const sharedScreens = loadSharedScreens();
 
 describe.each(listGuideSlugs())('%s', (slug) => {
   const guideDirectory = path.join(GUIDES_DIRECTORY, slug);
   const guide = readYamlFile(path.join(guideDirectory, 'guide.yaml'), guideSchema);
-  const stepSources = loadStepSources(slug);
+  const stepSources = loadStepSources(slug, sharedScreens);
 
   test('quotes every marked label', () => {
     for (const { text, screen } of stepSources) {

@@ -1,4 +1,4 @@
-/* The phone and browser chrome, and the defaults that themes.css overrides. */
+/* The phone and browser chrome, and the defaults that the files in themes/ override. */
 .screen {
   --page: #f3f5f8;
   --surface: #fff;
@@ -13,6 +13,7 @@
   --button-radius: 26px;
   --input-border: 1px solid #8b929c;
   --input-radius: 8px;
+  --row-glyph-size: 30px;
   --tint: color-mix(in srgb, var(--accent) 12%, #fff);
   position: relative;
   isolation: isolate;
@@ -55,7 +56,7 @@ footer {
     padding-top: 0;
   }
 
-  .website & {
+  :is(.website, .samsung) & {
     --bottom-inset: 16px;
   }
 }
@@ -149,6 +150,11 @@ header {
   align-items: center;
 }
 
+.header-start,
+.header-end {
+  color: var(--header-action, currentColor);
+}
+
 .header-title {
   gap: 10px;
   font-weight: 600;
@@ -198,28 +204,4 @@ header {
 
 footer > :is(.toolbar, .tab-bar, .keyboard, .footer-links) {
   margin: 0 -16px calc(-1 * var(--bottom-inset));
-}
-
-.home-indicator {
-  position: absolute;
-  bottom: 8px;
-  left: 128px;
-  width: 134px;
-  height: 5px;
-  border-radius: 3px;
-  background: var(--text);
-}
-
-.navigation-bar {
-  z-index: 1;
-  display: flex;
-  justify-content: space-evenly;
-  gap: 30px;
-  padding: 8px 0 12px;
-  background: #eceef3;
-  color: #44474e;
-
-  .icon {
-    font-size: 20px;
-  }
 }

@@ -1,4 +1,4 @@
-/* Layers behind and above the blocks: backdrops, overlays, the app switcher and gestures. */
+/* Layers behind and above the blocks: backdrops and overlays. */
 .backdrop {
   position: absolute;
   inset: 0;
@@ -11,6 +11,18 @@
     > * {
       pointer-events: auto;
     }
+  }
+}
+
+.backdrop.street-map {
+  ~ footer {
+    background: var(--surface);
+    box-shadow: 0 -2px 10px #0003;
+  }
+
+  ~ main .input-bar.search .input-pill {
+    background: var(--surface);
+    box-shadow: 0 1px 5px #0005;
   }
 }
 
@@ -41,6 +53,12 @@
     border-radius: 22px 22px 0 0;
   }
 
+  .samsung &.sheet {
+    inset: auto 10px 62px;
+    padding-bottom: 16px;
+    border-radius: 26px;
+  }
+
   &.menu {
     top: 256px;
     left: 16px;
@@ -54,57 +72,5 @@
     right: 14px;
     left: auto;
     width: 200px;
-  }
-}
-
-.recent-apps {
-  position: absolute;
-  inset: 110px 0 auto;
-  display: flex;
-  justify-content: center;
-  gap: 18px;
-}
-
-.recent-app {
-  position: relative;
-
-  .screen {
-    zoom: 0.6;
-    border-top: 20px solid var(--bar);
-    border-radius: 40px;
-    box-shadow: 0 10px 40px #0005;
-  }
-}
-
-.recent-app-title {
-  display: flex;
-  align-items: center;
-  gap: 8px;
-  padding: 6px 6px 10px;
-  font-weight: 600;
-}
-
-/* Only the top of a card is marked, because a whole card is taller than the app's crop. */
-.recent-app-target {
-  position: absolute;
-  inset: 0 0 auto;
-  height: 260px;
-}
-
-.gesture {
-  position: absolute;
-
-  &.up {
-    bottom: 12px;
-    left: 145px;
-    width: 100px;
-    height: 250px;
-  }
-
-  &.sideways {
-    top: 330px;
-    left: 45px;
-    width: 300px;
-    height: 100px;
   }
 }

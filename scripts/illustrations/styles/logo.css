@@ -3,30 +3,18 @@
   place-items: center;
   width: 192px;
   height: 192px;
-  color: #16294a;
-  font: 700 96px/1 Atkinson;
+  color: #fff;
+  font: 700 100px/1 Atkinson;
+
+  [data-length='2'] {
+    font-size: 92px;
+  }
+
+  [data-length='3'] {
+    font-size: 76px;
+  }
 
   .icon {
-    font-size: 112px;
-  }
-
-  &.banking {
-    background: #d9e6f7;
-  }
-
-  &.health {
-    background: #d8efe2;
-  }
-
-  &.council-and-government {
-    background: #e8e0f4;
-  }
-
-  &.travel {
-    background: #fbe0d2;
-  }
-
-  &.phone-basics {
-    background: #f8ebbf;
+    font-size: 116px;
   }
 }

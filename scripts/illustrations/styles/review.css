@@ -1,4 +1,6 @@
 main {
+  /* Cancels the device scale factor of 2, so that a sheet has one pixel per point. */
+  zoom: 0.5;
   display: flex;
   flex-wrap: wrap;
   gap: 20px;

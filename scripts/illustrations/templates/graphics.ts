@@ -1,12 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Glyph, Tile } from '../blockSchema';
-import { SOURCES_DIRECTORY } from '../constants';
+import { ARTWORK_DIRECTORY, ICONS_DIRECTORY } from '../constants';
+import type { Glyph, Tile } from '../valueSchemas';
 import { html, type Markup } from './html';
-
-// The package's `exports` omits the SVG files, which are beside its entry point.
-const ICONS_DIRECTORY = path.join(path.dirname(require.resolve('ionicons')), 'svg');
 
 /** `name` is an Ionicons name, such as `card-outline`. */
 export function renderIcon(name: string): Markup {
@@ -19,7 +16,7 @@ export function renderIconButton(name: string): Markup {
 }
 
 export function renderArtwork(name: string): Markup {
-  return { source: readFileSync(path.join(SOURCES_DIRECTORY, 'artwork', `${name}.svg`), 'utf8') };
+  return { source: readFileSync(path.join(ARTWORK_DIRECTORY, `${name}.svg`), 'utf8') };
 }
 
 /** Draws an icon or initials, on a filled shape when `background` is set. */

@@ -1,28 +1,39 @@
+import { renderTextButton } from '../blocks/forms';
+import { renderToolbar } from '../blocks/lists';
 import type { AppView, Header, Screen } from '../screenSchema';
-import { renderBlocks } from './blocks';
-import { renderTextButton } from './formBlocks';
 import { renderArtwork, renderGlyph, renderIcon, renderIconButton } from './graphics';
 import { html, type Markup } from './html';
 
 type Device = Screen['device'];
 
-const BROWSER_ICONS = [
-  'chevron-back',
-  'chevron-forward',
-  'share-outline',
-  'book-outline',
-  'copy-outline',
-];
+/** The default browser on other Android phones has no bottom toolbar. */
+const BROWSER_ICONS: Partial<Record<Device, string[]>> = {
+  ios: ['chevron-back', 'chevron-forward', 'share-outline', 'book-outline', 'copy-outline'],
+  samsung: [
+    'chevron-back',
+    'chevron-forward',
+    'home-outline',
+    'star-outline',
+    'copy-outline',
+    'menu-outline',
+  ],
+};
+const DEVICE_CLASSES: Record<Device, string> = {
+  ios: 'ios',
+  android: 'android',
+  'android-buttons': 'android',
+  samsung: 'android samsung',
+};
 const NAVIGATION_ICONS = ['caret-back', 'ellipse', 'square'];
 const STATUS_ICONS = ['cellular', 'wifi', 'battery-full'];
 
 export function renderScreen(screen: Screen): Markup {
   const { theme, device, url, backdrop, overlay, recentApps, gesture } = screen;
-  const platform = device === 'ios' ? 'ios' : 'android';
-  return html`<div class="screen ${platform} theme-${theme} ${url && 'website'}">
-    ${backdrop.map((name) => html`<div class="backdrop">${renderArtwork(name)}</div>`)}
+  const browserIcons = BROWSER_ICONS[device];
+  return html`<div class="screen ${DEVICE_CLASSES[device]} theme-${theme} ${url && 'website'}">
+    ${backdrop.map((name) => html`<div class="backdrop ${name}">${renderArtwork(name)}</div>`)}
     ${renderStatusBar()} ${url && renderAddressBar(url)} ${renderAppView(screen, device)}
-    ${url && renderBlocks([{ toolbar: BROWSER_ICONS }])}
+    ${url && browserIcons && renderToolbar(browserIcons)}
     ${recentApps && renderRecentApps(recentApps, device)} ${overlay && renderOverlay(overlay)}
     ${renderSystemNavigation(device)} ${gesture && renderGesture(gesture)}
   </div>`;
@@ -30,8 +41,8 @@ export function renderScreen(screen: Screen): Markup {
 
 function renderAppView({ header, body, footer }: AppView, device: Device): Markup {
   return html`${header && renderHeader(header, device)}
-    <main>${renderBlocks(body)}</main>
-    ${footer.length > 0 && html`<footer>${renderBlocks(footer)}</footer>`}`;
+    <main>${body}</main>
+    ${footer.length > 0 && html`<footer>${footer}</footer>`}`;
 }
 
 function renderStatusBar(): Markup {
@@ -54,7 +65,9 @@ function renderAddressBar(url: string): Markup {
 
 function renderHeader(header: Header, device: Device): Markup {
   const { title, back, startLabel, avatar, icons, endLabel } = header;
-  const backIcon = renderIcon(device === 'ios' ? 'chevron-back' : 'arrow-back');
+  const backIcon = renderIcon(
+    device === 'ios' || device === 'samsung' ? 'chevron-back' : 'arrow-back',
+  );
   const backLabel = back === true ? undefined : back;
   return html`<header>
     <div class="header-start">
@@ -69,7 +82,7 @@ function renderHeader(header: Header, device: Device): Markup {
 }
 
 function renderOverlay({ kind, body }: NonNullable<Screen['overlay']>): Markup {
-  return html`<div class="scrim"><div class="overlay ${kind}">${renderBlocks(body)}</div></div>`;
+  return html`<div class="scrim"><div class="overlay ${kind}">${body}</div></div>`;
 }
 
 function renderRecentApps(apps: NonNullable<Screen['recentApps']>, device: Device): Markup {
@@ -85,9 +98,18 @@ function renderRecentApps(apps: NonNullable<Screen['recentApps']>, device: Devic
 }
 
 function renderSystemNavigation(device: Device): Markup {
-  return device === 'android-buttons'
-    ? html`<div class="navigation-bar">${NAVIGATION_ICONS.map(renderIconButton)}</div>`
-    : html`<div class="home-indicator"></div>`;
+  switch (device) {
+    case 'android-buttons':
+      return html`<div class="navigation-bar">${NAVIGATION_ICONS.map(renderIconButton)}</div>`;
+    case 'samsung':
+      return html`<div class="navigation-bar">
+        <div class="icon-button" data-control="recent-apps">${renderIcon('menu-outline')}</div>
+        <div class="icon-button" data-control="home"><i class="icon"></i></div>
+        <div class="icon-button" data-control="back">${renderIcon('chevron-back')}</div>
+      </div>`;
+    default:
+      return html`<div class="home-indicator"></div>`;
+  }
 }
 
 function renderGesture(gesture: NonNullable<Screen['gesture']>): Markup {

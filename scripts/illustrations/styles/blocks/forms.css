@@ -7,6 +7,7 @@
   padding: 10px 16px;
   border-radius: var(--button-radius);
   background: var(--button);
+  box-shadow: var(--button-shadow, none);
   color: var(--on-button, #fff);
   font-size: 18px;
   font-weight: 600;
@@ -19,6 +20,7 @@
   &.secondary {
     border: 2px solid;
     background: var(--surface);
+    box-shadow: none;
     color: var(--accent);
   }
 
@@ -37,6 +39,24 @@
     .icon {
       font-size: 30px;
     }
+  }
+}
+
+.floating-button {
+  display: flex;
+  align-items: center;
+  align-self: end;
+  gap: 10px;
+  height: 58px;
+  padding: 0 17px;
+  border-radius: 17px;
+  background: var(--floating-button, #c9dcfb);
+  box-shadow: 0 2px 6px #0004;
+  color: var(--on-floating-button, var(--text));
+  font-weight: 600;
+
+  .icon {
+    font-size: 24px;
   }
 }
 
@@ -161,6 +181,19 @@
 
   .android &.checked {
     background: var(--accent);
+  }
+
+  .samsung & {
+    width: 42px;
+  }
+
+  .samsung &:not(.checked) {
+    background: #9a9aa0;
+  }
+
+  .samsung &::after {
+    width: 20px;
+    height: 20px;
   }
 }
 

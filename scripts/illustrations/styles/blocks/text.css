@@ -2,6 +2,10 @@ h1 {
   font-size: 27px;
   line-height: 1.16;
   letter-spacing: -0.025em;
+
+  main > & {
+    font-size: var(--heading-size, 27px);
+  }
 }
 
 h2 {
@@ -15,6 +19,7 @@ h2 {
 }
 
 .caption {
+  padding: 0 var(--caption-inset, 0);
   color: var(--muted);
   font-size: 14px;
 

@@ -13,6 +13,15 @@
   min-height: var(--row-height, 54px);
   padding: 0 12px 0 16px;
 
+  :where(main) & {
+    padding: var(--row-padding, 0 12px 0 16px);
+  }
+
+  .glyph.filled {
+    width: var(--row-glyph-size);
+    font-size: calc(var(--row-glyph-size) * 0.22 + 12.4px);
+  }
+
   + .row {
     border-top: 1px solid var(--divider);
   }
@@ -33,6 +42,10 @@
     border-radius: 50%;
     background: #d5281b;
   }
+}
+
+main .row-label {
+  font-weight: var(--row-label-weight, 400);
 }
 
 .row-text {
@@ -172,56 +185,4 @@
   .tab .icon {
     font-size: 25px;
   }
-}
-
-.account {
-  display: flex;
-  padding: 4px 10px 4px 16px;
-
-  .icon-button {
-    margin-top: 6px;
-    color: var(--accent);
-  }
-}
-
-.balance {
-  margin-top: 8px;
-  font-size: 28px;
-  font-weight: 600;
-}
-
-.bank-card {
-  display: grid;
-  align-content: space-between;
-  align-self: center;
-  width: 320px;
-  height: 196px;
-  padding: 18px 22px;
-  border-radius: 16px;
-  background: radial-gradient(circle at 100% 0, #ffffff24 42%, #0000 42.3%) var(--card, var(--bar));
-  color: #fff;
-}
-
-.card-chip {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  font-size: 24px;
-
-  &::before {
-    content: '';
-    width: 44px;
-    height: 33px;
-    border-radius: 6px;
-    background: linear-gradient(135deg, #f3dc9a, #c9a24a);
-  }
-
-  .icon {
-    rotate: 90deg;
-  }
-}
-
-.card-number {
-  font-size: 20px;
-  letter-spacing: 0.08em;
 }

@@ -1,0 +1,2 @@
+/** The camera, quick settings and other system screens. */
+export const SYSTEM_BLOCKS = {};

@@ -1,0 +1,4 @@
+.theme-paybyphone {
+  --accent: #2c7d32;
+  --bar: #fff;
+}
