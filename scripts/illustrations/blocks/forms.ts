@@ -103,7 +103,7 @@ function renderSlider({ label, scale, percent }: v.InferOutput<typeof sliderSche
   const [minimum, maximum] = {
     text: [html`<small>A</small>`, html`<span>A</span>`],
     volume: [renderIcon('volume-off'), renderIcon('volume-high')],
-    brightness: [renderIcon('sunny-outline'), renderIcon('sunny')],
+    brightness: [renderIcon('sunny')],
     stepper: [renderIcon('remove'), renderIcon('add')],
   }[scale];
   return html`<div class="slider" ${renderTargetAttribute(label, 'slider')}>

@@ -13,7 +13,7 @@ const inputBarSchema = v.strictObject({
   submitIcon: v.optional(iconNameSchema),
 });
 
-const keyboardSchema = v.picklist(['letters', 'search', 'digits']);
+const keyboardSchema = v.picklist(['letters', 'search', 'go', 'digits']);
 
 export const TYPING_BLOCKS = {
   search: defineBlock(inputBarSchema, (bar) => renderInputBar('search', bar)),
@@ -53,12 +53,19 @@ function renderKeyboard(layout: v.InferOutput<typeof keyboardSchema>): Markup {
           [
             html`<div class="key modifier">123</div>`,
             html`<div class="key space"></div>`,
-            renderIconKey(layout === 'search' ? 'search-outline' : 'return-down-back'),
+            renderEnterKey(layout),
           ],
         ];
   return html`<div class="keyboard layout-${layout}">
     ${rows.map((keys) => html`<div class="key-row">${keys}</div>`)}
   </div>`;
+}
+
+function renderEnterKey(layout: v.InferOutput<typeof keyboardSchema>): Markup {
+  if (layout === 'go') {
+    return html`<div class="key go-key" data-label="Go">Go</div>`;
+  }
+  return renderIconKey(layout === 'search' ? 'search-outline' : 'return-down-back');
 }
 
 function renderKeys(characters: string): Markup[] {

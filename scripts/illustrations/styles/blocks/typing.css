@@ -36,6 +36,13 @@
     font-size: 16px;
   }
 
+  &.go-key {
+    width: 86px;
+    background: #0a6fe8;
+    color: #fff;
+    font-size: 17px;
+  }
+
   &.space {
     flex: 1;
   }
