@@ -1,0 +1,44 @@
+import type { GuideSummary } from '../../types/api';
+import { EMERGENCY_RULES } from './urgentRules/emergency';
+import { NHS_111_RULES } from './urgentRules/nhs111';
+import { normalizeText } from './urgentRules/normalizeText';
+import type { UrgentRule } from './urgentRules/rule';
+import { SAMARITANS_RULES } from './urgentRules/samaritans';
+import { SCAM_RULES } from './urgentRules/scam';
+
+export type UrgentAdviceKind = 'emergency' | 'samaritans' | 'nhs111' | 'scam';
+
+const RULES_BY_PRIORITY: { advice: UrgentAdviceKind; rules: UrgentRule[] }[] = [
+  { advice: 'emergency', rules: EMERGENCY_RULES },
+  { advice: 'samaritans', rules: SAMARITANS_RULES },
+  { advice: 'nhs111', rules: NHS_111_RULES },
+  { advice: 'scam', rules: SCAM_RULES },
+];
+
+// Slugs never change, and the slugs of one task share a suffix.
+const SAFE_SLUG_SUFFIXES: Record<UrgentAdviceKind, string[]> = {
+  emergency: [],
+  samaritans: [],
+  nhs111: ['get-emergency-medicine', 'check-symptoms', 'find-pharmacy'],
+  scam: [
+    'call-159',
+    'freeze-card',
+    'report-lost-card',
+    'spot-scam-message',
+    'report-scam-text',
+    'report-scam-email',
+    'block-caller',
+  ],
+};
+
+/** Returns the most urgent advice that `text` calls for. */
+export function findUrgentAdvice(text: string): UrgentAdviceKind | null {
+  const normalizedText = normalizeText(text);
+  const match = RULES_BY_PRIORITY.find(({ rules }) => rules.some((rule) => rule(normalizedText)));
+  return match?.advice ?? null;
+}
+
+/** False unless `guide` is listed as supporting `advice`, so that a new guide is hidden by default. */
+export function isGuideSafeWithAdvice(guide: GuideSummary, advice: UrgentAdviceKind): boolean {
+  return SAFE_SLUG_SUFFIXES[advice].some((suffix) => guide.slug.endsWith(suffix));
+}
