@@ -4,7 +4,7 @@ from django.utils.crypto import salted_hmac
 
 
 def hash_code(phone_e164: str, code: str) -> str:
-    """Keyed with SECRET_KEY, because an unkeyed hash of six digits is reversed in a second."""
+    """Keyed with SECRET_KEY, because an unkeyed hash of six digits can be brute-forced."""
     return salted_hmac("sign-in-code", f"{phone_e164}:{code}", algorithm="sha256").hexdigest()
 
 
@@ -13,5 +13,5 @@ def hash_rate_limit_key(key: str) -> str:
 
 
 def hash_token(token: str) -> str:
-    """Unkeyed, so that rotating SECRET_KEY signs nobody out. A token has 256 random bits."""
+    """Unkeyed, so that rotating SECRET_KEY revokes no session. A token has 256 random bits."""
     return hashlib.sha256(token.encode()).hexdigest()

@@ -1,9 +1,10 @@
 import httpx
 from django.conf import settings
 
-from accounts.sms import SmsDeliveryError
+from accounts.sms import SmsDeliveryError, SmsFailure
 
 TIMEOUT_SECONDS = 10
+QUEUED_RESPONSE_BODY = "3: Queued for later delivery"
 
 
 class KannelSmsGateway:
@@ -22,11 +23,15 @@ class KannelSmsGateway:
             response = httpx.post(
                 settings.KANNEL_URL, content=text, headers=headers, timeout=TIMEOUT_SECONDS
             )
+        except (httpx.ReadTimeout, httpx.ReadError, httpx.RemoteProtocolError) as error:
+            message = f"Kannel response failed with {type(error).__name__}"
+            raise SmsDeliveryError(message, SmsFailure.UNCONFIRMED) from error
         except httpx.TransportError as error:
             message = f"Kannel request failed with {type(error).__name__}"
-            # After a read timeout Kannel has the text, and a retry would replace its code.
-            is_temporary = not isinstance(error, httpx.ReadTimeout)
-            raise SmsDeliveryError(message, is_temporary=is_temporary) from error
+            raise SmsDeliveryError(message, SmsFailure.TEMPORARY) from error
         if response.status_code != httpx.codes.ACCEPTED:
-            message = f"Kannel returned status {response.status_code}"
-            raise SmsDeliveryError(message, is_temporary=response.is_server_error)
+            failure = SmsFailure.TEMPORARY if response.is_server_error else SmsFailure.PERMANENT
+            raise SmsDeliveryError(f"Kannel returned status {response.status_code}", failure)
+        if response.text == QUEUED_RESPONSE_BODY:
+            message = "Kannel queued the SMS, because it has no carrier connection"
+            raise SmsDeliveryError(message, SmsFailure.UNCONFIRMED)

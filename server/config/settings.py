@@ -76,7 +76,6 @@ TEMPLATES = [
 ]
 
 DATABASES = {"default": env.db_url_config(get_required_variable("DATABASE_URL"))}
-DATABASES["default"]["ENGINE"] = "config.postgresql"
 DATABASES["default"] |= {"CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 3)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -186,6 +185,7 @@ CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval}
     for task_name, interval in {
         "accounts.tasks.delete_expired_codes": timedelta(minutes=10),
+        "accounts.tasks.delete_expired_sessions": timedelta(days=1),
         "accounts.tasks.delete_old_code_requests": timedelta(hours=1),
         "assistant.tasks.delete_outdated_explanations": timedelta(hours=1),
         "assistant.tasks.generate_missing_explanations": timedelta(minutes=10),

@@ -38,7 +38,7 @@ def convert_exception(exception: Exception) -> ApiError | None:
     if isinstance(exception, ApiError):
         return exception
     if isinstance(exception, exceptions.ValidationError):
-        detail = "The request body failed validation."
+        detail = "The request failed validation."
         return ApiError(ErrorCode.VALIDATION_ERROR, detail, fields=exception.detail)
     if isinstance(exception, OperationalError | InterfaceError):
         logger.error("Database request failed: %s", exception)

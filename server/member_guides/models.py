@@ -28,7 +28,11 @@ class Progress(MemberGuideRecord):
     guide_version = models.PositiveIntegerField()
     current_step = models.PositiveSmallIntegerField()
     state = models.CharField(max_length=11, choices=ProgressState)
+    # Increases with every write, so that it identifies one revision of the record.
     updated_at = models.DateTimeField()
+    # The device that wrote the record, and the `updatedAt` that it sent.
+    token_hash = models.CharField(max_length=64, blank=True)
+    client_updated_at = models.DateTimeField(default=timezone.now)
 
 
 class SavedGuide(MemberGuideRecord):

@@ -3,9 +3,10 @@ from django.contrib.auth.models import Group, User
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from tests.accounts.fake_sms_gateway import FakeSmsGateway
 from tests.factories import GuideFactory, MemberFactory
 from tests.fake_http_server import FakeHttpServer
-from tests.fakes import FakeAssistant, FakeSmsGateway
+from tests.fakes import FakeAssistant
 from tests.helpers import build_member_client
 
 
@@ -23,8 +24,8 @@ def clock(time_machine):
 
 @pytest.fixture(autouse=True)
 def sms_gateway(monkeypatch):
-    monkeypatch.setattr(FakeSmsGateway, "sent_texts", [])
-    monkeypatch.setattr(FakeSmsGateway, "queued_errors", [])
+    for name in ("attempted_messages", "sent_messages", "queued_errors"):
+        monkeypatch.setattr(FakeSmsGateway, name, [])
     return FakeSmsGateway
 
 
@@ -54,6 +55,11 @@ def member(db):
 
 @pytest.fixture
 def member_client(member):
+    return build_member_client(member)
+
+
+@pytest.fixture
+def other_device_client(member):
     return build_member_client(member)
 
 

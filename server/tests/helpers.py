@@ -6,7 +6,7 @@ from django.db import connection
 from django.utils import timezone
 from rest_framework.test import APIClient
 
-from accounts.sign_in import create_session
+from accounts.services.sessions import create_session
 
 PHONE_E164 = "+447700900123"
 PRODUCTION_ENVIRONMENT = {
@@ -24,8 +24,14 @@ PRODUCTION_ENVIRONMENT = {
 }
 
 
-def request_code(phone_e164=PHONE_E164, **options):
-    return APIClient().post("/auth/code", {"phoneE164": phone_e164}, **options)
+def request_code(phone_e164=PHONE_E164, forwarded_for="192.0.2.1"):
+    headers = {"X-Forwarded-For": forwarded_for}
+    return APIClient().post("/auth/code", {"phoneE164": phone_e164}, headers=headers)
+
+
+def request_code_as_client(client_index):
+    """Each `client_index` has its own phone number and IP address."""
+    return request_code(f"+447700900{client_index:03d}", f"192.0.2.{client_index}")
 
 
 def verify_code(code, phone_e164=PHONE_E164):
@@ -37,14 +43,18 @@ def build_member_client(member):
     return APIClient(headers={"Authorization": f"Bearer {token}"})
 
 
-def put_progress(client, guide, **overrides):
+def put_progress(client, guide, *, age_ms=0, **overrides):
     body = {
         "guideVersion": guide.version,
         "currentStep": 1,
         "state": "in_progress",
         "updatedAt": timezone.now(),
     }
-    return client.put(f"/progress/{guide.pk}", body | overrides)
+    return client.put(f"/progress/{guide.pk}?ageMs={age_ms}", body | overrides)
+
+
+def get_current_steps(client):
+    return [progress["currentStep"] for progress in client.get("/progress").json()]
 
 
 def run_concurrently(functions):

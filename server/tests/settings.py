@@ -4,7 +4,7 @@ from dev.settings import *
 from config import settings as production_settings
 
 ROOT_URLCONF = "config.urls"
-SMS_GATEWAY_CLASS = "tests.fakes.FakeSmsGateway"
+SMS_GATEWAY_CLASS = "tests.accounts.fake_sms_gateway.FakeSmsGateway"
 SMS_HOURLY_LIMIT_PER_ADDRESS = production_settings.SMS_HOURLY_LIMIT_PER_ADDRESS
 ASSISTANT_CLASS = "assistant.matcher.assistant.MatcherAssistant"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

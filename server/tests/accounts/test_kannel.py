@@ -1,7 +1,7 @@
 import pytest
 
 from accounts.kannel import KannelSmsGateway
-from accounts.sms import SmsDeliveryError
+from accounts.sms import SmsDeliveryError, SmsFailure
 from tests.helpers import PHONE_E164
 
 
@@ -16,6 +16,12 @@ def send_message():
     KannelSmsGateway().send_sms(phone_e164=PHONE_E164, text="Hello", validity_minutes=10)
 
 
+def get_send_failure():
+    with pytest.raises(SmsDeliveryError) as exception_info:
+        send_message()
+    return exception_info.value.failure
+
+
 def test_posts_recipient_and_text_outside_url(kannel_server):
     send_message()
 
@@ -24,33 +30,34 @@ def test_posts_recipient_and_text_outside_url(kannel_server):
     assert (request.headers["X-Kannel-To"], request.body) == (PHONE_E164, "Hello")
 
 
-@pytest.mark.parametrize(
-    ("status_code", "is_temporary"),
-    [(200, False), (400, False), (403, False), (404, False), (500, True), (503, True)],
-)
-def test_classifies_failure_by_status(kannel_server, status_code, is_temporary):
+@pytest.mark.parametrize("status_code", [200, 400, 403, 404])
+def test_unexpected_status_is_permanent_failure(kannel_server, status_code):
     kannel_server.status_code = status_code
 
-    with pytest.raises(SmsDeliveryError) as raised:
-        send_message()
-
-    assert raised.value.is_temporary is is_temporary
+    assert get_send_failure() is SmsFailure.PERMANENT
 
 
-def test_refused_connection_is_temporary(kannel_server):
+@pytest.mark.parametrize("status_code", [500, 503])
+def test_server_error_is_temporary_failure(kannel_server, status_code):
+    kannel_server.status_code = status_code
+
+    assert get_send_failure() is SmsFailure.TEMPORARY
+
+
+def test_refused_connection_is_temporary_failure(kannel_server):
     kannel_server.server_close()
 
-    with pytest.raises(SmsDeliveryError) as raised:
-        send_message()
-
-    assert raised.value.is_temporary
+    assert get_send_failure() is SmsFailure.TEMPORARY
 
 
-def test_read_timeout_is_not_retried(kannel_server, monkeypatch):
+def test_read_timeout_is_unconfirmed(kannel_server, monkeypatch):
     monkeypatch.setattr("accounts.kannel.TIMEOUT_SECONDS", 0.5)
     kannel_server.response_body, kannel_server.delay_per_byte_seconds = "OK", 2
 
-    with pytest.raises(SmsDeliveryError) as raised:
-        send_message()
+    assert get_send_failure() is SmsFailure.UNCONFIRMED
 
-    assert not raised.value.is_temporary
+
+def test_queued_message_is_unconfirmed(kannel_server):
+    kannel_server.response_body = "3: Queued for later delivery"
+
+    assert get_send_failure() is SmsFailure.UNCONFIRMED

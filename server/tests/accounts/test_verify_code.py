@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from accounts.models import SessionToken
+from accounts.models import SessionToken, SignInCode
 from tests.factories import MemberFactory
 from tests.helpers import PHONE_E164, request_code, run_concurrently, verify_code
 
@@ -26,7 +26,7 @@ def test_returns_token_that_authenticates(api_client, sent_code):
 def test_does_not_store_plain_token(sent_code):
     token = verify_code(sent_code).json()["token"]
 
-    assert SessionToken.objects.get().token_hash != token
+    assert token not in str(SessionToken.objects.values().get())
 
 
 def test_signs_in_to_existing_account(sent_code):
@@ -60,6 +60,33 @@ def test_five_failures_invalidate_code(sent_code, sms_gateway, failure_count, ex
     assert verify_code(sent_code).status_code == expected_status
 
 
+def test_fifth_failure_returns_code_expired(sent_code, sms_gateway):
+    responses = [verify_code(sms_gateway.get_incorrect_code()) for _ in range(5)]
+
+    error_codes = [response.json()["code"] for response in responses]
+    assert error_codes == ["code_incorrect"] * 4 + ["code_expired"]
+
+
+def test_fifth_failure_returns_code_incorrect_while_newer_code_is_valid(
+    sent_code, sms_gateway, clock
+):
+    for _ in range(4):
+        verify_code(sms_gateway.get_incorrect_code())
+    clock.shift(timedelta(seconds=30))
+    request_code()
+
+    assert verify_code(sms_gateway.get_incorrect_code()).json()["code"] == "code_incorrect"
+
+
+def test_code_stays_valid_after_rate_limited_resend(sent_code, clock, settings):
+    settings.SMS_DAILY_LIMIT = 1
+    clock.shift(timedelta(seconds=30))
+
+    status_codes = [request_code().status_code, verify_code(sent_code).status_code]
+
+    assert status_codes == [429, 200]
+
+
 def test_earlier_code_stays_valid_after_resend(sent_code, clock):
     clock.shift(timedelta(seconds=30))
     request_code()
@@ -80,7 +107,8 @@ def test_success_consumes_every_code(sent_code, sms_gateway, clock):
 def test_exactly_five_of_twenty_concurrent_attempts_are_checked(sent_code, sms_gateway):
     responses = run_concurrently([lambda: verify_code(sms_gateway.get_incorrect_code())] * 20)
 
-    assert [response.json()["code"] for response in responses].count("code_incorrect") == 5
+    assert [response.json()["code"] for response in responses].count("code_incorrect") == 4
+    assert SignInCode.objects.get().failed_attempt_count == 5
 
 
 @pytest.mark.django_db(transaction=True)

@@ -9,7 +9,7 @@ from django.conf import settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
-from accounts.sign_in import create_session
+from accounts.services.sessions import create_session
 from tests.helpers import PHONE_E164
 
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")

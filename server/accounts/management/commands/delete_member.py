@@ -1,7 +1,7 @@
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from accounts.members import delete_member
 from accounts.models import Member
+from accounts.services.members import delete_member
 
 
 class Command(BaseCommand):
@@ -13,6 +13,8 @@ class Command(BaseCommand):
     def handle(self, *args: object, phone_e164: str, **options: object) -> None:
         member = Member.objects.filter(phone_e164=phone_e164).first()
         if member is None:
-            raise CommandError("No member has that number. Give it as +447 followed by 9 digits.")
+            raise CommandError(
+                f"No member has phone_e164={phone_e164!r}. The format is +447 and 9 digits."
+            )
         delete_member(member)
         self.stdout.write("Deleted the member and their data.")
