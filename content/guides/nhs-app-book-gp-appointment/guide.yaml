@@ -1,15 +1,23 @@
 formatVersion: 1
 title: Book a GP appointment
 organisation: nhs-app
+section: Appointments
+sortOrder: 10
+icon: calendar-outline
 platform: any
+targetApp: nhs-app
 minutes: 8
 summary: Choose a time to see your doctor or nurse.
+warningText: If it cannot wait, ring 111. In an emergency, ring 999.
+helpText: Ring or visit your surgery. If it cannot wait, ring 111.
+helpPhoneNumber: '111'
 prerequisites:
   - The NHS App on your phone, logged in
   - A GP surgery in England or the Isle of Man
-  - A surgery that takes bookings or requests online
-  - A problem that can wait. In an emergency, call 999
-completionText: You are booked if the NHS App says “Appointment confirmed”. Write down the day and time. If you sent a form instead, your surgery will reply to you.
+prerequisiteGuides:
+  - nhs-app-set-up
+  - nhs-app-log-in
+completionText: You are booked if the NHS App says “Appointment confirmed”. Write down the day and time. If you feel worse before then, ring your surgery or 111.
 keywords:
   - book appointment
   - GP
@@ -18,11 +26,7 @@ keywords:
   - nurse
   - see a doctor
   - check-up
-  - consultation
   - health centre
-  - make an appointment
-  - practice
-  - slot
 exampleQueries:
   - I want to see a doctor
   - I can never get through to the surgery on the phone
@@ -62,6 +66,18 @@ exampleQueries:
   - All the appointments are gone by the time reception answers
   - I have to arrange for the nurse to take my stitches out
   - I have been invited to make an appointment for the shingles vaccine
+counterexampleQueries:
+  - book a dentist appointment
+  - I need an eye test at the optician
+  - Make an appointment with the vet
+  - I can’t come to my GP appointment
+  - When is my hospital appointment
+  - register with a new doctor
+  - I want to complain about my GP
+  - book a hair appointment
+  - I need an appointment at the bank
+  - How do I see a private consultant
+  - I need a lift to the surgery
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages
@@ -70,7 +86,7 @@ sourceReferences:
   - https://www.england.nhs.uk/long-read/nhs-app/
 steps:
   - text: Open the NHS App and tap “Appointments”.
-    altText: Leave Tapalong for a moment and open the NHS App. Its first screen has a list, with “Appointments” near the top. Touch that word once, then come back here.
+    altText: The NHS App’s first screen has a list, with “Appointments” near the top. Touch that word once. If you see another page, touch “Home” at the bottom first.
     imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
     image: step-1.webp
     imageKind: illustration
@@ -81,14 +97,15 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0687 }
-  - text: Tap “Check for available GP appointments”. If it is missing, use “Ask about a health problem” instead.
-    altText: Only some surgeries let you pick a time. For the others, touch “Ask about a health problem”, then “Start now”. Fill in their form and skip the rest of this guide.
+  - text: Tap “Check for available GP appointments”.
+    altText: This row shows the times that are free. Only some surgeries offer it. If yours does not, you can send them a form instead.
     imageAlt: The Book an appointment screen with two choices. The second, “Check for available GP appointments”, is marked.
+    branch: { label: I don’t see this, guide: nhs-app-ask-gp-online }
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2648, w: 0.9384, h: 0.0891 }
   - text: Tap “Start now”.
-    altText: It is the wide green button below the writing. Touch it once to begin. If your surgery’s own form opens, fill that in and skip the rest of this guide.
+    altText: It is the wide green button below the writing. Touch it once to begin. Nothing is booked until you confirm at the end.
     imageAlt: A page about booking. The green “Start now” button is marked, below a link to tips from your GP.
     image: step-4.webp
     imageKind: illustration
@@ -99,9 +116,10 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.2488 }
-  - text: Tap a time that suits you.
-    altText: Free times are listed under each date. Slide your finger up the screen to see later days. If there are none, ring your surgery.
+  - text: Tap a time that suits you. If you cannot wait that long, ring your surgery or 111.
+    altText: Free times are listed under each date. Slide your finger up the screen to see later days. If there are none, you can send your surgery a form instead.
     imageAlt: Appointment times grouped by date. The first time is marked as an example.
+    branch: { label: No times are free, guide: nhs-app-ask-gp-online }
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2837, w: 0.9384, h: 0.0879 }
@@ -111,9 +129,10 @@ steps:
     image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.2037 }
-  - text: Choose your phone number, if you are asked. Then tap “Continue” in the NHS App.
-    altText: You only see this when the doctor will ring you. Touch the circle beside the number that ends like yours. If you were not asked, go to the next step.
+  - text: Choose your phone number. Then tap “Continue” in the NHS App.
+    altText: You only see this when the doctor will ring you. Touch the circle beside the number that ends like yours.
     imageAlt: Two phone number choices with round buttons. They are marked with the green “Continue” button.
+    branch: { label: I wasn’t asked this, stepIndex: 9 }
     image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2234, w: 0.9384, h: 0.1919 }
@@ -122,9 +141,10 @@ steps:
     imageAlt: A summary of the appointment. The green “Confirm appointment” button below it is marked.
     image: step-9.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.5092, w: 0.9384, h: 0.0687 }
+    highlight: { x: 0.0307, y: 0.4826, w: 0.9384, h: 0.0687 }
   - text: Look for “Appointment confirmed”. Write down the day and time.
     altText: A green box at the top means the surgery has your booking. Below it you can read when and where to go. There is nothing more to press.
-    imageAlt: A green box at the top says “Appointment confirmed”. The time, place and doctor are below it.
+    imageAlt: A green box at the top, saying “Appointment confirmed”, is marked. The time, place and doctor are below it.
     image: step-10.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1279, w: 0.9384, h: 0.2031 }

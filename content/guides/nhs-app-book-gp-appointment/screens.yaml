@@ -4,13 +4,7 @@ screens:
     mark: [Appointments]
   - extends: nhs-appointments
     mark: [Book an appointment]
-  - extends: nhs-page
-    body:
-      - heading: Book an appointment
-      - list:
-          - { label: Ask about a health problem, detail: Send a form to your surgery }
-          - { label: Check for available GP appointments, detail: Pick a day and time }
-      - panel: { tone: info, text: 'For urgent help, call 111. In an emergency, call 999.' }
+  - extends: nhs-book-appointment
     mark: [Check for available GP appointments]
   - extends: nhs-page
     body:
@@ -58,9 +52,9 @@ screens:
     body:
       - heading: Check your appointment details before confirming
       - summary:
-          - { label: Date and time, value: 'Tuesday 16 March, 9:40am', link: Change }
           - { label: Type, value: Routine GP, link: Change }
-          - { label: Reason, value: My knee has been sore for three weeks., link: Change }
+          - { label: Date and time, value: 'Tuesday 16 March, 9:40am', link: Change }
+          - { label: Reason, value: My knee has been sore…, link: Change }
       - button: Confirm appointment
     mark: [Confirm appointment]
   - extends: nhs-page
@@ -71,3 +65,4 @@ screens:
           - { label: Location, value: Orchard Lane Surgery }
           - { label: Healthcare professional, value: Dr Ashworth }
       - list: [Manage GP appointments]
+    mark: [Appointment confirmed, sample: Details]

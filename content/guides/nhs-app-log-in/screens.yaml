@@ -1,11 +1,6 @@
 defaults: { theme: nhs-web, header: { title: NHS login, back: true } }
 screens:
-  - header: { title: NHS App }
-    body:
-      - heading: Access your NHS services
-      - text: 'Log in to:'
-      - bullets: [order repeat prescriptions, book appointments, see your health record]
-      - button: Continue
+  - extends: nhs-login-start
     mark: [Continue]
   - body:
       - heading: Try another way to log in
@@ -27,12 +22,7 @@ screens:
       - radios: { options: [Phone call, Text message], selected: Text message }
       - button: Continue
     mark: [sample: Text message, Continue]
-  - body:
-      - heading: Check your mobile phone
-      - text: We sent a 6 digit code to the number ending 0123.
-      - field: { label: Security code, size: short }
-      - button: Continue
-    footer: [keyboard: digits]
+  - extends: nhs-login-text-code
     mark: [Security code, Continue]
   - body:
       - heading: Do you trust this device?
@@ -46,3 +36,4 @@ screens:
     mark: [Skip passkey setup and continue to NHS App]
   - extends: nhs-home
     theme: nhs-app
+    mark: [Prescriptions]

@@ -2,18 +2,7 @@ defaults: { theme: nhs-app }
 screens:
   - extends: nhs-home
     mark: [Prescriptions]
-  - extends: nhs-page
-    body:
-      - heading: Prescriptions
-      - subheading: GP surgery
-      - list:
-          - Request a repeat prescription
-          - Check the progress of prescriptions
-          - Medicines record
-          - Request an emergency prescription
-          - Choose a pharmacy
-      - subheading: Hospital
-      - list: [Hospital and other medicines]
+  - extends: nhs-prescriptions
     mark: [Request a repeat prescription]
   - extends: nhs-page
     body:
@@ -47,10 +36,11 @@ screens:
           - { label: Notes for your GP surgery, value: None, link: Change }
           - { label: Your chosen pharmacy, value: Market Square Pharmacy }
       - button: Request prescription
-    mark: [sample: Request prescription]
+    mark: [sample: Medicines, sample: Request prescription]
   - extends: nhs-page
     body:
       - panel: { tone: success, title: Your medicines have been requested }
       - subheading: What happens next
       - text: Your GP surgery will look at your request.
       - text: Once it is approved, your pharmacy may need 3 to 5 working days to get it ready.
+    mark: [Your medicines have been requested]
