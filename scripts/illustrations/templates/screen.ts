@@ -1,4 +1,4 @@
-import { renderTextButton } from '../blocks/forms';
+import { renderTargetAttribute, renderTextButton } from '../blocks/forms';
 import { renderToolbar } from '../blocks/lists';
 import type { AppView, Header, Screen } from '../screenSchema';
 import { renderArtwork, renderGlyph, renderIcon, renderIconButton } from './graphics';
@@ -71,7 +71,7 @@ function renderHeader(header: Header, device: Device): Markup {
   const backLabel = back === true ? undefined : back;
   return html`<header>
     <div class="header-start">
-      ${back && html`<div class="back" data-label="${backLabel}">${backIcon}${backLabel}</div>`}
+      ${back && html`<div class="back" ${renderTargetAttribute(backLabel, 'back')}>${backIcon}${backLabel}</div>`}
       ${startLabel && renderTextButton(startLabel)}
     </div>
     <div class="header-title">${avatar && html`<div class="avatar">${avatar}</div>`}${title}</div>
@@ -105,7 +105,7 @@ function renderSystemNavigation(device: Device): Markup {
       return html`<div class="navigation-bar">
         <div class="icon-button" data-control="recent-apps">${renderIcon('menu-outline')}</div>
         <div class="icon-button" data-control="home"><i class="icon"></i></div>
-        <div class="icon-button" data-control="back">${renderIcon('chevron-back')}</div>
+        <div class="icon-button" data-control="system-back">${renderIcon('chevron-back')}</div>
       </div>`;
     default:
       return html`<div class="home-indicator"></div>`;
