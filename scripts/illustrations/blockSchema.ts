@@ -2,9 +2,11 @@ import * as v from 'valibot';
 
 import { BANKING_BLOCKS } from './blocks/banking';
 import { CALL_BLOCKS } from './blocks/calls';
+import { DIAL_PAD_BLOCKS } from './blocks/dialPad';
 import { FORM_BLOCKS } from './blocks/forms';
 import { GRID_BLOCKS } from './blocks/grids';
 import { LIST_BLOCKS } from './blocks/lists';
+import { MESSAGING_BLOCKS } from './blocks/messaging';
 import { SYSTEM_BLOCKS } from './blocks/system';
 import { TEXT_BLOCKS } from './blocks/text';
 import { TYPING_BLOCKS } from './blocks/typing';
@@ -18,6 +20,8 @@ const BLOCKS = {
   ...TYPING_BLOCKS,
   ...BANKING_BLOCKS,
   ...CALL_BLOCKS,
+  ...DIAL_PAD_BLOCKS,
+  ...MESSAGING_BLOCKS,
   ...SYSTEM_BLOCKS,
 };
 

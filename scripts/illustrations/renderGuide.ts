@@ -30,6 +30,8 @@ export const SCREEN_STYLESHEET_NAMES = [
   'blocks/typing',
   'blocks/banking',
   'blocks/calls',
+  'blocks/dialPad',
+  'blocks/messaging',
   'blocks/system',
   ...readdirSync(THEMES_DIRECTORY)
     .filter((name) => name.endsWith('.css'))
