@@ -1,16 +1,7 @@
-from dataclasses import dataclass
 from typing import Protocol
 
 from django.conf import settings
 from django.utils.module_loading import import_string
-
-MAX_SUGGESTION_COUNT = 3
-
-
-@dataclass(frozen=True)
-class GuideSuggestion:
-    guide_id: str
-    reason: str
 
 
 class AssistantError(Exception):
@@ -20,11 +11,11 @@ class AssistantError(Exception):
 class Assistant(Protocol):
     """Both methods raise AssistantError on failure."""
 
-    def suggest_guides(self, query: str) -> list[GuideSuggestion]:
-        """Returns the guides that match `query`, best first."""
+    def find_guide_slugs(self, query: str) -> list[str]:
+        """Returns the slug of any one guide for each task that matches `query`, best first."""
 
-    def explain_step(self, step_text: str) -> str | None:
-        """Returns a simpler rewording, or None if the assistant has none to offer."""
+    def explain_step(self, step_text: str, *, timeout_seconds: float) -> str | None:
+        """Returns a simpler rewording, or None if the assistant does not reword steps."""
 
 
 def get_assistant() -> Assistant:

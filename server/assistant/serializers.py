@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from assistant.interface import GuideSuggestion
+from assistant.services import GuideSuggestion
 from catalogue.models import MAX_GUIDE_VERSION
 
 MAX_QUERY_LENGTH = 300
@@ -14,7 +14,13 @@ class QuerySerializer(serializers.Serializer[Any]):
 
 class GuideSuggestionSerializer(serializers.Serializer[GuideSuggestion]):
     guideId = serializers.UUIDField(source="guide_id")
-    reason = serializers.CharField()
+    reason = serializers.CharField(help_text="The guide's summary.")
+    candidateGuideIds = serializers.ListField(
+        source="candidate_guide_ids",
+        child=serializers.UUIDField(),
+        help_text="Every guide with this title that suits the bank, phone or app named, if any.",
+    )
+    isOrganisationNamed = serializers.BooleanField(source="is_organisation_named")
 
 
 class SuggestionListSerializer(serializers.Serializer[Any]):

@@ -1,34 +1,25 @@
-import logging
 import time
 
 from celery import shared_task
 
-from assistant.explanations import (
-    generate_explanation,
-    get_current_explanations,
-    get_published_steps,
-)
-from assistant.interface import AssistantError
 from assistant.models import Explanation
+from assistant.selectors import get_current_explanations, get_unexplained_steps
+from assistant.services import generate_explanation
 
-logger = logging.getLogger(__name__)
-
-# Must be below the task's interval, so that it never occupies two worker processes.
+# The sum of these two must be below the task's interval, so that two runs never overlap.
 GENERATION_TIME_LIMIT_SECONDS = 120
+# Long enough for the model to load: Ollama cancels loading when its client disconnects.
+BACKGROUND_TIMEOUT_SECONDS = 180
 
 
 @shared_task
 def generate_missing_explanations() -> None:
     deadline = time.monotonic() + GENERATION_TIME_LIMIT_SECONDS
-    steps = get_published_steps().filter(password_warning=False)
     # Random order, so that steps that always fail cannot starve the others.
-    for step in steps.exclude(pk__in=get_current_explanations().values("step")).order_by("?"):
+    for step in get_unexplained_steps().order_by("?"):
         if time.monotonic() > deadline:
             return
-        try:
-            generate_explanation(step)
-        except AssistantError as error:
-            logger.warning("Explanation for step_id=%s failed: %s", step.pk, error)
+        generate_explanation(step, timeout_seconds=BACKGROUND_TIMEOUT_SECONDS)
 
 
 @shared_task

@@ -2,14 +2,13 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from assistant.explanations import explain_step
 from assistant.serializers import (
     ExplanationSerializer,
     QuerySerializer,
     StepReferenceSerializer,
     SuggestionListSerializer,
 )
-from assistant.suggestions import suggest_guides
+from assistant.services import explain_step, suggest_guides
 from core.views import PublicAPIView
 
 
@@ -27,4 +26,5 @@ class ExplainView(PublicAPIView):
     def post(self, request: Request) -> Response:
         serializer = StepReferenceSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        return Response({"text": explain_step(**serializer.validated_data)})
+        text = explain_step(**serializer.validated_data)
+        return Response(ExplanationSerializer({"text": text}).data)

@@ -24,16 +24,16 @@ class FakeSmsGateway:
 
 
 class FakeAssistant:
-    suggestions = []
+    guide_slugs = []
     rewording = None
     error = None
     received_texts = []
 
-    def suggest_guides(self, query):
+    def find_guide_slugs(self, query):
         self.record_call(query)
-        return self.suggestions
+        return self.guide_slugs
 
-    def explain_step(self, step_text):
+    def explain_step(self, step_text, *, timeout_seconds):
         self.record_call(step_text)
         return self.rewording
 

@@ -15,16 +15,17 @@ MAX_OUTPUT_TOKENS = 400
 # Must be below the thread count in gunicorn.conf.py, so that a hung model leaves threads free.
 MAX_CONCURRENT_REQUESTS = 2
 
-# `enum` constrains generation only: the caller drops unknown values and keeps the rest.
+# These keywords constrain generation only: the caller ignores unknown values and properties.
 OutputValidator = jsonschema.validators.extend(
-    jsonschema.Draft202012Validator, {"enum": lambda *arguments: ()}
+    jsonschema.Draft202012Validator,
+    dict.fromkeys(["enum", "additionalProperties"], lambda *arguments: ()),
 )
 
 request_semaphore = threading.BoundedSemaphore(MAX_CONCURRENT_REQUESTS)
 
 
 def request_completion(
-    *, system_prompt: str, user_text: str, output_schema: dict[str, Any]
+    *, system_prompt: str, user_text: str, output_schema: dict[str, Any], timeout_seconds: float
 ) -> dict[str, Any]:
     """Returns the model's output, which conforms to `output_schema`, or raises AssistantError."""
     body = {
@@ -47,7 +48,7 @@ def request_completion(
     if not request_semaphore.acquire(blocking=False):
         raise AssistantError(f"{MAX_CONCURRENT_REQUESTS} model requests are already in flight")
     try:
-        response = asyncio.run(post_with_deadline(body))
+        response = asyncio.run(post_with_deadline(body, timeout_seconds))
     except (httpx.HTTPError, TimeoutError) as error:
         raise AssistantError(f"Model request failed with {type(error).__name__}") from error
     finally:
@@ -55,12 +56,12 @@ def request_completion(
     return parse_output(response, output_schema)
 
 
-async def post_with_deadline(body: dict[str, Any]) -> httpx.Response:
+async def post_with_deadline(body: dict[str, Any], timeout_seconds: float) -> httpx.Response:
     """Asynchronous because httpx's own timeout limits each read, not the whole request."""
     api_key = settings.ASSISTANT_API_KEY
     headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
     async with (
-        asyncio.timeout(settings.ASSISTANT_TIMEOUT_SECONDS),
+        asyncio.timeout(timeout_seconds),
         httpx.AsyncClient(base_url=settings.ASSISTANT_URL, headers=headers) as client,
     ):
         return await client.post("chat/completions", json=body)

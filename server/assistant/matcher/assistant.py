@@ -1,23 +1,18 @@
-from assistant.interface import MAX_SUGGESTION_COUNT, GuideSuggestion
-from assistant.matcher.index import get_guide_index
+from assistant.selectors import get_guide_index
 
-# Both thresholds were tuned with `manage.py evaluate_ask`; docs/search.md has the method.
-MIN_BEST_SCORE = 0.65
-MIN_SHARE_OF_BEST_SCORE = 0.5
+# Tuned on benchmarks/ask_queries/tuning.csv; docs/search.md has the method.
+MIN_SCORE = 0.65
+MIN_SCORE_RATIO = 0.5
 
 
 class MatcherAssistant:
     """The default assistant. It needs no model, and offers no rewording."""
 
-    def suggest_guides(self, query: str) -> list[GuideSuggestion]:
-        matches = get_guide_index().rank_guides(query)[:MAX_SUGGESTION_COUNT]
-        if not matches or matches[0].score < MIN_BEST_SCORE:
-            return []
-        return [
-            GuideSuggestion(guide_id=str(match.guide.pk), reason=match.guide.summary)
-            for match in matches
-            if match.score >= matches[0].score * MIN_SHARE_OF_BEST_SCORE
-        ]
+    def find_guide_slugs(self, query: str) -> list[str]:
+        matches = get_guide_index().rank_tasks(query)
+        best_score = max((score for _task, score in matches), default=0)
+        min_score = max(MIN_SCORE, best_score * MIN_SCORE_RATIO)
+        return [task.guides[0].slug for task, score in matches if score >= min_score]
 
-    def explain_step(self, step_text: str) -> str | None:
+    def explain_step(self, step_text: str, *, timeout_seconds: float) -> str | None:
         return None

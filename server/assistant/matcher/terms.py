@@ -1,7 +1,5 @@
 """Converts text to search terms: stemmed, with synonyms unified and stop words removed."""
 
-import re
-import unicodedata
 from collections.abc import Sequence
 from functools import lru_cache
 from pathlib import Path
@@ -9,13 +7,10 @@ from pathlib import Path
 import snowballstemmer
 from ruamel.yaml import YAML
 
+from assistant.words import split_words
+
 DATA_DIRECTORY = Path(__file__).parent
 STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
-
-
-def split_words(text: str) -> list[str]:
-    normalized_text = re.sub(r"['’\u0300-\u036f]", "", unicodedata.normalize("NFKD", text).lower())
-    return re.findall(r"[a-z0-9]+", normalized_text)
 
 
 @lru_cache(maxsize=20_000)
@@ -60,15 +55,3 @@ def extract_terms(words: Sequence[str]) -> list[str]:
 
 def parse_terms(text: str) -> list[str]:
     return extract_terms(split_words(text))
-
-
-def load_other_subjects() -> set[frozenset[str]]:
-    phrases_by_topic = YAML(typ="base").load(DATA_DIRECTORY / "other_subjects.yaml")
-    return {
-        frozenset(parse_terms(phrase))
-        for phrases in phrases_by_topic.values()
-        for phrase in phrases
-    }
-
-
-OTHER_SUBJECTS = load_other_subjects()

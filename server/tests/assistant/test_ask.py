@@ -1,29 +1,56 @@
-from uuid import uuid4
+import json
+from pathlib import Path
 
 import pytest
 
-from assistant.interface import AssistantError, GuideSuggestion
+from assistant.interface import AssistantError
 from tests.factories import GuideFactory
+
+# The app's tests read the same file.
+SENSITIVE_INPUT_CASES = json.loads(
+    Path(__file__).with_name("sensitive_input_cases.json").read_bytes()
+)
 
 
 def post_query(client, text="help"):
     return client.post("/ask", {"text": text})
 
 
-def test_drops_ids_outside_catalogue(api_client, assistant, guide):
-    guide_ids = [uuid4(), GuideFactory(status="withdrawn").pk, guide.pk]
-    assistant.suggestions = [GuideSuggestion(str(guide_id), "Fits.") for guide_id in guide_ids]
-
-    suggestions = post_query(api_client).json()["suggestions"]
-
-    assert suggestions == [{"guideId": str(guide.pk), "reason": "Fits."}]
+def fetch_suggestions(client):
+    return post_query(client).json()["suggestions"]
 
 
-def test_returns_at_most_three_suggestions(api_client, assistant):
-    guides = GuideFactory.create_batch(4)
-    assistant.suggestions = [GuideSuggestion(str(guide.pk), "Fits.") for guide in guides]
+def test_reason_is_guide_summary(api_client, assistant):
+    assistant.guide_slugs = [GuideFactory(summary="See your bin day.").slug]
 
-    assert len(post_query(api_client).json()["suggestions"]) == 3
+    assert fetch_suggestions(api_client)[0]["reason"] == "See your bin day."
+
+
+def test_drops_guides_outside_catalogue(api_client, assistant, guide):
+    withdrawn_guide = GuideFactory(title="Withdrawn guide", status="withdrawn")
+    assistant.guide_slugs = ["invented", withdrawn_guide.slug, guide.slug]
+
+    suggestions = fetch_suggestions(api_client)
+
+    assert [suggestion["guideId"] for suggestion in suggestions] == [str(guide.pk)]
+
+
+def test_guides_with_one_title_are_one_suggestion(api_client, assistant):
+    guides = GuideFactory.create_batch(4, title="Freeze a lost card")
+    assistant.guide_slugs = [guide.slug for guide in guides[:2]]
+
+    [suggestion] = fetch_suggestions(api_client)
+
+    assert set(suggestion["candidateGuideIds"]) == {str(guide.pk) for guide in guides}
+
+
+def test_returns_first_three_tasks(api_client, assistant):
+    guides = [GuideFactory(title=title) for title in "DCBA"]
+    assistant.guide_slugs = [guide.slug for guide in guides]
+
+    guide_ids = [suggestion["guideId"] for suggestion in fetch_suggestions(api_client)]
+
+    assert guide_ids == [str(guide.pk) for guide in guides[:3]]
 
 
 def test_assistant_failure_is_503(api_client, assistant):
@@ -39,20 +66,18 @@ def test_text_is_limited_to_300_characters(api_client, assistant, length, expect
     assert post_query(api_client, "a" * length).status_code == expected_status
 
 
-@pytest.mark.parametrize(
-    "text",
-    [
-        "4111111111111",
-        "my card 4111 1111 1111 1111 12 28",
-        "4111-1111-1111-1111",
-        "4111\u00a01111\u202d1111\u20131111",
-    ],
-)
-def test_card_number_never_reaches_assistant(api_client, assistant, text):
+@pytest.mark.parametrize("text", SENSITIVE_INPUT_CASES["card_number_detected"])
+def test_rejects_card_number(api_client, assistant, text):
     assert post_query(api_client, text).json()["code"] == "card_number_detected"
     assert assistant.received_texts == []
 
 
-@pytest.mark.parametrize("text", ["+44 7700 900123", "NHS number 999 123 4567"])
-def test_shorter_number_is_accepted(api_client, assistant, text):
+@pytest.mark.parametrize("text", SENSITIVE_INPUT_CASES["bank_details_detected"])
+def test_rejects_bank_details(api_client, assistant, text):
+    assert post_query(api_client, text).json()["code"] == "bank_details_detected"
+    assert assistant.received_texts == []
+
+
+@pytest.mark.parametrize("text", SENSITIVE_INPUT_CASES["accepted"])
+def test_accepts_text_without_sensitive_input(api_client, assistant, text):
     assert post_query(api_client, text).status_code == 200

@@ -1,6 +1,8 @@
+from importlib import import_module
 from uuid import uuid4
 
 import pytest
+from django.apps import apps
 
 from assistant.interface import AssistantError
 from assistant.models import Explanation
@@ -105,3 +107,15 @@ def test_task_deletes_explanations_of_old_versions(
     delete_outdated_explanations()
 
     assert Explanation.objects.exists() is is_kept
+
+
+def test_migration_keeps_only_explanations_that_editors_saved(rewording_assistant, editor_client):
+    GuideFactory(step_count=2, step_count__text="Tap “Cards”.")
+    generate_missing_explanations()
+    url = f"/admin/assistant/explanation/{Explanation.objects.first().pk}/change/"
+    editor_client.post(url, {"text": "Corrected."})
+    migration = import_module("assistant.migrations.0002_delete_generated_explanations")
+
+    migration.delete_generated_explanations(apps, schema_editor=None)
+
+    assert [explanation.text for explanation in Explanation.objects.all()] == ["Corrected."]

@@ -3,6 +3,7 @@ import json
 import pytest
 
 from assistant.models import Explanation
+from assistant.tasks import generate_missing_explanations
 from tests.factories import GuideFactory
 
 VALID_OUTPUT = json.dumps({"suggestions": []})
@@ -43,8 +44,8 @@ def guide(db):
     return GuideFactory(slug="pothole", title="Report a pothole", keywords=["pothole"])
 
 
-def fetch_suggestions(client):
-    return client.post("/ask", {"text": "report a pothole"}).json()["suggestions"]
+def fetch_suggestions(client, text="report a pothole"):
+    return client.post("/ask", {"text": text}).json()["suggestions"]
 
 
 def explain_first_step(client, guide):
@@ -52,14 +53,27 @@ def explain_first_step(client, guide):
 
 
 def test_ask_keeps_known_ids_and_drops_unknown(api_client, model_server, guide):
-    items = [{"guideId": "invented", "reason": "No."}, {"guideId": "pothole", "reason": "Fits."}]
+    items = [{"guideId": "invented"}, {"guideId": "pothole"}]
     model_server.response_body = build_completion(json.dumps({"suggestions": items}))
 
-    assert fetch_suggestions(api_client) == [{"guideId": str(guide.pk), "reason": "Fits."}]
+    [suggestion] = fetch_suggestions(api_client, "words that the matcher does not know")
+
+    assert suggestion["guideId"] == str(guide.pk)
+
+
+def test_ask_never_shows_model_reason(api_client, model_server, guide):
+    items = [{"guideId": "pothole", "reason": "Ring Barclays on 020 7946 0000."}]
+    model_server.response_body = build_completion(json.dumps({"suggestions": items}))
+
+    [suggestion] = fetch_suggestions(api_client, "words that the matcher does not know")
+
+    assert suggestion["reason"] == guide.summary
 
 
 def test_ask_falls_back_to_matcher(api_client, faulty_model_server, guide):
-    assert fetch_suggestions(api_client) == [{"guideId": str(guide.pk), "reason": guide.summary}]
+    [suggestion] = fetch_suggestions(api_client)
+
+    assert (suggestion["guideId"], suggestion["reason"]) == (str(guide.pk), guide.summary)
 
 
 def test_failure_log_omits_query(api_client, model_server, guide, caplog):
@@ -98,3 +112,14 @@ def test_explain_returns_model_rewording(api_client, model_server, guide):
 def test_explain_failure_is_not_cached(api_client, faulty_model_server, guide):
     assert explain_first_step(api_client, guide) == {"text": None}
     assert not Explanation.objects.exists()
+
+
+def test_background_task_outlasts_request_timeout(db, model_server, settings):
+    GuideFactory(step_count=1)
+    settings.ASSISTANT_TIMEOUT_SECONDS = 0.01
+    model_server.response_body = build_completion('{"text": "Touch “Button 1” once."}')
+    model_server.delay_per_byte_seconds = 0.001
+
+    generate_missing_explanations()
+
+    assert Explanation.objects.get().text == "Touch “Button 1” once."

@@ -20,6 +20,7 @@ def guides(db):
         title="Renew a Railcard",
         keywords=["renew"],
         example_queries=["time to renew", "renewing it", "cheap fares", "no more cheap fares"],
+        counterexample_queries=["renew a passport"],
     )
 
 
@@ -48,28 +49,20 @@ def test_suggests_matching_guide(api_client, text, expected_slug):
     [
         pytest.param("how long to boil an egg", id="unrelated"),
         pytest.param("what a lovely sunny day in the garden", id="one incidental term"),
-        pytest.param("renew my passport", id="other subject"),
+        pytest.param("renew my passport", id="counterexample"),
         pytest.param("garage", id="English word near a keyword"),
         pytest.param("can you help me please", id="only stop words"),
         pytest.param("🙂", id="no words"),
     ],
 )
-def test_suggests_nothing_on_weak_evidence(api_client, text):
+def test_suggests_nothing_below_min_score(api_client, text):
     assert fetch_suggested_slugs(api_client, text) == []
 
 
-def test_named_organisation_wins(api_client):
-    assert fetch_suggested_slugs(api_client, "lost my Barclays card") == ["barclays"]
+def test_counterexample_does_not_affect_guide_for_that_need(api_client):
+    GuideFactory(slug="passport", title="Renew a passport", keywords=["passport"])
 
-
-def test_common_word_in_organisation_name_selects_no_organisation(api_client):
-    assert fetch_suggested_slugs(api_client, "lost my bank card") == ["barclays", "scotland"]
-
-
-def test_other_subject_matches_guide_that_has_it_as_keyword(api_client):
-    GuideFactory(slug="passport", title="Apply for a passport", keywords=["passport"])
-
-    assert "passport" in fetch_suggested_slugs(api_client, "my passport")
+    assert fetch_suggested_slugs(api_client, "renew my passport") == ["passport"]
 
 
 def test_edit_applies_to_next_query(api_client):

@@ -1,6 +1,6 @@
 /**
- * A bank, phone or parking app that a query names is a condition on the guides offered.
- * The server applies the same rule to the same brands.json in assistant/matcher/brands.py.
+ * A bank, phone or app that a query names is a condition on the guides offered.
+ * The server applies the same rule to its copy of brands.json, in assistant/matcher/.
  */
 import type { GuideSummary } from '../../types/api';
 import NAMES_BY_BRAND_BY_KIND from './brands.json';

@@ -1,0 +1,6 @@
+import serverBrands from '../../../server/assistant/matcher/brands.json';
+import appBrands from '../../../src/utils/search/brands.json';
+
+test("the app's brands.json equals the server's", () => {
+  expect(appBrands).toEqual(serverBrands);
+});
