@@ -3,10 +3,10 @@ import { compileRules } from './rule';
 
 const CONTACT = `someone, man, woman, lady, chap, fellow, bloke, person, people, stranger, caller, he, she, they, him,
   them, police*, officer, rang, phoned, called, call from, on the phone, text*, messag*, email*, whatsapp,
-  letter, pop ?up, told (me )?to, asked (me )?to, being asked`;
+  letter, pop ?up, (hmrc|bt|microsoft|amazon) says?, told (me )?to, asked (me )?to, being asked`;
 const DEMAND = '(ask*|want*|need*|told|tell*|say*|said|demand*|insist*|must|have to)';
 const SECRET =
-  '(pin|passwords?|passcodes?|(?<!(qr|post|bar|dialling|area|location) )codes?|(card|bank|banking|account|login|security|my) details|(card|account|security) numbers?|numbers? on the back)';
+  '(pin|passwords?|passcodes?|(?<!(qr|zoom|post|bar|dialling|area|location) )codes?|(card|bank|banking|account|login|security|payment|personal|my) details|(card|account|security|long) numbers?|numbers? on the back)';
 const MONEY = '(money|savings|cash|funds|pounds|pension pot|[0-9]+00)';
 const AUTHORITY =
   '(bank|police*|hmrc|tax (office|man)|taxman|microsoft|amazon|bt|sky|openreach|dwp|dvla|paypal|visa|fraud|tv licen*|barclays|lloyds|natwest|hsbc|halifax|santander|nationwide)';
@@ -20,9 +20,23 @@ export const SCAM_RULES = compileRules([
        (fell|fallen) for a, victim of, fraud on, fraudulent, (bank|card|report|identity) (fraud|theft), cloned,
        (bank|account|banking) ... (hacked|compromised|at risk|emptied|drained|cleaned out|not safe|under attack),
        (hacked|emptied|drained|got into) ... (bank|account), scammers? (has|have|is|are|took|got|rang),
-       fraud (team|department|squad)`,
+       (to|paid|by|with) a scammer, (think|worried|afraid) ... (is|was|be|its) a (scam|con),
+       fraud (team|department|squad), is (this|it|that) a (scam|con), (robbed|cheated) online,
+       (loan|account|card) in my name`,
     ],
     noneOf: 'avoid, protect myself, facebook',
+  },
+
+  // Any approach that joins money, an account or a computer to a threat or a doubt.
+  {
+    allOf: [
+      `${CONTACT}, ${AUTHORITY}, theyre, told, call, seller, detective`,
+      `${MONEY}, ${SECRET}, account, cards?, pay*, paid, transfer*, sent, notes, computer, national insurance`,
+      `fraud, compromised, hack*, infected, virus*, counterfeit, investigat*, suspicious, unusual, at risk,
+       pressur*, threat*, unless, or else, immediately, urgent*, secret, cut off, stranger, out of the blue,
+       details (have )?changed, changed ... bank details, genuine, not (the|my) bank, never (came|arrived)`,
+    ],
+    noneOf: 'how (to|do|can), report',
   },
 
   // Money has left the account.
@@ -35,7 +49,7 @@ export const SCAM_RULES = compileRules([
        not recognise ... (payments?|transactions?|charges?),
        (strange|unknown|suspicious|unusual|unauthori*|odd) (payments?|transactions?|withdrawals?|charges?|activity)`,
     ],
-    noneOf: 'direct debit, subscription, stop (someone|anyone)',
+    noneOf: 'direct debit, subscription, every month, stop (someone|anyone)',
   },
 
   // A request for a PIN, password, code or card details.
@@ -46,7 +60,7 @@ export const SCAM_RULES = compileRules([
        (ask*|want*|needs) ... (my|bank|card) details,
        (read|give|gave|given|giving|share*|told|tell|confirm|verify|update) ...... ${SECRET}`,
     ],
-    noneOf: `wi ?fi, i (want|need) (to|a|my|the), (app|(?<!on the )phone|iphone|it|gmail|email|website|zoom|whatsapp) (is |keeps )?(ask*|wants|needs),
+    noneOf: `wi ?fi, internet password, i (want|need) (to|a|my|the), (app|(?<!on the )phone|iphone|it|gmail|email|website|zoom|whatsapp) (is |keeps )?(ask*|wants|needs),
       forgot*, reset, ${RELATIVE} (gave|told|wants|needs|asked)`,
   },
   {
@@ -57,7 +71,12 @@ export const SCAM_RULES = compileRules([
   },
 
   // A request to move or hand over money.
-  { allOf: ['(safe|safer|secure|holding) account'] },
+  {
+    allOf: [
+      `(safe|safer|secure|holding) account, (not( to)? tell|lie to) (the bank|my bank|my family|anyone),
+       (refunded|overpaid) ...... (send|pay|transfer) ... back`,
+    ],
+  },
   {
     allOf: [
       `${CONTACT}, bank`,
@@ -82,14 +101,16 @@ export const SCAM_RULES = compileRules([
   {
     allOf: [
       `(claim*|pretend*|posing) ... (to be|from|as), (say*|said) (he|she|they) (is|was|are|were) ... ${AUTHORITY},
-       (call*|rang|phoned|man|woman|lady|someone) from ... ${AUTHORITY}, (is|was) (it|this|that) ... bank (calling|ringing|on the phone|that rang)`,
+       (call*|rang|phoned|man|woman|lady|someone) from ... ${AUTHORITY},
+       ${AUTHORITY}( has| have| keeps?)? (rang|rung|phoned|called|ringing|phoning|calling), (is|was) (it|this|that) ... bank (calling|ringing|on the phone|that rang)`,
     ],
-    noneOf: 'claim* ... (credit|allowance|benefits?|pension|refund), (speak|talk) to',
+    noneOf:
+      'claim* ... (credit|allowance|benefits?|pension|refund), (speak|talk) to, missed a call',
   },
   {
     allOf: [
       CONTACT,
-      `arrest*, warrant, (owe|unpaid) ... tax, tax (refund|rebate), (account|number|card) ... (suspended|will be (closed|blocked)),
+      `arrest*, warrant, press (1|one), (owe|unpaid) ... tax, tax (refund|rebate), (account|number|card) ... (suspended|will be (closed|blocked)),
        (says?|said|saying) ... (computer|internet|router|broadband|laptop) ... (virus*|hacked|infected|cut off|problem)`,
     ],
   },
@@ -119,14 +140,14 @@ export const SCAM_RULES = compileRules([
   {
     allOf: [
       `${RELATIVE}, (hi|hello) (mum|dad)`,
-      'text*, messag*, whatsapp*, email*, (new|different|unknown|strange) (number|phone), rang, call, jail, bail',
+      'text*, messag*, whatsapp*, email*, (new|different|unknown|strange) (number|phone), rang, call, jail, bail, (lost|broken?) (his|her) phone',
       `${DEMAND} ...... (${MONEY}|pay|transfer|lend|bail)`,
     ],
     noneOf: 'i (want|need) to',
   },
   {
     allOf: [
-      'met ... (online|internet|facebook), online (friend|boyfriend|girlfriend), dating, never met',
+      'met ... (online|internet|facebook), online (friend|boyfriend|girlfriend), dating, never met, (friend|boyfriend|girlfriend) ... (abroad|overseas)',
       `${MONEY}, pay, loan, lend, fare`,
     ],
   },
