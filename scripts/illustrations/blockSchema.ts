@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { BANKING_BLOCKS } from './blocks/banking';
 import { CALL_BLOCKS } from './blocks/calls';
 import { DIAL_PAD_BLOCKS } from './blocks/dialPad';
+import { CAMERA_BLOCKS } from './blocks/camera';
 import { FORM_BLOCKS } from './blocks/forms';
 import { GRID_BLOCKS } from './blocks/grids';
 import { LIST_BLOCKS } from './blocks/lists';
@@ -22,6 +23,7 @@ const BLOCKS = {
   ...CALL_BLOCKS,
   ...DIAL_PAD_BLOCKS,
   ...MESSAGING_BLOCKS,
+  ...CAMERA_BLOCKS,
   ...SYSTEM_BLOCKS,
 };
 

@@ -32,7 +32,9 @@ export const SCREEN_STYLESHEET_NAMES = [
   'blocks/calls',
   'blocks/dialPad',
   'blocks/messaging',
+  'blocks/camera',
   'blocks/system',
+  'gestures',
   ...readdirSync(THEMES_DIRECTORY)
     .filter((name) => name.endsWith('.css'))
     .map((name) => `themes/${path.parse(name).name}`),
