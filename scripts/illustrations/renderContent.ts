@@ -4,6 +4,7 @@
  * `--branding` renders the topic images, the logos and the app icons. With neither that option nor
  * a slug, renders those and every guide.
  */
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -38,26 +39,39 @@ async function renderContent(): Promise<void> {
   }
 }
 
-/** A guide that fails is reported, and the remaining guides are still rendered. */
+/** Renders one guide per CPU core at a time. A failed guide is reported and does not stop others. */
 async function renderGuides(
   browser: Browser,
   slugs: string[],
   reviewDirectory: string | undefined,
 ): Promise<void> {
   const sharedScreens = loadSharedScreens();
-  const screenPage = await openPage(browser, SCREEN_STYLESHEET_NAMES);
-  const reviewPage = await openPage(browser, ['review']);
-  for (const [index, slug] of slugs.entries()) {
-    try {
-      const steps = await renderGuide(screenPage, slug, sharedScreens);
-      if (reviewDirectory !== undefined) {
-        await writeReviewSheet(reviewPage, steps, path.join(reviewDirectory, `${slug}.png`));
+  // The workers share one iterator, so each slug is consumed once.
+  const pendingSlugs = slugs.values();
+  let renderedCount = 0;
+
+  async function runWorker(): Promise<void> {
+    const screenPage = await openPage(browser, SCREEN_STYLESHEET_NAMES);
+    const reviewPage = await openPage(browser, ['review']);
+    for (const slug of pendingSlugs) {
+      try {
+        const steps = await renderGuide(screenPage, slug, sharedScreens);
+        if (reviewDirectory !== undefined) {
+          await writeReviewSheet(reviewPage, steps, path.join(reviewDirectory, `${slug}.png`));
+        }
+        renderedCount += 1;
+        const size = `${steps.length} steps, ${Math.round(countImageBytes(steps) / 1000)} kB`;
+        console.log(`[${renderedCount}/${slugs.length}] ${slug}: ${size}`);
+      } catch (error) {
+        reportFailure(error);
       }
-      const kilobytes = Math.round(countImageBytes(steps) / 1000);
-      console.log(`[${index + 1}/${slugs.length}] ${slug}: ${steps.length} steps, ${kilobytes} kB`);
-    } catch (error) {
-      reportFailure(error);
     }
+  }
+
+  const workerCount = Math.min(availableParallelism(), slugs.length);
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
+  if (renderedCount < slugs.length) {
+    throw new Error(`${slugs.length - renderedCount} of ${slugs.length} guides failed`);
   }
 }
 
