@@ -2,24 +2,27 @@ formatVersion: 1
 title: Make a video call
 organisation: whatsapp
 platform: any
+section: Calls
+sortOrder: 21
+icon: videocam-outline
+targetApp: whatsapp
 minutes: 3
 summary: See your family or friends while you talk to them.
+helpText: Ring them in the usual way and ask them to video call you instead. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: 0800 678 1602
 prerequisites:
   - WhatsApp on your phone and on theirs
   - A good internet connection, such as your home Wi-Fi
 completionText: The call has ended when you can see your messages again. To call another time, open the same name and tap the video camera.
 keywords:
   - video call
-  - see their face
   - face to face
   - video chat
   - camera call
   - grandchildren
   - family abroad
   - WhatsApp call
-  - FaceTime
   - see and talk
-  - hang up
 exampleQueries:
   - I want to see my grandchildren when I talk to them
   - How do I ring someone with the picture on
@@ -36,7 +39,6 @@ exampleQueries:
   - video calling
   - start video call
   - video phone family
-  - face time
   - How do I make a video call on WhatsApp
   - Which button starts a video call
   - Can I see the person I am talking to
@@ -57,13 +59,26 @@ exampleQueries:
   - My nephew has emigrated and I want to talk to him on the screen
   - I can do an ordinary call but not the sort with video
   - I promised to ring on the camera so we can have a natter
+  - Can I see my sister on a call if we have different makes of phone
+counterexampleQueries:
+  - record a video
+  - send a video clip to my son
+  - watch a video on YouTube
+  - video appointment with the hospital
+  - my video doorbell is not working
+  - the picture keeps freezing on calls
+  - delete my WhatsApp call history
+  - stop someone video calling me
+  - join a Teams meeting
+  - play a video on the television
+  - my front camera is broken
 sourceReferences:
   - https://faq.whatsapp.com/en/android/26000026/
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/video-call-whatsapp.md
   - https://whatsapp-tips.com/qa/view/how-do-i-cancel-a-video-call-in-whatsapp
 steps:
   - text: Go to your home screen and tap “WhatsApp”.
-    altText: Leave Tapalong for a moment and look for a green picture with a white speech bubble. Touch it once, then come back here.
+    altText: Look for a green picture with a white speech bubble, and touch it once. If a conversation opens, the arrow at the top left shows everyone.
     imageAlt: A phone screen full of apps. The green “WhatsApp” icon is marked.
     image: step-1.webp
     imageKind: illustration
@@ -74,8 +89,8 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.0947 }
-  - text: Tap the small video camera at the top right. This rings them. The red button hangs up.
-    altText: It looks like a box with a triangle on its side, near their name. If asked, allow the camera and microphone. Hold the phone in front of your face.
+  - text: Tap the small video camera at the top right to ring them. If asked, allow the camera and microphone. The red button hangs up.
+    altText: It looks like a box with a triangle on its side, near their name. Their phone rings at once. Hold your phone in front of your face.
     imageAlt: A WhatsApp chat. The video camera icon is marked, at the top right.
     image: step-3.webp
     imageKind: illustration

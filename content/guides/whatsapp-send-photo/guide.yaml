@@ -2,8 +2,14 @@ formatVersion: 1
 title: Send a photo
 organisation: whatsapp
 platform: any
+section: Messages
+sortOrder: 11
+icon: image-outline
+targetApp: whatsapp
 minutes: 4
 summary: Share a picture from your phone with someone you know.
+helpText: Ask someone you trust to send the first photo with you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: 0800 678 1602
 prerequisites:
   - WhatsApp on your phone and on theirs
   - A photo that is already on your phone
@@ -18,10 +24,6 @@ keywords:
   - attach
   - gallery
   - image
-  - paperclip
-  - camera roll
-  - WhatsApp photo
-  - holiday pictures
 exampleQueries:
   - I want to show my daughter a picture of the garden
   - How do I send a snap to my friend
@@ -59,13 +61,25 @@ exampleQueries:
   - I took a selfie and want to WhatsApp it
   - The choir want my pictures from the outing
   - I baked a cake and want to show them a photo
+counterexampleQueries:
+  - delete a photo I sent by mistake
+  - save a picture that someone sent me
+  - print my photos
+  - change my WhatsApp profile picture
+  - my photos have disappeared
+  - get a passport photo
+  - crop a picture
+  - move my photos to the computer
+  - photos are filling up my phone
+  - the picture they sent will not open
+  - put a photo on my home screen
 sourceReferences:
   - https://tinygrab.com/how-to-send-many-pictures-on-whatsapp
   - https://thedroidguy.com/how-to-send-multiple-photos-on-whatsapp-1262211
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/send-photo-whatsapp.md
 steps:
   - text: Go to your home screen and tap “WhatsApp”.
-    altText: Leave Tapalong for a moment and look for a green picture with a white speech bubble. Touch it once, then come back here.
+    altText: Look for a green picture with a white speech bubble, and touch it once. If a conversation opens, the arrow at the top left shows everyone.
     imageAlt: A phone screen full of apps. The green “WhatsApp” icon is marked.
     image: step-1.webp
     imageKind: illustration
@@ -82,8 +96,8 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.5794, y: 0.9087, w: 0.123, h: 0.0568 }
-  - text: Tap “Gallery”. On an iPhone, tap the choice for photos.
-    altText: Gallery means the photos kept on your phone. An iPhone may say “Photos & Videos” or “Photo & Video Library”. If asked, allow WhatsApp to see your photos.
+  - text: Tap “Gallery”. On an iPhone, tap the choice for photos. If asked, allow WhatsApp to see your photos.
+    altText: Gallery means the photos kept on your phone. An iPhone may say “Photos & Videos” or “Photo & Video Library”. Nothing is sent yet.
     imageAlt: A menu of things to send. “Gallery” is marked, first in the menu.
     image: step-4.webp
     imageKind: illustration

@@ -18,18 +18,12 @@ screens:
             - { label: Document, icon: document, background: '#7657e0' }
             - { label: Audio, icon: headset, background: '#e2692a' }
     mark: [Gallery]
-  - header: { title: Recent photos, back: true }
-    body:
-      - subheading: This week
-      - photoGrid: [photo-cat, photo-flowers, photo-cake, photo-seaside, photo-cottage, photo-sunset]
-      - subheading: Last month
-      - photoGrid:
-          [photo-sunset, photo-seaside, photo-cottage, photo-cake, photo-cat, photo-sunset, photo-cottage, photo-seaside, photo-cat]
+  - extends: android-photo-picker
     mark: [control: photo-flowers]
   - theme: dark
     header: { back: true, icons: [crop, text, pencil] }
     body:
-      - spacer: 110
+      - spacer: 210
       - photo: photo-flowers
     footer: [composer: { placeholder: Add a caption, submitIcon: send }]
     mark: [control: send]

@@ -69,3 +69,12 @@ android-settings:
         - { label: Accessibility, icon: accessibility, background: '#2f9159' }
         - { label: System, icon: information-circle, background: '#66707d' }
         - { label: About phone, icon: phone-portrait, background: '#66707d' }
+
+android-photo-picker:
+  header: { title: Recent photos, back: true }
+  body:
+    - subheading: This week
+    - photoGrid: [photo-cat, photo-flowers, photo-cake, photo-seaside, photo-cottage, photo-sunset]
+    - subheading: Last month
+    - photoGrid:
+        [photo-sunset, photo-seaside, photo-cottage, photo-cake, photo-cat, photo-sunset, photo-cottage, photo-seaside, photo-cat]

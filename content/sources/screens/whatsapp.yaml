@@ -9,6 +9,7 @@ whatsapp-chats:
         - { label: Priya, detail: Thank you for the card, value: Monday, initials: P, background: '#c8622a' }
         - { label: Tom, detail: 'Happy birthday, Gran!', value: Sunday, initials: T, background: '#c2508e' }
   footer:
+    - floatingButton: { icon: add }
     - tabBar:
         selected: Chats
         items:
@@ -30,3 +31,14 @@ whatsapp-conversation:
     - message: { text: 'How is the garden looking?' }
   footer:
     - composer: { placeholder: Message, innerIcons: [attach, camera-outline], submitIcon: mic }
+
+whatsapp-incoming-call:
+  theme: dark
+  body: [caller: { name: Susan, detail: WhatsApp voice call, initials: S }]
+  footer: [answerSwipe: { direction: up, hasDeclineButton: true }]
+
+whatsapp-voice-call:
+  theme: dark
+  header: { back: true, icons: [person-add] }
+  body: [caller: { name: Susan, detail: '0:08', initials: S }]
+  footer: [callButtons: [videocam, volume-high, mic-off, call]]

@@ -1,0 +1,19 @@
+defaults: { theme: whatsapp, device: android }
+screens:
+  - extends: android-home
+    mark: [WhatsApp]
+  - extends: whatsapp-chats
+    mark: [sample: Susan]
+  - extends: whatsapp-conversation
+    mark: [control: composer]
+  - extends: whatsapp-conversation
+    footer:
+      - composer: { value: &reply The tulips are out!, innerIcons: [attach], submitIcon: send }
+      - keyboard: letters
+    mark: [control: send]
+  - extends: whatsapp-conversation
+    body:
+      - caption: Today
+      - message: { text: 'How is the garden looking?' }
+      - message: { text: *reply, isOutgoing: true }
+    mark: [control: outgoing-message]
