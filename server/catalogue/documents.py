@@ -8,7 +8,7 @@ from uuid import UUID
 from rest_framework.renderers import JSONRenderer
 
 from catalogue.models import Organisation, Topic
-from catalogue.selectors import GuideNotFoundError, get_document_guides
+from catalogue.selectors import GuideNotFoundError, find_guide_by_slug, get_document_guides
 from catalogue.serializers import CatalogueSerializer, GuideSerializer
 
 MAX_CACHED_GUIDE_COUNT = 1000
@@ -40,7 +40,7 @@ def render_catalogue(revision: UUID | None) -> Document:
 @lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
 def render_guide(revision: UUID | None, slug: str) -> Document:
     """`revision` is part of the cache key."""
-    guide = get_document_guides().filter(slug=slug).first()
+    guide = find_guide_by_slug(get_document_guides(), slug)
     if guide is None:
         raise GuideNotFoundError("slug", slug)
     return build_document(GuideSerializer(guide).data)

@@ -1,15 +1,16 @@
 """Reads of published content, for this app and those that depend on it."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from functools import lru_cache
 from typing import TypedDict
 from uuid import UUID
 
 from django.db.models import Count, Max, QuerySet
 from django.db.models.functions import Greatest
+from django.forms.models import model_to_dict
 from django_stubs_ext import WithAnnotations
 
-from catalogue.models import ContentRevision, Guide, GuideStatus
+from catalogue.models import ContentRevision, Guide, GuideStatus, Organisation, Step, Topic
 from core.errors import ApiError, ErrorCode
 
 
@@ -67,3 +68,22 @@ def get_published_guide(guide_id: UUID) -> PublishedGuide:
     if guide is None:
         raise GuideNotFoundError("id", str(guide_id))
     return guide
+
+
+def find_guide_by_slug(guides: QuerySet[Guide], slug: str) -> Guide | None:
+    """Without an exact match, ignores case and the trailing - or _ that a message can add."""
+    return guides.filter(slug=slug).first() or guides.filter(slug__iexact=slug.rstrip("-_")).first()
+
+
+def have_steps_changed(guide: Guide, steps: Sequence[Step]) -> bool:
+    """Returns whether `steps` differ in order or content from the stored steps of `guide`."""
+    stored_steps = Step.objects.filter(guide_id=guide.pk)
+    return list(map(model_to_dict, steps)) != list(map(model_to_dict, stored_steps))
+
+
+def get_used_image_names() -> set[str]:
+    return {
+        *Topic.objects.values_list("picture", flat=True),
+        *Organisation.objects.values_list("logo", flat=True),
+        *Step.objects.exclude(image="").values_list("image", flat=True),
+    }

@@ -1,18 +1,15 @@
 """The rules for publishing a guide, applied by both the admin and the importer."""
 
-import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from django.core.exceptions import ValidationError
 
 from catalogue.models import BANKING_TOPIC_SLUG, MAX_STEP_COUNT, Guide, Step
+from catalogue.sentences import split_sentences
 
 MAX_WORDS_PER_SENTENCE = 20
 MAX_SENTENCES_PER_STEP = 3
-
-# A full stop or question mark inside a quoted label, as in “Where to?”, does not end a sentence.
-SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+(?![^“”]*”)|(?<=[.!?]”)\s+(?=[A-Z])")
 
 
 @dataclass(frozen=True)
@@ -20,11 +17,6 @@ class RuleViolation:
     field: str
     message: str
     step_index: int | None = None
-
-
-def split_sentences(text: str) -> list[str]:
-    curly_quoted_text = re.sub(r'"([^"]*)"', r"“\1”", text.strip())
-    return SENTENCE_BOUNDARY_PATTERN.split(curly_quoted_text)
 
 
 def find_rule_violations(guide: Guide, steps: Sequence[Step]) -> list[RuleViolation]:

@@ -4,7 +4,7 @@ from pathlib import Path
 DATA_DIRECTORY = Path(__file__).resolve().parent.parent / "var"
 
 DEFAULT_ENVIRONMENT = {
-    "SECRET_KEY": "development-only",
+    "SECRET_KEY": "development-only-key-that-is-long-enough-for-the-start-up-check",
     "ALLOWED_HOSTS": "*",
     "DATABASE_URL": "postgres:///tapalong",
     "REDIS_URL": "memory://",

@@ -2,8 +2,10 @@
 
 import argparse
 import os
+import signal
 import sys
 from importlib.util import find_spec
+from tempfile import TemporaryDirectory
 
 if find_spec("rest_framework") is None:
     sys.exit("The server's packages are not installed. Run: poetry -C server install")
@@ -12,55 +14,68 @@ import django
 import psycopg
 from django.core.management import CommandError, call_command
 
-from dev.database import append_to_database_name, create_database
+from dev.database import append_to_database_name, create_database, create_temporary_database
 from dev.environment import set_default_environment
 
-
-def prepare_database(*, is_e2e: bool) -> None:
-    database_url = os.environ["DATABASE_URL"]
-    if is_e2e:
-        database_url = append_to_database_name(database_url, "_e2e")
-    os.environ["DATABASE_URL"] = database_url
-    try:
-        create_database(database_url, replace_existing=is_e2e)
-    except psycopg.Error as error:
-        sys.exit(
-            f"PostgreSQL is not usable ({str(error).splitlines()[0]}). "
-            "Start it, or set DATABASE_URL to a server and role that may create databases."
-        )
+# All interfaces by default, so that a phone on the same Wi-Fi can connect.
+HOST = os.environ.get("API_HOST", "0.0.0.0")
+PORT = int(os.environ.get("API_PORT", "8000"))
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--e2e", action="store_true", help="Use a new database named <name>_e2e.")
-    arguments = parser.parse_args()
-    # All interfaces by default, so that a phone on the same Wi-Fi can connect.
-    host = os.environ.get("API_HOST", "0.0.0.0")
-    port = int(os.environ.get("API_PORT", "8000"))
-
-    set_default_environment()
-    prepare_database(is_e2e=arguments.e2e)
-    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
+def prepare_data() -> None:
     django.setup()
     # Imports models, so it must follow django.setup().
     from dev import seed
 
     call_command("migrate", verbosity=0)
-    try:
-        seed.seed_catalogue()
-    except CommandError as error:
-        sys.exit(str(error))
+    seed.seed_catalogue()
     seed.seed_editor()
-
     print(
-        f"Admin:         http://localhost:{port}/admin/ "
+        f"Admin:         http://localhost:{PORT}/admin/ "
         f"(username {seed.EDITOR_USERNAME}, password {seed.EDITOR_PASSWORD})\n"
-        f"Sign-in codes: printed here, and listed at http://localhost:{port}/dev/sms",
+        f"Sign-in codes: printed here, and listed at http://localhost:{PORT}/dev/sms",
         flush=True,
     )
-    reload_options = ["--noreload"] if arguments.e2e else []
-    command = [sys.executable, "manage.py", "runserver", f"{host}:{port}", *reload_options]
-    os.execve(sys.executable, command, os.environ | {"DJANGO_RUNSERVER_HIDE_WARNING": "true"})
+
+
+def run_development_server() -> None:
+    create_database(os.environ["DATABASE_URL"])
+    prepare_data()
+    # A new program, because the autoreloader restarts whichever program called it.
+    os.execv(sys.executable, [sys.executable, "manage.py", "runserver", f"{HOST}:{PORT}"])
+
+
+def run_e2e_server() -> None:
+    # SIGTERM's default action would skip the removal of the database and the directory.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    base_url = append_to_database_name(os.environ["DATABASE_URL"], "_e2e")
+    with (
+        create_temporary_database(base_url) as database_url,
+        TemporaryDirectory(prefix="tapalong-e2e-") as media_directory,
+    ):
+        os.environ.update(DATABASE_URL=database_url, MEDIA_ROOT=media_directory)
+        prepare_data()
+        call_command("runserver", f"{HOST}:{PORT}", "--noreload")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--e2e", action="store_true", help="Use a temporary database and media directory."
+    )
+    run_server = run_e2e_server if parser.parse_args().e2e else run_development_server
+
+    set_default_environment()
+    os.environ.update(DJANGO_SETTINGS_MODULE="dev.settings", DJANGO_RUNSERVER_HIDE_WARNING="true")
+    try:
+        run_server()
+    except CommandError as error:
+        sys.exit(str(error))
+    except psycopg.Error as error:
+        sys.exit(
+            f"PostgreSQL is not usable ({str(error).splitlines()[0]}). "
+            "Start it, or set DATABASE_URL to a server and role that may create databases."
+        )
 
 
 if __name__ == "__main__":

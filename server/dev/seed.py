@@ -1,26 +1,42 @@
 """Development data: the starter catalogue, published, and an editor's login."""
 
+from pathlib import Path
+
 from django.conf import settings
 from django.contrib.auth.models import Group, User
 from django.core.files.storage import default_storage
 from django.core.management import call_command
 
 from catalogue.editors_group import EDITORS_GROUP_NAME
-from catalogue.images import process_image, store_image
-from catalogue.models import Topic
+from catalogue.images import build_image_name, store_image
+from catalogue.selectors import get_used_image_names
 
 CONTENT_DIRECTORY = settings.BASE_DIR.parent / "content"
 EDITOR_USERNAME = "editor"
 EDITOR_PASSWORD = "tapalong-editor"
 
 
-def seed_catalogue() -> None:
-    call_command("import_catalogue", CONTENT_DIRECTORY, "--publish")
+def seed_catalogue(content_directory: Path = CONTENT_DIRECTORY) -> None:
+    call_command("import_catalogue", content_directory, "--publish")
     # A new clone that reuses an existing database has the rows, but not their image files.
-    if not all(map(default_storage.exists, Topic.objects.values_list("picture", flat=True))):
-        for image_path in CONTENT_DIRECTORY.rglob("*.webp"):
-            with image_path.open("rb") as image_file:
-                store_image(process_image(image_file, keep_simple_webp=True))
+    if missing_names := find_missing_image_names():
+        restore_images(content_directory, missing_names)
+    if missing_names := find_missing_image_names():
+        print(
+            f"{len(missing_names)} images in the database are not in {content_directory}. "
+            "Drop the database to start again from that directory."
+        )
+
+
+def find_missing_image_names() -> set[str]:
+    return {name for name in get_used_image_names() if not default_storage.exists(name)}
+
+
+def restore_images(content_directory: Path, image_names: set[str]) -> None:
+    for image_path in content_directory.rglob("*.webp"):
+        content = image_path.read_bytes()
+        if build_image_name(content) in image_names:
+            store_image(content)
 
 
 def seed_editor() -> None:

@@ -10,8 +10,8 @@ from django.urls import URLPattern, path
 
 from catalogue.admin.image_upload import upload_image
 from catalogue.admin.steps import StepFormSet, StepInline, format_error
-from catalogue.editing import save_guide
 from catalogue.models import Guide, GuideStatus
+from catalogue.services import save_guide
 from catalogue.validation import find_rule_violations
 
 LINE_LIST_FIELDS = (

@@ -23,7 +23,7 @@ def upload_image(request: HttpRequest) -> JsonResponse:
         image = process_image(forms.FileField().clean(request.FILES.get("image")))
     except ValidationError as error:
         return JsonResponse({"detail": error.messages[0]}, status=400)
-    store_image(image)
+    store_image(image.content)
     return JsonResponse({"name": image.name, "url": default_storage.url(image.name)})
 
 

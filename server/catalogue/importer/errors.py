@@ -8,8 +8,10 @@ class ContentError(Exception):
     """The message names the file, the entry and the field."""
 
 
-def convert_to_camel_case(field_name: str) -> str:
-    return re.sub(r"_([a-z])", lambda match: match[1].upper(), field_name)
+def format_field_name(field_name: str) -> str:
+    """Converts a model field's name to its YAML keys: branch_step_index to "branch: stepIndex"."""
+    nested_name = field_name.replace("branch_", "branch: ")
+    return re.sub(r"_([a-z])", lambda match: match[1].upper(), nested_name)
 
 
 def flatten_errors(errors: object, location: Sequence[str] = ()) -> Iterator[str]:
@@ -34,4 +36,4 @@ def flatten_errors(errors: object, location: Sequence[str] = ()) -> Iterator[str
 
 def format_violation(violation: RuleViolation) -> str:
     step_prefix = f"step {violation.step_index}: " if violation.step_index else ""
-    return f"{step_prefix}{convert_to_camel_case(violation.field)}: {violation.message}"
+    return f"{step_prefix}{format_field_name(violation.field)}: {violation.message}"

@@ -6,6 +6,7 @@ from typing import Any
 from rest_framework import serializers
 
 from catalogue.models import DEFAULT_GUIDE_SORT_ORDER, ImageKind, Platform
+from catalogue.sentences import has_sentence_ending
 from catalogue.serializers import HighlightSerializer
 
 FORMAT_VERSION = 1
@@ -82,6 +83,14 @@ class StepEntrySerializer(StrictSerializer):
     passwordWarning = serializers.BooleanField(source="password_warning", default=False)
     linkUrl = serializers.CharField(source="link_url", default="")
     branch = BranchEntrySerializer(default=None)
+
+    def validate_text(self, text: str) -> str:
+        if not has_sentence_ending(text):
+            raise serializers.ValidationError(
+                f"Must end as a sentence does, got {text!r}. "
+                "A likely cause is a #, which starts a comment unless the text is in quotes."
+            )
+        return text
 
 
 class GuideFileSerializer(VersionedFileSerializer):

@@ -88,7 +88,7 @@ def test_refusal_names_cause(build_content, expected_message):
 )
 def test_clean_up_deletes_only_old_unused_images(db, clock, is_used, age_days, is_kept):
     image = process_bytes(build_image_bytes())
-    store_image(image)
+    store_image(image.content)
     TopicFactory(picture=image.name if is_used else "images/other.webp")
     clock.shift(timedelta(days=age_days))
 
