@@ -2,8 +2,15 @@ formatVersion: 1
 title: Report a scam text
 organisation: android-phones
 platform: android
+section: Texts
+sortOrder: 21
+icon: shield-checkmark-outline
+targetApp: android-messages
 minutes: 6
-summary: Send a suspicious text to 7726 from your Android phone, for free.
+summary: Send a suspicious text to 7726, for free.
+warningText: Do not reply, pay or tap any link. If you already paid or gave bank details, ring 159 now to reach your bank.
+helpText: Ask someone you trust to forward the text to 7726 with you. If you paid or gave bank details, ring 159 now to reach your bank. You may be charged for the call.
+helpPhoneNumber: '159'
 prerequisites:
   - An Android phone. There is a separate guide for iPhones
   - The scam text, still on your phone
@@ -17,35 +24,15 @@ keywords:
   - suspicious text
   - phishing
   - fraud
-  - junk text
-  - dodgy link
-  - forward text
   - parcel text
-  - con
 exampleQueries:
   - I have had a strange text about a delivery
-  - A message says it is my bank but I don’t trust it
-  - Is this text a con
-  - Who do I tell about a scam message
   - I got a text saying hi dad I have lost my phone
   - How do I forward something to 7726 on Android
-  - A text wants me to click a link and pay
   - I keep getting junk texts on my Samsung
   - A message says I have won a prize
-  - Someone is trying to trick me by text
-  - report scam text
   - Android spam texts
-  - smishing
-  - fake delivery text
-  - suspicious SMS
-  - forward to 7726
   - How do I report a scam text on my Android
-  - Where do I forward phishing messages
-  - What should I do with a suspicious text
-  - Is this message from HMRC genuine
-  - What is the number for reporting fraud texts
-  - Is it safe to click the link in this text
-  - How do I report spam messages
   - Royal Mail texted asking for a redelivery fee but I ordered nothing
   - I had a text offering a winter fuel payment if I give my bank details
   - Someone is texting pretending to be my son and asking for money
@@ -59,22 +46,29 @@ exampleQueries:
   - Fraudsters keep texting me and I want them reported
   - A message that claims to be the NHS is asking me for money
   - I have had a weird text from the DWP or Amazon and suspect a hoax
+counterexampleQueries:
+  - stop scam phone calls
+  - report my bank card stolen
+  - rearrange a missed delivery
+  - forward a photo to a friend
+  - report a rogue trader at the door
+  - remove a virus from my phone
 sourceReferences:
   - https://bigtechquestion.com/2021/07/31/online/how-do-you-report-a-spam-text-message/
   - https://www.livingmags.info/spotted-a-suspicious-text-message/
 steps:
-  - text: Open your text messages and write down who sent the scam. Then tap it.
+  - text: Open “Messages” and write down who sent the scam text. Then tap it to open it. Do not reply, pay or tap any link.
     altText: The sender’s number or name is shown in the list. You will need it at the end. Opening the text is fine, but do not touch any link inside.
     imageAlt: A list of texts. One from an unknown number is marked, at the top.
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1303, w: 0.9384, h: 0.0879 }
-  - text: Press and hold the message. Keep your finger away from any link.
-    altText: Rest your finger on the plain words in the bubble. Count to two, until it changes colour. Then lift your finger.
-    imageAlt: An example scam text about a parcel. Its bubble is marked.
+  - text: Keep your finger away from any link. Press and hold the plain words of the message.
+    altText: A link is a web address, often blue or underlined. Rest your finger on other words in the bubble, and count to two. Lift it when the bubble changes colour.
+    imageAlt: An example scam text about a parcel. Its first line is marked, well above the link.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1735, w: 0.7384, h: 0.1129 }
+    highlight: { x: 0.0666, y: 0.1853, w: 0.6163, h: 0.036 }
   - text: Tap the three dots at the top right.
     altText: The dots are one above another, in the far corner. They open a short list of choices. If the message is no longer chosen, hold it again.
     imageAlt: The message is chosen. Three dots in the top right corner are marked.
@@ -87,19 +81,19 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.441, y: 0.1777, w: 0.5333, h: 0.0853 }
-  - text: Type 7726 as the number to send it to.
-    altText: This free number is run by the phone networks to collect scams. You may need to choose a new message first. If 7726 appears below the box, touch it.
-    imageAlt: An example new message. The top box is marked, with 7726 typed in it.
+  - text: If asked, choose a new message. Type 7726 as the number to send it to, then tap 7726 underneath.
+    altText: This free number is run by the phone networks to collect scams. Put it where you would normally put a person’s name. Do not choose anyone else from the list.
+    imageAlt: An example new message. The top box, with 7726 typed in it, and the row below are marked.
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1303, w: 0.9384, h: 0.0639 }
+    highlight: { x: 0.0307, y: 0.1303, w: 0.9384, h: 0.1611 }
   - text: Tap the send button beside the message.
     altText: It often looks like an arrow or a paper aeroplane. Leave the message as it is and touch the button once. A reply should soon arrive.
     imageAlt: A message to 7726. The round send button is marked, above the keyboard on the right.
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.8307, y: 0.6137, w: 0.1384, h: 0.0639 }
-  - text: Open the reply from 7726. Type the scammer’s number or name, then send it.
+  - text: Open the reply from 7726. Type the scammer’s number or name there, then send it.
     altText: The network needs to know who sent the scam. Copy what you wrote down into the message box. Touch the send button to finish.
     imageAlt: A reply from 7726 asks who sent the text. The message box and send button are marked.
     image: step-7.webp

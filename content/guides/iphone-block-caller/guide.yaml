@@ -2,8 +2,15 @@ formatVersion: 1
 title: Block a nuisance caller
 organisation: iphone
 platform: ios
+section: Calls
+sortOrder: 14
+icon: ban-outline
+targetApp: iphone-phone
 minutes: 4
-summary: Stop a number from ringing your iPhone again.
+summary: Stop a number from ringing your phone again.
+warningText: Do not ring the number back. If you gave a caller money or bank details, ring 159 now to reach your bank.
+helpText: Ask your mobile network for help with nuisance calls. If a caller asked for money or bank details, ring 159 to reach your bank. You may be charged for the call.
+helpPhoneNumber: '159'
 prerequisites:
   - An iPhone. These steps are not for Android phones
   - A recent call from the number that you want to block
@@ -16,11 +23,7 @@ keywords:
   - scam call
   - keeps ringing
   - bar a number
-  - sales calls
   - spam calls
-  - silent calls
-  - pestering
-  - unblock caller
 exampleQueries:
   - Someone keeps ringing me
   - How do I stop these sales calls
@@ -58,6 +61,11 @@ exampleQueries:
   - I want this caller barred for good
   - The same company phones constantly about insurance
   - I have had enough of these prank calls
+counterexampleQueries:
+  - unblock a number that I blocked by mistake
+  - block junk emails
+  - block someone on Facebook
+  - report a blocked drain
 sourceReferences:
   - https://support.vodafone.co.uk/Account/Security-privacy/1720842652/How-do-I-block-a-number.htm
   - https://ui-transitions.com/how-to-block-numbers-on-iphone/
@@ -69,20 +77,20 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.041, y: 0.8649, w: 0.2333, h: 0.0924 }
-  - text: Tap “Recents” at the bottom.
-    altText: Look along the bottom edge for a small clock. It opens the list of people who have rung you. On newer iPhones it may say “Calls”.
+  - text: Tap “Recents” at the bottom. On newer iPhones it may say “Calls”.
+    altText: Look along the bottom edge for a small clock. It opens the list of people who have rung you. Opening the list does not ring anyone.
     imageAlt: The Phone app. “Recents” is marked, in the bar along the bottom.
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.2344, y: 0.8991, w: 0.1846, h: 0.0724 }
-  - text: Tap the small i in a circle beside the number. Tapping the number itself may ring it.
-    altText: Aim for the far right of the row. Newer iPhones may show a telephone there instead, which rings back. On those, touch the number to see its details.
+  - text: Look beside the number. If there is a small i in a circle, tap only the i. If there is a telephone, tap the number, because the telephone rings the caller.
+    altText: There are two kinds of list. Where rows end in an i, the i opens the details and the number rings back. Where rows end in a telephone, it is the other way round.
     imageAlt: A list of recent calls. The circled letter i at the right of the top call is marked.
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.8564, y: 0.1663, w: 0.0974, h: 0.045 }
-  - text: Move down the page and tap “Block this Caller”.
-    altText: Slide the page upwards until you reach its end. Look for the row about blocking, as the words may differ a little. You can undo this later.
+  - text: Move down the page and tap “Block this Caller”. The words may differ a little.
+    altText: Slide the page upwards until you reach its end. Look for the row about blocking, and touch it once. You can undo this later.
     imageAlt: The caller’s details. “Block this Caller” is marked, at the end of the page.
     image: step-4.webp
     imageKind: illustration
@@ -95,6 +103,7 @@ steps:
     highlight: { x: 0.0307, y: 0.8102, w: 0.9384, h: 0.0676 }
   - text: Look for “Unblock this Caller”, but do not tap it. It means the number is blocked.
     altText: The row that you touched has changed its words, so it worked. If you ever blocked the wrong person, that row would let them ring again.
-    imageAlt: The caller’s details. The last row now says “Unblock this Caller”.
+    imageAlt: The caller’s details. The last row is marked, and now says “Unblock this Caller”.
     image: step-6.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.6572, w: 0.9384, h: 0.0663 }

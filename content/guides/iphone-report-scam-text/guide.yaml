@@ -2,8 +2,15 @@ formatVersion: 1
 title: Report a scam text
 organisation: iphone
 platform: ios
+section: Texts
+sortOrder: 21
+icon: shield-checkmark-outline
+targetApp: iphone-messages
 minutes: 6
-summary: Send a suspicious text to 7726 from your iPhone, for free.
+summary: Send a suspicious text to 7726, for free.
+warningText: Do not reply, pay or tap any link. If you already paid or gave bank details, ring 159 now to reach your bank.
+helpText: Ask someone you trust to forward the text to 7726 with you. If you paid or gave bank details, ring 159 now to reach your bank. You may be charged for the call.
+helpPhoneNumber: '159'
 prerequisites:
   - An iPhone. There is a separate guide for Android phones
   - The scam text, still on your phone
@@ -17,15 +24,10 @@ keywords:
   - suspicious text
   - phishing
   - fraud
-  - junk text
-  - dodgy link
-  - forward text
   - parcel text
-  - con
 exampleQueries:
   - I have had a funny text about a parcel
   - A message says it is my bank but I don’t trust it
-  - Is this text a con
   - Who do I tell about a scam message
   - I got a text saying hi mum I have a new number
   - How do I forward something to 7726
@@ -42,23 +44,15 @@ exampleQueries:
   - How do I report a scam text on my iPhone
   - Where do I forward phishing messages
   - What should I do with a suspicious text
-  - Is this message from HMRC genuine
   - What is the number for reporting fraud texts
-  - Is it safe to click the link in this text
   - How do I report spam messages
-  - Royal Mail texted asking for a redelivery fee but I ordered nothing
-  - I had a text offering a winter fuel payment if I give my bank details
-  - Someone is texting pretending to be my son and asking for money
-  - A text claims my account is locked and it looks fishy
-  - I got an odd message from an unknown number with a link in it
-  - A text says I have an unpaid parking fine and I doubt it is real
-  - There is a message supposedly from Evri about a missed parcel
-  - I received a text about my TV licence that smells of a scam
-  - A text claiming to be the DVLA wants my card details
-  - I think this text about an energy rebate is a swindle
-  - Fraudsters keep texting me and I want them reported
-  - A message that claims to be the NHS is asking me for money
-  - I have had a weird text from the DWP or Amazon and suspect a hoax
+counterexampleQueries:
+  - report a scam email
+  - get back money that I paid to a scammer
+  - track my parcel
+  - send a text to my daughter
+  - a scam letter came in the post
+  - pay a real parking fine
 sourceReferences:
   - http://www.pressreader.com/uk/daily-mail/20180620/282535839089458
   - https://mobile.asda.com/help/getting-started/spam-text-message
@@ -71,18 +65,18 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.8649, w: 0.2333, h: 0.0924 }
-  - text: Write down who sent the scam text. Then tap it to open it.
+  - text: Write down who sent the scam text, then tap it to open it. Do not reply, pay or tap any link.
     altText: The sender’s number or name is in bold in the list. You will need it at the end. Opening the text is fine, but do not touch any link inside.
     imageAlt: A list of texts. One from an unknown number is marked, at the top.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2135, w: 0.9384, h: 0.0879 }
-  - text: Press and hold the message. Keep your finger away from any link.
-    altText: Rest your finger on the plain words in the grey bubble. Count to two, until a menu appears. Then lift your finger.
-    imageAlt: An example scam text about a parcel. Its grey bubble is marked.
+    highlight: { x: 0.0307, y: 0.2751, w: 0.9384, h: 0.0879 }
+  - text: Keep your finger away from any link. Press and hold the plain words of the message.
+    altText: A link is a web address, often blue or underlined. Rest your finger on other words in the grey bubble, and count to two. Lift it when a menu appears.
+    imageAlt: An example scam text about a parcel. Its first line is marked, well above the link.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.183, w: 0.7384, h: 0.1129 }
+    highlight: { x: 0.0666, y: 0.1948, w: 0.6163, h: 0.036 }
   - text: Tap “More”.
     altText: It is in the small menu that has just appeared. If the menu has gone, hold the message again. A tick then shows beside the message.
     imageAlt: A small menu below the message. “More” is marked, at the end of it.
@@ -107,7 +101,7 @@ steps:
     image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.8307, y: 0.6137, w: 0.1384, h: 0.0639 }
-  - text: Open the reply from 7726. Type the scammer’s number or name, then send it.
+  - text: Open the reply from 7726. Type the scammer’s number or name there, then send it.
     altText: The network needs to know who sent the scam. Copy what you wrote down into the message box. Touch the arrow beside it to finish.
     imageAlt: A reply from 7726 asks who sent the text. The message box and send button are marked.
     image: step-8.webp

@@ -15,6 +15,6 @@ screens:
     body:
       - caption: RINGTONE AND ALERTS
       - slider: { scale: volume, percent: 88 }
-      - list: [{ label: Change with Buttons, switch: false }]
+      - list: [{ label: Change with Buttons, switch: true }]
       - list: *tones
     mark: [Change with Buttons]

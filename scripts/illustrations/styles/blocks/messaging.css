@@ -19,6 +19,10 @@
   border-radius: 18px 18px 18px 4px;
   background: var(--incoming, #e7e8ec);
 
+  p + p {
+    margin-top: 10px;
+  }
+
   .outgoing & {
     border-radius: 18px 18px 4px;
     background: var(--outgoing, var(--accent));

@@ -26,7 +26,7 @@
     text-underline-offset: 7px;
   }
 
-  main .dialog-buttons {
+  footer .dialog-buttons {
     justify-content: space-around;
     color: var(--text);
   }
