@@ -1,0 +1,82 @@
+formatVersion: 1
+title: Listen to voicemail
+organisation: iphone
+platform: ios
+section: Calls
+sortOrder: 12
+icon: recording-outline
+targetApp: iphone-phone
+minutes: 4
+summary: Hear a message that a caller left for you.
+warningText: Some networks charge for ringing voicemail. Read all the steps first, and have a pen and paper ready.
+helpText: Ring your mobile network or visit its shop. They can switch voicemail on, or reset its PIN. Their number is on your bill or top-up card.
+prerequisites:
+  - An iPhone. These steps are not for Android phones
+  - Voicemail switched on by your mobile network
+completionText: You can check for messages this way after any missed call. If a message asks for money or bank details, do not ring the number that it gives.
+keywords:
+  - voicemail
+  - voice mail
+  - answerphone
+  - answering machine
+  - left a message
+  - missed call
+  - mailbox
+  - play
+exampleQueries:
+  - How do I listen to my voicemail
+  - answerphone messages
+  - I missed a call and they left a message
+  - What number do I ring to hear my messages
+  - My son says he spoke to my answerphone
+  - Is there something like 1571 on a mobile
+  - play voicemail
+  - I want to hear an old voicemail again
+  - listen to ansaphone
+  - Where do spoken messages go after a missed call
+  - The call went to voicemail so how do I hear it
+  - The chemist rang and left word but I can’t find the recording
+  - Voicemail on my iPhone
+  - There is a red dot on Voicemail
+counterexampleQueries:
+  - record a new voicemail greeting
+  - make it ring longer before the answerphone cuts in
+  - read my text messages
+  - set up the answering machine on my landline
+sourceReferences:
+  - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
+  - https://github.com/Fathy24/iphone-rag-chatbot/blob/6382f0abb17684df51ff097ce2f12b52ee622463/data/iphone_user_guide.pdf
+  - https://encryptr.net/post/01K8G98WPRVNE4WSPK7WGMA30C
+steps:
+  - text: Go to your home screen and tap “Phone”, the green square with a telephone.
+    altText: It is the app you use to make calls, often in the bottom row with no name under it. Touch it once. Opening it does not ring anyone.
+    imageAlt: An iPhone home screen. The “Phone” icon is marked, at the bottom left.
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.041, y: 0.8649, w: 0.2333, h: 0.0924 }
+  - text: Tap “Voicemail” at the bottom right, or “Calls” if it is not there. If a recorded voice speaks, follow it.
+    altText: Its symbol is two small circles joined by a line, like a tape. Some networks show a list of messages. Others start a call, so hold the phone to your ear.
+    imageAlt: The Phone app. “Voicemail” is marked, at the right of the bar along the bottom.
+    branch: { label: I don’t see either, stepIndex: 5 }
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.7718, y: 0.8991, w: 0.2011, h: 0.0724 }
+  - text: Tap the voicemail message that you want to hear.
+    altText: Each row shows who rang, and when. The newest is at the top. Keep away from any telephone picture, which rings the person back.
+    imageAlt: A list of voicemail messages. The top one, from Susan, is marked.
+    branch: { label: There is no list, stepIndex: 5 }
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1448, w: 0.9384, h: 0.0879 }
+  - text: Tap the play button, a small triangle. Then hold the phone to your ear.
+    altText: If you see two upright lines instead, it is already playing. The loudspeaker button plays it out loud. You can play a message as often as you like.
+    imageAlt: An open voicemail message. The triangular play button is marked, on the left.
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0461, y: 0.2941, w: 0.123, h: 0.0568 }
+  - text: If you heard your message, you have finished. If not, press and hold “1” on the “Keypad” page to ring your voicemail. Follow the voice, then hang up.
+    altText: “Keypad” is in the bar along the bottom. Rest your finger on the 1 and count to three, until a call starts. The round red button ends it.
+    imageAlt: The Keypad page of the Phone app. The “1” button is marked, at the top left.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.123, y: 0.4287, w: 0.1897, h: 0.0876 }
