@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { BANKING_BLOCKS } from './blocks/banking';
 import { CALL_BLOCKS } from './blocks/calls';
-import { DIAL_PAD_BLOCKS } from './blocks/dialPad';
 import { CAMERA_BLOCKS } from './blocks/camera';
+import { DIAL_PAD_BLOCKS } from './blocks/dialPad';
 import { FORM_BLOCKS } from './blocks/forms';
 import { GRID_BLOCKS } from './blocks/grids';
 import { LIST_BLOCKS } from './blocks/lists';

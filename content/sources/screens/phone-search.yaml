@@ -69,6 +69,8 @@ app-search:
     - list:
         - { label: weather today, icon: search }
         - { label: weather this weekend, icon: search }
+        - { label: weather in Anytown, icon: search }
+        - { label: weaving classes, icon: search }
   footer:
     - search: { value: wea, innerIcons: [close-circle] }
     - keyboard: search
