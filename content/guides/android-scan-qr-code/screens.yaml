@@ -1,0 +1,10 @@
+defaults: { theme: android, device: android }
+screens:
+  - extends: android-home
+    mark: [Camera]
+  - extends: android-camera
+    body: [viewfinder: { artwork: viewfinder-qr-code }]
+    mark: [control: qr-code]
+  - extends: android-camera
+    body: [viewfinder: { artwork: viewfinder-qr-code, link: cafe.example }]
+    mark: [sample: cafe.example]
