@@ -18,13 +18,16 @@ screens:
             - { label: Search, icon: search }
             - { label: Books, icon: book-outline }
     mark: [Search]
-  - body:
+  - body: &suggestions
       - &query { search: { value: teatime crossword, innerIcons: [close] } }
       - list:
           - { label: teatime crossword, icon: search }
           - { label: teatime crossword puzzles, icon: search }
     footer: [keyboard: search]
     mark: [control: search]
+  - body: *suggestions
+    footer: [keyboard: search]
+    mark: [control: search-outline]
   - body:
       - *query
       - list:

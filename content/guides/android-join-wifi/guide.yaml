@@ -2,62 +2,40 @@ formatVersion: 1
 title: Join Wi-Fi
 organisation: android-phones
 platform: android
+section: Internet
+sortOrder: 50
+icon: wifi-outline
+targetApp: android-settings
 minutes: 5
-summary: Connect your Android phone to the internet at home or away.
+summary: Connect your phone to the internet at home or away.
+helpText: At home, ring your broadband company on the number on your bill. Anywhere else, ask the staff or your host to help you join.
 prerequisites:
-  - An Android phone. There is a separate guide for iPhones
+  - An Android phone that is not a Samsung
   - The Wi-Fi name and password, often on a label on the internet box
 completionText: It has worked when you see “Connected” under the Wi-Fi name. Your phone should now join it by itself whenever you are nearby.
 keywords:
-  - Wi-Fi
   - wifi
   - internet
   - wireless
   - broadband
   - router
-  - hub
   - get online
   - network
   - connect
-  - Wi-Fi password
-  - Samsung
 exampleQueries:
-  - My Android says it has no internet
-  - How do I get on the wifi
-  - We have a new broadband box
-  - I want to use my son’s internet while I am staying
-  - Where do I put the code from the back of the router
-  - Connect my Samsung to the wireless
-  - I can’t get online at home
   - The cafe gave me a wifi password
-  - I am using up all my data in the house
   - Web pages will not load on my Motorola
-  - connect to wifi
   - Android wifi settings
-  - no internet connection
-  - join wireless network
-  - enter wifi password
-  - guest wifi
-  - How do I connect my Android to Wi-Fi
-  - Where do I type the wireless key
-  - How do I turn the wifi on
-  - Why is my phone not connected to the internet
-  - How can I join a different network
-  - Can I use the free wifi in the library
-  - How do I use wifi instead of mobile data
-  - BT sent a new hub and my phone isn’t connected to it
-  - The little fan symbol has gone from the top
-  - It keeps telling me I am offline
-  - We changed to Sky and now the internet won’t work on my phone
-  - The engineer fitted a router and left a card with the password
-  - My Android has dropped off the wifi
-  - I am on the ward and want to log on to their wifi
-  - I need to reconnect to the internet after a power cut
-  - The holiday cottage has wifi but I can’t get on it
-  - There is a list of networks and I don’t know which is ours
-  - I want to hook my phone up to the Virgin broadband
-  - It shows 4G indoors when it should be on our own internet
-  - My phone has been disconnected from the router
+  - There is free wifi on the train and I would like to use it
+  - The care home has its own wireless for residents
+  - It asks for a network key
+  - Link my mobile to the box in the hall
+  - We have moved house and the phone needs the new internet
+counterexampleQueries:
+  - Pay my broadband bill
+  - Connect my hearing aids by Bluetooth
+  - Look something up on the internet
+  - Join a Zoom meeting
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-android.md
   - https://everydaytech.org/internet-networking/wifi-setup-troubleshooting/how-do-i-connect-to-wifi
@@ -65,6 +43,9 @@ steps:
   - text: Find “Settings” among your apps and tap it.
     altText: Its picture is a cog, like a wheel with teeth. If it is not on your home screen, slide a finger up to show all your apps.
     imageAlt: An Android screen full of apps. The “Settings” icon with a cog is marked.
+    branch:
+      label: I can’t find it
+      guide: android-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.5176, w: 0.2384, h: 0.1198 }
@@ -74,8 +55,8 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0853 }
-  - text: Tap “Wi-Fi”.
-    altText: Look for a small picture shaped like a fan. Touch the word itself, not any switch beside it. If it is missing, try the row about the internet.
+  - text: Tap “Wi-Fi”. If it is not there, tap the row about the internet.
+    altText: Look for a small picture shaped like a fan. Touch the word itself, not any switch beside it. A list of names opens.
     imageAlt: The network settings. The “Wi-Fi” row is marked, at the top.
     image: step-3.webp
     imageKind: illustration
@@ -88,13 +69,14 @@ steps:
     highlight: { x: 0.0307, y: 0.2274, w: 0.9384, h: 0.0853 }
   - text: Type the Wi-Fi password. Then tap “Connect”.
     altText: Copy it exactly, with the same capital and small letters. It shows as dots to keep it private. If it is refused, you can simply try again.
-    imageAlt: A small window asks for the password. “Connect” is marked, below the filled-in box.
+    imageAlt: A small window asks for the password. The password box and “Connect” are marked.
     passwordWarning: true
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.6199, y: 0.4516, w: 0.2467, h: 0.055 }
+    highlight: { x: 0.1333, y: 0.3433, w: 0.7333, h: 0.1633 }
   - text: Look for “Connected” under your Wi-Fi name.
     altText: The word is small and can take a few seconds to appear. It means that it has worked. There is nothing more to press.
-    imageAlt: The Wi-Fi screen. The chosen name is near the top, with “Connected” under it.
+    imageAlt: The Wi-Fi screen. The chosen name is marked, with “Connected” under it.
     image: step-6.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2274, w: 0.9384, h: 0.0879 }

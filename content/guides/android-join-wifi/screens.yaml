@@ -30,7 +30,7 @@ screens:
         - subheading: Home-Hub-42
         - field: { label: Password, value: ••••••••••, endIcon: eye-outline }
         - dialogButtons: [Cancel, Connect]
-    mark: [Connect]
+    mark: [sample: Password, Connect]
   - header: *header
     body:
       - list: [{ label: Wi-Fi, switch: true }]
@@ -38,3 +38,4 @@ screens:
           - { label: Home-Hub-42, detail: Connected, icon: wifi, endIcons: [settings-outline] }
           - *second
           - *third
+    mark: [sample: Home-Hub-42]

@@ -2,26 +2,28 @@ formatVersion: 1
 title: Install an app
 organisation: iphone
 platform: ios
+section: Apps and updates
+sortOrder: 62
+icon: download-outline
+targetApp: iphone-app-store
 minutes: 6
-summary: Put a new app on your iPhone from the App Store.
+summary: Put a new app on your phone from its app shop.
+warningText: If a caller told you to get an app, hang up. Criminals use apps to see your screen and take your money.
+helpText: Ask someone you trust, or staff at a library or phone shop, to sit with you. If a caller had you install an app, ring the number on your bank card from another phone.
 prerequisites:
-  - An iPhone. There is a separate guide for Android phones
+  - An iPhone
   - The name of the app that you want
   - Your Apple password, or Face ID or Touch ID
 completionText: The app is now on your iPhone. Look for its picture on your home screen. You may need to slide sideways to another page of apps.
 keywords:
-  - install
   - download
   - App Store
+  - Play Store
+  - Google Play
   - new app
   - get an app
-  - add an app
   - application
-  - put on phone
-  - Apple ID
   - reinstall
-  - program
-  - Apple
 exampleQueries:
   - I have been told to download an app
   - How do I get the NHS App on my iPhone
@@ -59,6 +61,13 @@ exampleQueries:
   - The library has an app for books and I want it installed
   - I was told to remove the app and install it again
   - I don’t have WhatsApp yet and would like to get it
+counterexampleQueries:
+  - Delete an app I do not use
+  - Where has my app gone
+  - Cancel an app subscription
+  - Download a photo from an email
+  - An app keeps crashing
+  - Download my bank statement
 sourceReferences:
   - https://github.com/elocitytechnologies/elocityapp/blob/HEAD/docs/UserGuide/GettingStarted/Download.md
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/ab3a67ea83d452cf80949d12ec79076220160f78/_sources/content/iPhone/tutorial1-downloading-apps-iphone.md
@@ -66,9 +75,12 @@ steps:
   - text: Go to your home screen and tap “App Store”.
     altText: Look for a blue square with a white letter A. It is Apple’s shop for apps, and many are free. Opening it costs nothing.
     imageAlt: An iPhone home screen full of apps. The blue “App Store” icon is marked.
+    branch:
+      label: I can’t find it
+      guide: iphone-find-app
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.2641, y: 0.3321, w: 0.2384, h: 0.1198 }
+    highlight: { x: 0.4974, y: 0.3321, w: 0.2384, h: 0.1198 }
   - text: Tap “Search” at the bottom.
     altText: Look along the bottom edge for a magnifying glass. Touch it once. You can ignore the apps shown on the first page.
     imageAlt: The App Store. “Search” is marked, at the right of the bar along the bottom.
@@ -77,10 +89,10 @@ steps:
     highlight: { x: 0.783, y: 0.8991, w: 0.1846, h: 0.0724 }
   - text: Tap the search box and type the app’s name. Tap the name when it appears below.
     altText: Touch the long box with a magnifying glass and the keyboard appears. Suggestions are listed as you type. Touch the one you want.
-    imageAlt: The search screen. The box at the top is marked, with an example name typed in.
+    imageAlt: The search screen. The box at the top is marked, together with the same name suggested below it.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.0781, w: 0.9384, h: 0.0568 }
+    highlight: { x: 0.0307, y: 0.0781, w: 0.9384, h: 0.1421 }
   - text: Check the app’s name, then tap “Get” beside it. A price there means it costs money.
     altText: The first result may be an advert for a different app. Read the name and who made it. “Get” means it is free to download.
     imageAlt: A list of example apps. The “Get” button beside the right one is marked.

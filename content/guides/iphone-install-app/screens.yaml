@@ -24,7 +24,7 @@ screens:
           - { label: teatime crossword, icon: search, endIcons: [] }
           - { label: teatime crossword puzzles, icon: search, endIcons: [] }
     footer: [keyboard: search]
-    mark: [control: search]
+    mark: [control: search, sample: teatime crossword]
   - body: &results
       - *query
       - list:

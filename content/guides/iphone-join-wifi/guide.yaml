@@ -2,25 +2,26 @@ formatVersion: 1
 title: Join Wi-Fi
 organisation: iphone
 platform: ios
+section: Internet
+sortOrder: 50
+icon: wifi-outline
+targetApp: iphone-settings
 minutes: 5
-summary: Connect your iPhone to the internet at home or away.
+summary: Connect your phone to the internet at home or away.
+helpText: At home, ring your broadband company on the number on your bill. Anywhere else, ask the staff or your host to help you join.
 prerequisites:
-  - An iPhone. There is a separate guide for Android phones
+  - An iPhone
   - The Wi-Fi name and password, often on a label on the internet box
 completionText: You are connected when there is a tick beside the Wi-Fi name. Your iPhone should now join it by itself whenever you are nearby.
 keywords:
-  - Wi-Fi
   - wifi
   - internet
   - wireless
   - broadband
   - router
-  - hub
   - get online
   - network
   - connect
-  - Wi-Fi password
-  - Apple
 exampleQueries:
   - My iPhone says it has no internet
   - How do I get on the wifi
@@ -58,6 +59,11 @@ exampleQueries:
   - I want to hook my phone up to the Virgin broadband
   - It shows 4G indoors when it should be on our own internet
   - My phone has been disconnected from the router
+counterexampleQueries:
+  - Change the password on my router
+  - The light on my router is flashing red
+  - Buy more mobile data
+  - Share my phone’s internet with my laptop
 sourceReferences:
   - https://support.apple.com/en-om/HT204070
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-iphone.md
@@ -66,15 +72,18 @@ steps:
   - text: Go to your home screen and tap “Settings”.
     altText: The home screen is where all your apps are. Slide a finger up from the bottom edge, or press the round Home button. Then touch the grey square with a cog on it.
     imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
+    branch:
+      label: I can’t find it
+      guide: iphone-find-app
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.4974, y: 0.3321, w: 0.2384, h: 0.1198 }
+    highlight: { x: 0.7307, y: 0.3321, w: 0.2384, h: 0.1198 }
   - text: Tap “Wi-Fi” near the top.
     altText: Look for a blue square with curved lines like a fan. If you cannot see it, slide the list down to reach its start. Touch that row once.
     imageAlt: The Settings list. The “Wi-Fi” row is marked, near the top.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2704, w: 0.9384, h: 0.0663 }
+    highlight: { x: 0.0307, y: 0.3702, w: 0.9384, h: 0.0663 }
   - text: Tap the name of your Wi-Fi. If there are no names, turn on the “Wi-Fi” switch first.
     altText: The switch at the top is green when it is on. The list includes your neighbours’ Wi-Fi too. Touch the name that matches the label on your internet box.
     imageAlt: A list of Wi-Fi names below a green switch. One name is marked as an example.
@@ -83,13 +92,14 @@ steps:
     highlight: { x: 0.0307, y: 0.2612, w: 0.9384, h: 0.0663 }
   - text: Type the Wi-Fi password. Then tap “Join” at the top right.
     altText: Copy it exactly, with the same capital and small letters. It shows as dots to keep it private. If it is refused, you can simply try again.
-    imageAlt: The password screen. “Join” is marked, at the top right above the filled-in password box.
+    imageAlt: The password screen. The password box is marked, together with “Join” at the top right.
     passwordWarning: true
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.8198, y: 0.0672, w: 0.1596, h: 0.055 }
+    highlight: { x: 0.0307, y: 0.0672, w: 0.9487, h: 0.169 }
   - text: Look for a blue tick beside your Wi-Fi name.
     altText: The tick can take a few seconds to appear. It means you are connected. There is nothing more to press.
-    imageAlt: The Wi-Fi screen. The chosen name is at the top with a blue tick beside it.
+    imageAlt: The Wi-Fi screen. The chosen name is marked, at the top with a blue tick beside it.
     image: step-5.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1966, w: 0.9384, h: 0.0663 }

@@ -19,7 +19,7 @@ screens:
       - field: { label: Password, value: •••••••••• }
       - caption: Enter the password for Home-Hub-42
     footer: [keyboard: letters]
-    mark: [Join]
+    mark: [sample: Password, Join]
   - header: { title: Wi-Fi, back: Settings }
     body:
       - list:
@@ -30,3 +30,4 @@ screens:
           - { label: Number 4, endIcons: *icons }
           - { label: Rose Cottage, endIcons: *icons }
           - { label: Other, endIcons: [] }
+    mark: [sample: Home-Hub-42]

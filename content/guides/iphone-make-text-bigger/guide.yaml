@@ -2,14 +2,18 @@ formatVersion: 1
 title: Make text bigger
 organisation: iphone
 platform: ios
+section: Seeing and hearing
+sortOrder: 30
+icon: text-outline
+targetApp: iphone-settings
 minutes: 2
-summary: Make the words on your iPhone easier to read.
+summary: Make the words on your phone easier to read.
+helpText: Ask someone you trust to move the slider while you watch the words. Staff at a library or phone shop can often help too.
 prerequisites:
-  - An iPhone. There is a separate guide for Android phones
+  - An iPhone
 completionText: Words should now be bigger in most apps. For even larger sizes, open “Settings”, then “Accessibility”, “Display & Text Size” and “Larger Text”.
 keywords:
   - text size
-  - bigger text
   - large print
   - font
   - small writing
@@ -17,9 +21,6 @@ keywords:
   - letters
   - eyesight
   - hard to read
-  - magnify
-  - tiny words
-  - Apple
 exampleQueries:
   - The writing on my iPhone is too small
   - I can’t read my phone without my glasses
@@ -29,7 +30,6 @@ exampleQueries:
   - Make the words larger on my Apple phone
   - I have to squint at my messages
   - Can I change the size of the type
-  - I need a magnifying glass to see my phone
   - Everything has gone small on the screen
   - I have cataracts and can’t make out the words
   - Increase the font on my iPhone
@@ -59,6 +59,11 @@ exampleQueries:
   - My vision is failing and reading the phone is difficult
   - I can’t see what it says because the text is minute
   - I would like to blow the words up so I can read them
+counterexampleQueries:
+  - Read the small print on a medicine bottle
+  - Get my bank statements in large print
+  - Make the keyboard keys bigger
+  - The screen is zoomed in and stuck
 sourceReferences:
   - https://github.com/jonbrownorg/jobrown.io/blob/161807b776eaedaf12ede97af8c893bf7fdba846/_posts/2020-08-20-Want-to-Make-Your-iPhone-and-Apple-Watch-Easier-to-Read-.rtf.md
   - https://github.com/DropTheOrg/facil-guide/blob/HEAD/src/content/guides/en/increase-text-size-iphone.md
@@ -67,15 +72,18 @@ steps:
   - text: Go to your home screen and tap “Settings”.
     altText: The home screen is where all your apps are. Slide a finger up from the bottom edge, or press the round Home button. Then touch the grey square with a cog on it.
     imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
+    branch:
+      label: I can’t find it
+      guide: iphone-find-app
     image: step-1.webp
     imageKind: illustration
-    highlight: { x: 0.4974, y: 0.3321, w: 0.2384, h: 0.1198 }
+    highlight: { x: 0.7307, y: 0.3321, w: 0.2384, h: 0.1198 }
   - text: Move down the list and tap “Display & Brightness”.
     altText: Rest a finger on the list and slide it upwards to see more. Stop when you see “Display & Brightness”. Touch those words once.
     imageAlt: The Settings list. “Display & Brightness” is marked, low on the screen.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.768, w: 0.9384, h: 0.0663 }
+    highlight: { x: 0.0307, y: 0.6759, w: 0.9384, h: 0.0663 }
   - text: Tap “Text Size”.
     altText: It is a white row next to “Bold Text”, with a small arrow at its end. Touching it opens a page with a slider. Nothing changes yet.
     imageAlt: The Display and Brightness screen. The “Text Size” row is marked, above Bold Text.

@@ -2,26 +2,26 @@ formatVersion: 1
 title: Switch between two apps
 organisation: iphone
 platform: ios
+section: Apps and updates
+sortOrder: 61
+icon: swap-horizontal-outline
 minutes: 3
-summary: Go to another app on your iPhone and come back to Tapalong.
+summary: Go to another app and come back to Tapalong.
+helpText: You can always go to your home screen and tap Tapalong, which keeps your place. Or ask someone you trust to practise the movement with you.
 prerequisites:
-  - An iPhone. There is a separate guide for Android phones
+  - An iPhone
   - Another app that you opened recently
-  - Read all three steps before you try, as Tapalong will go out of view
+  - Read all the steps before you try, as Tapalong will go out of view
 completionText: You can now go to another app and come back. Use this with every guide. Read a step here, do it there, then return for the next one.
 keywords:
-  - switch apps
   - swap apps
   - go back to app
   - app switcher
   - recent apps
-  - two apps
   - open apps
-  - change app
   - return to Tapalong
   - multitasking
   - back and forth
-  - Apple
 exampleQueries:
   - How do I get back to Tapalong
   - I lose the instructions when I open the bank
@@ -59,13 +59,18 @@ exampleQueries:
   - I would like to flip back to the screen I had before
   - They say the app is still open in the background on my iPhone
   - I can’t get the hang of toggling between apps
+counterexampleQueries:
+  - Switch my phone off
+  - Change my mobile network
+  - Rearrange the icons on my home screen
+  - Swap between two phone calls
 sourceReferences:
   - http://www.tapsmart.com/tips-and-tricks/multitasking-switching-apps-ios-12-guide/
   - https://macdailynews.com/2021/04/15/switching-apps-and-using-background-app-refresh-on-your-iphone-and-ipad/
   - https://www.sammobile.com/news/how-do-i-switch-between-open-apps-on-my-phone
 steps:
-  - text: Slide a finger from the bottom edge to the middle, and hold. Tap Tapalong’s picture to come back.
-    altText: Move slowly, stop halfway up, count to one and let go. If your iPhone has a round Home button, press it twice instead. Your apps appear as large cards.
+  - text: Slide a finger from the bottom edge to the middle, and hold. With a round Home button, press that twice instead. Tap Tapalong’s picture to come back.
+    altText: Move slowly, stop halfway up, count to one and let go. Your apps appear as large cards. If you reach the home screen instead, tap Tapalong there and try again.
     imageAlt: An open app. A marked arrow runs upwards from the bottom edge of the screen.
     image: step-1.webp
     imageKind: illustration
