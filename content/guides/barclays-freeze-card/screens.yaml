@@ -5,27 +5,16 @@ screens:
     mark: [control: passcode]
   - extends: barclays-home
     mark: [Your cards]
-  - header: { title: Your cards, back: true }
-    body:
-      - subheading: Current account
-      - bankCard: &card { label: Debit card, lastDigits: '0042' }
-      - subheading: Joint account
-      - bankCard: { label: Joint debit card, lastDigits: '0077', background: '#123a5c' }
+  - extends: bank-card-list
     mark: [sample: Debit card]
-  - header: { title: Debit card, back: true }
-    body:
-      - bankCard: *card
-      - list:
-          - { label: Temporary freeze, icon: snow-outline }
-          - { label: 'Report damaged, lost or stolen', icon: alert-circle-outline }
-          - { label: View card details & PIN, icon: eye-outline }
+  - extends: barclays-card-options
     mark: [Temporary freeze]
   - header: { title: Temporary freeze, back: true }
     body:
-      - bankCard: *card
-      - list: [{ label: Temporary freeze, icon: snow-outline, value: 'On', switch: true }]
+      - bankCard: { label: Debit card, lastDigits: '0042' }
+      - list: [{ label: Temporary freeze, icon: snow-outline, value: 'Off', switch: false }]
       - panel:
           tone: info
           title: While your card is frozen
           text: It will not work in shops, online or at cash machines. Direct Debits and standing orders are still paid.
-    mark: [control: switch]
+    mark: [sample: Temporary freeze]

@@ -2,13 +2,21 @@ formatVersion: 1
 title: Pay in a cheque
 organisation: barclays
 platform: any
+section: Your money
+sortOrder: 11
+icon: camera-outline
+targetApp: barclays
 minutes: 6
-summary: Photograph a cheque to pay it into Barclays from home.
+summary: Photograph a cheque to pay it in from home.
+warningText: Asked to pay in a cheque and send some money back? That is a scam. Do not pay it in. Ring 159.
+helpText: Take the cheque and your card to a Barclays branch. Or ring the number on the back of your card, and ask where else you can pay it in.
 prerequisites:
-  - The Barclays app, and your usual way to log in
+  - The Barclays app, and an account that is not an ISA or bond
   - A cheque in pounds, made out to you
   - A plain table or tray, darker than the cheque
-  - A current or savings account, not an ISA or bond
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Write “paid in” on the back of the cheque. Keep it for at least 10 days. Look for the money in your account in two working days.
 keywords:
   - cheque
@@ -16,56 +24,38 @@ keywords:
   - deposit
   - bank a cheque
   - cash a cheque
-  - photograph cheque
   - scan cheque
   - paying-in slip
   - branch closed
-  - cheque imaging
-  - Barclays cheque
 exampleQueries:
   - I have been sent a cheque and I bank with Barclays
   - My Barclays branch has shut and I have a cheque
-  - How do I put a cheque in without going to town
   - Can I take a picture of a cheque for Barclays
-  - My sister gave me a cheque for my birthday
-  - I want to bank a cheque from home
-  - What do I do with this refund cheque
-  - I can’t get to the bank to cash a cheque
   - Put a check into my Barclays account
-  - How do I get the money from a cheque into my account
+  - How do I put a cheque in without going to town
+  - What do I do with this refund cheque
   - pay in cheque
-  - Barclays cheque deposit
-  - scan a cheque
-  - cheque imaging
   - bank cheque online
-  - mobile check deposit
-  - How do I pay in a cheque with the Barclays app
-  - Can I pay a cheque in from home
   - How do I scan a cheque into my account
-  - Does Barclays accept cheques by phone
-  - Where can I pay in a cheque now the branch has closed
-  - Can I deposit a cheque without a paying-in slip
   - Is it possible to bank a cheque online
-  - I have received a cheque and the nearest branch is miles away
-  - My Premium Bonds prize came as a cheque
   - A dividend cheque has been sitting on the sideboard
-  - I hear you can photograph a cheque to pay it in
-  - A friend paid me back by cheque
-  - The solicitor posted a cheque and I want it in my Barclays account
   - I have a cheque from HMRC that needs banking
-  - They have shut our bank and I still get cheques
-  - I can’t manage the trip to Barclays with this cheque
-  - I was given a cheque as a present
   - The insurance people sent a check for me to pay in
-  - I have a couple of cheques to go in my current account
-  - There is a cheque made out to me that I haven’t cashed
+  - Can I bank a cheque with my phone camera
+  - I want to cash a cheque without queuing
+  - I got a tax rebate cheque and want it in the bank
+counterexampleQueries:
+  - Order a new cheque book
+  - Pay cash into my account
+  - Where can I change a jar of coins
+  - Book a health check
 sourceReferences:
   - https://www.barclays.co.uk/help/payments/cheques/pay-in-a-cheque-app-only/
   - https://barclays.co.uk/ways-to-bank/mobile-banking-services/mobile-cheque-imaging
   - https://www.barclays.co.uk/ways-to-bank/mobile-banking-services/paying-in-a-cheque/
 steps:
   - text: Open the Barclays app. Log in the way you usually do.
-    altText: Leave Tapalong for a moment and find Barclays among your apps. Touch it once and log in there. Then come back here, where your place is kept.
+    altText: The app checks that it is you, with secret numbers or letters, your fingerprint or your face. Give these only in the Barclays app. If you have never used it, ask Barclays to help you set it up.
     imageAlt: A bank log-in screen with a padlock and number keys. The passcode space in the middle is marked.
     passwordWarning: true
     image: step-1.webp
@@ -101,7 +91,7 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.041, y: 0.3696, w: 0.9179, h: 0.2274 }
-  - text: Check the amount, then tap “Pay in cheque”. This sends it to the bank.
+  - text: Check the amount, as you cannot change it afterwards. To send the cheque to the bank, tap “Pay in cheque”.
     altText: Compare the screen with your paper cheque. If anything is wrong, go back and change it. When it matches, touch the button under the details.
     imageAlt: A summary of the account and amount. The “Pay in cheque” button below it is marked.
     image: step-7.webp

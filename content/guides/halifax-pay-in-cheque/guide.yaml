@@ -2,12 +2,21 @@ formatVersion: 1
 title: Pay in a cheque
 organisation: halifax
 platform: any
+section: Your money
+sortOrder: 11
+icon: camera-outline
+targetApp: halifax
 minutes: 7
-summary: Photograph a cheque to pay it into Halifax from home.
+summary: Photograph a cheque to pay it in from home.
+warningText: Asked to pay in a cheque and send some money back? That is a scam. Do not pay it in. Ring 159.
+helpText: Take the cheque and your card to a Halifax branch. Or ring the number on the back of your card, and ask where else you can pay it in.
 prerequisites:
   - The Halifax app, and your usual way to log in
   - A cheque in pounds, made out to you
   - A flat, dark surface, such as a table or tray
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Your cheque should now be listed in “Deposit History”. Keep the paper cheque until it says “Funds available” there.
 keywords:
   - cheque
@@ -15,55 +24,39 @@ keywords:
   - deposit
   - bank a cheque
   - cash a cheque
-  - photograph cheque
   - scan cheque
   - paying-in slip
   - branch closed
-  - deposit history
-  - Halifax cheque
 exampleQueries:
   - I have a cheque to go into the Halifax
   - The Halifax in our town has closed and I have a cheque
-  - Can I bank a cheque with my phone camera
-  - A cheque came in the post and I can’t get out
   - How do I deposit a cheque with Halifax
-  - The gas company sent me a cheque
   - I used to take cheques to the Halifax counter
   - Has my Halifax cheque cleared yet
-  - I want to cash a cheque without queuing
   - Put a check in my Halifax account
-  - pay in cheque
-  - Halifax cheque deposit
+  - My sister gave me a cheque for my birthday
+  - I can’t get to the bank to cash a cheque
   - scan a cheque
-  - cheque imaging
-  - bank cheque online
   - mobile check deposit
-  - How do I pay in a cheque with the Halifax app
-  - Can I pay a cheque in from home
-  - How do I scan a cheque into my account
-  - Does Halifax accept cheques by phone
   - Where can I pay in a cheque now the branch has closed
-  - Can I deposit a cheque without a paying-in slip
-  - Is it possible to bank a cheque online
   - I have received a cheque and the nearest branch is miles away
-  - My Premium Bonds prize came as a cheque
-  - A dividend cheque has been sitting on the sideboard
   - I hear you can photograph a cheque to pay it in
-  - A friend paid me back by cheque
-  - The solicitor posted a cheque and I want it in my Halifax account
-  - I have a cheque from HMRC that needs banking
   - They have shut our bank and I still get cheques
-  - I can’t manage the trip to Halifax with this cheque
-  - I was given a cheque as a present
-  - The insurance people sent a check for me to pay in
   - I have a couple of cheques to go in my current account
-  - There is a cheque made out to me that I haven’t cashed
+  - A cheque came in the post and I can’t get out
+  - How do I bank a cheque on my phone
+  - I am housebound and need to put a cheque in
+counterexampleQueries:
+  - Stop a cheque that I wrote
+  - Pay in a cheque in dollars
+  - Cash a postal order
+  - Scan a letter with my phone
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp
 steps:
   - text: Open the Halifax app. Log in the way you usually do.
-    altText: Leave Tapalong for a moment and find Halifax among your apps. Touch it once and log in there. Then come back here, where your place is kept.
+    altText: The app checks that it is you, with secret numbers or letters, your fingerprint or your face. Give these only in the Halifax app. If you have never used it, ask Halifax to help you set it up.
     imageAlt: A bank log-in screen with a padlock and number keys. The passcode space in the middle is marked.
     passwordWarning: true
     image: step-1.webp
@@ -105,7 +98,7 @@ steps:
     image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.559, w: 0.9384, h: 0.1184 }
-  - text: Check the amount, then tap “Confirm”. This sends it to the bank.
+  - text: Check the amount, as you cannot change it afterwards. To send the cheque to the bank, tap “Confirm”.
     altText: If you see a button to review your deposit, touch that first. Compare the screen with your paper cheque. Only confirm when they match.
     imageAlt: A summary of the account and amount. The “Confirm” button below it is marked.
     image: step-8.webp

@@ -3,9 +3,9 @@ screens:
   - extends: bank-log-in
     header: { title: Halifax }
     mark: [control: passcode]
-  - extends: accounts-with-menus
+  - extends: halifax-home
     mark: [{ control: ellipsis-vertical, within: Current account }]
-  - extends: accounts-with-menus
+  - extends: halifax-home
     overlay:
       kind: sheet
       body:

@@ -2,70 +2,48 @@ formatVersion: 1
 title: Freeze a lost card
 organisation: hsbc-uk
 platform: any
+section: Your card
+sortOrder: 30
+icon: snow-outline
+targetApp: hsbc-uk
 minutes: 3
-summary: Pause your HSBC card so that nobody can spend with it.
+summary: Pause your card while you look for it.
+warningText: Card stolen, or payments you did not make? Ring HSBC now on 0800 085 2401. A freeze is not enough.
+helpText: Ring the HSBC lost card line, day or night. A branch can help too.
+helpPhoneNumber: '0800 085 2401'
 prerequisites:
-  - The HSBC UK Mobile Banking app on your phone
-  - Your usual way to log on to it
+  - The HSBC UK app, and your usual way to log on
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Your card is frozen if the app now offers “Unfreeze card”. Tap that if you find it. If it stays lost, tap “More”, then “Report a card issue”.
 keywords:
-  - freeze card
   - lost card
   - missing card
-  - stolen card
   - block card
-  - stop card
+  - lock card
   - debit card
-  - credit card
+  - bank card
   - mislaid
-  - purse
-  - wallet
   - unfreeze
 exampleQueries:
-  - I have lost my HSBC card
   - My HSBC credit card is not in my wallet
-  - I can’t think where I put my bank card
-  - Stop my HSBC card being used
-  - I left my card on the bus
-  - Someone may have taken my credit card
-  - Can I block my card until I find it
-  - My purse was stolen and I am with HSBC
-  - I have mislaid my debit card
   - How do I unblock my HSBC card now it has turned up
-  - freeze HSBC card
-  - lost debit card
-  - stolen bank card
+  - My purse has gone missing with my card in it
   - block my card
-  - HSBC card missing
-  - temporary card lock
-  - How do I freeze my HSBC card
-  - What should I do if my debit card is stolen
-  - Can I temporarily block my bank card
-  - How do I put a stop on a lost card
-  - Do I need to cancel my card if I have lost it
-  - How do I unfreeze my card
-  - Can I pause my card in the HSBC app
-  - I got home from shopping and my card was gone
-  - I have hunted high and low for my HSBC card
-  - A pickpocket has had my wallet
-  - I am frightened somebody is using my debit card
-  - I have lost my purse with all my bank cards
-  - There are payments on my card that I don’t recognise
-  - I gave my card details to a caller and want the card stopped
   - My Visa card must have fallen out of my pocket
-  - I walked off and left my card in the cashpoint
-  - My bag was snatched with my HSBC card in it
-  - I think my card has been cloned
-  - Whoever finds my contactless card could spend my money
-  - The machine swallowed my card and I want it made safe
-  - My card was taken while I was out
-  - Put a hold on my card for now
+  - I have mislaid my debit card
+  - I left my handbag at the cafe with my cards in it
+  - stop my card working for a bit
+counterexampleQueries:
+  - I have lost my bus pass
+  - I have lost my driving licence
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
   - https://www.hsbc.co.uk/help/card-support/block-unblock/
 steps:
   - text: Open the HSBC UK app. Log on the way you usually do.
-    altText: Leave Tapalong for a moment and find HSBC among your apps. Touch it once and log on there. Then come back here, where your place is kept.
+    altText: The app checks that it is you, with secret numbers or letters, your fingerprint or your face. Give these only in the HSBC UK app. If you have never used it, ask HSBC to help you set it up.
     imageAlt: A bank log-on screen with a padlock and number keys. The passcode space in the middle is marked.
     passwordWarning: true
     image: step-1.webp
@@ -79,13 +57,14 @@ steps:
     highlight: { x: 0.3572, y: 0.154, w: 0.2854, h: 0.1095 }
   - text: Slide the cards sideways until you see the missing one. Tap it.
     altText: Put a finger on the card picture and move it left, like turning a page. Each slide shows another card. Stop at the one you cannot find and touch it.
-    imageAlt: The Cards screen. A debit card is marked, the first of two cards.
+    imageAlt: A debit card, with the edge of a second card to its right. The card and an arrow pointing left are marked.
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0794, y: 0.1892, w: 0.841, h: 0.2417 }
+    highlight: { x: 0.0307, y: 0.1892, w: 0.9384, h: 0.3163 }
   - text: Tap “Freeze card”. You can undo this later.
     altText: Look near the picture of your card and touch the words once. Some versions show a switch instead. Freezing pauses the card and does not cancel it.
     imageAlt: A debit card with round buttons below it. “Freeze card” is marked, on the left.
+    branch: { label: My card was stolen, guide: hsbc-report-lost-card }
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0615, y: 0.4075, w: 0.2854, h: 0.1095 }

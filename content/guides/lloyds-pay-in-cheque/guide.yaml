@@ -2,12 +2,21 @@ formatVersion: 1
 title: Pay in a cheque
 organisation: lloyds-bank
 platform: any
+section: Your money
+sortOrder: 11
+icon: camera-outline
+targetApp: lloyds-bank
 minutes: 7
-summary: Photograph a cheque to pay it into Lloyds from home.
+summary: Photograph a cheque to pay it in from home.
+warningText: Asked to pay in a cheque and send some money back? That is a scam. Do not pay it in. Ring 159.
+helpText: Take the cheque and your card to a Lloyds branch. Or ring the number on the back of your card, and ask where else you can pay it in.
 prerequisites:
   - The Lloyds app, and your usual way to log on
   - A cheque in your name, less than 6 months old
   - A flat, dark surface, such as a table or tray
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Look in “Deposit History” to see how your cheque is getting on. Keep the paper cheque until the money is in your account.
 keywords:
   - cheque
@@ -15,56 +24,39 @@ keywords:
   - deposit
   - bank a cheque
   - cash a cheque
-  - photograph cheque
   - scan cheque
   - paying-in slip
   - branch closed
-  - deposit history
-  - Lloyds cheque
 exampleQueries:
   - I have a cheque for my Lloyds account
   - There is no Lloyds near me any more and I have a cheque
-  - How do I bank a cheque on my phone
-  - My son wrote me a cheque
   - Can Lloyds take a photo of a cheque
-  - I got a tax rebate cheque and want it in the bank
-  - I am housebound and need to put a cheque in
   - Do I have to go to Lloyds to cash a cheque
   - Deposit a check at Lloyds
   - How long until my Lloyds cheque goes through
-  - pay in cheque
-  - Lloyds cheque deposit
-  - scan a cheque
+  - I want to bank a cheque from home
+  - How do I get the money from a cheque into my account
   - cheque imaging
-  - bank cheque online
-  - mobile check deposit
-  - How do I pay in a cheque with the Lloyds app
   - Can I pay a cheque in from home
-  - How do I scan a cheque into my account
-  - Does Lloyds accept cheques by phone
-  - Where can I pay in a cheque now the branch has closed
   - Can I deposit a cheque without a paying-in slip
-  - Is it possible to bank a cheque online
-  - I have received a cheque and the nearest branch is miles away
   - My Premium Bonds prize came as a cheque
-  - A dividend cheque has been sitting on the sideboard
-  - I hear you can photograph a cheque to pay it in
   - A friend paid me back by cheque
-  - The solicitor posted a cheque and I want it in my Lloyds account
-  - I have a cheque from HMRC that needs banking
-  - They have shut our bank and I still get cheques
-  - I can’t manage the trip to Lloyds with this cheque
   - I was given a cheque as a present
-  - The insurance people sent a check for me to pay in
-  - I have a couple of cheques to go in my current account
   - There is a cheque made out to me that I haven’t cashed
+  - The gas company sent me a cheque
+  - My son wrote me a cheque
+counterexampleQueries:
+  - How do I write a cheque
+  - My cheque has bounced
+  - Get my rent deposit back
+  - What time does the bank open
 sourceReferences:
   - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html
   - https://www.lloydsbank.com/business/help-and-support/online-banking/deposit-cheques-in-business-mobile-banking-app.html
 steps:
   - text: Open the Lloyds app. Log on the way you usually do.
-    altText: Leave Tapalong for a moment and find Lloyds among your apps. Touch it once and log on there. Then come back here, where your place is kept.
+    altText: The app checks that it is you, with secret numbers or letters, your fingerprint or your face. Give these only in the Lloyds app. If you have never used it, ask Lloyds to help you set it up.
     imageAlt: A bank log-on screen with a padlock and number keys. The passcode space in the middle is marked.
     passwordWarning: true
     image: step-1.webp
@@ -107,12 +99,13 @@ steps:
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.559, w: 0.9384, h: 0.1184 }
   - text: Tap “Review your deposit”.
-    altText: Look below your two photos. This button lets you check everything before it is sent. If you already see a summary, go to the next step.
+    altText: Look below your two photos, and slide the screen up if you need to. This button lets you check everything before it is sent.
     imageAlt: The cheque form with both photos ticked. The “Review your deposit” button below them is marked.
+    branch: { label: I already see a summary, stepIndex: 9 }
     image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.6894, w: 0.9384, h: 0.0687 }
-  - text: Check the amount, then tap the button that confirms it. This sends it to the bank.
+  - text: Check the amount, as you cannot change it afterwards. To send the cheque to the bank, tap the button that confirms it.
     altText: Compare the screen with your paper cheque, and go back if anything is wrong. The button may say “Confirm”. Touch it once and wait.
     imageAlt: A summary of the account and amount. The button below it, which confirms the deposit, is marked.
     image: step-9.webp

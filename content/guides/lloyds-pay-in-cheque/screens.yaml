@@ -3,9 +3,9 @@ screens:
   - extends: bank-log-in
     header: { title: Lloyds Bank }
     mark: [control: passcode]
-  - extends: accounts-with-menus
+  - extends: lloyds-home
     mark: [{ control: ellipsis-vertical, within: Current account }]
-  - extends: accounts-with-menus
+  - extends: lloyds-home
     overlay:
       kind: sheet
       body:

@@ -6,92 +6,87 @@ bank-log-in:
   footer:
     - keyboard: digits
 
-barclays-home:
-  header: { title: Good morning, icons: [person-circle-outline] }
+bank-passcode-check:
+  header: &checkHeader { title: Security check, back: true }
   body:
-    - account: { label: Current account, balance: '£1,284.50' }
-    - shortcuts:
-        - { label: Pay, icon: cash-outline }
-        - { label: Transfer, icon: swap-horizontal }
-        - { label: Your cards, icon: card-outline }
-    - account: { label: Savings account, balance: '£3,020.00' }
-    - subheading: Recent payments
+    - spacer: 30
+    - hero: &checkHero { icon: shield-checkmark, label: Confirm it is you, detail: This keeps your account safe }
+    - passcode: ['', '', '', '', '', '']
+  footer:
+    - keyboard: digits
+
+bank-password-check:
+  header: *checkHeader
+  body:
+    - spacer: 30
+    - hero: *checkHero
+    - field: { label: Password, endIcon: eye-outline }
+  footer:
+    - keyboard: letters
+
+bank-statement:
+  header: { title: Current account, back: true, icons: [ellipsis-vertical] }
+  body:
+    - account: &currentAccount { label: Current account, balance: '£1,284.50' }
+    - subheading: Transactions
     - list:
-        - { label: Village Stores, detail: Yesterday, value: £14.20, icon: basket-outline }
-        - { label: Riverside Cafe, detail: Monday, value: £6.80, icon: cafe-outline }
-  footer:
-    - tabBar:
-        selected: Home
-        items:
-          - { label: Home, icon: home }
-          - { label: Products, icon: grid-outline }
-          - { label: Help, icon: help-circle-outline }
-          - { label: More, icon: menu }
+        - { label: Village Stores, detail: Yesterday, value: −£14.20, icon: basket-outline }
+        - &pension { label: Pension, detail: Monday, value: +£812.00, icon: arrow-down-circle-outline }
+        - &cafe { label: Riverside Cafe, detail: Monday, value: −£6.80, icon: cafe-outline }
+        - &club { label: Anytown Bowls Club, detail: 8 March, value: −£12.00, icon: repeat }
+        - { label: Cash machine, detail: 6 March, value: −£40.00, icon: cash-outline }
+        - { label: Hearthside Energy, detail: 5 March, value: −£94.00, icon: repeat }
+        - { label: Potting Shed Monthly, detail: 3 March, value: −£6.50, icon: repeat }
 
-natwest-home:
-  header: { title: Good morning, icons: [person-circle-outline] }
+bank-statement-with-pending:
+  header: { title: Current account, back: true, icons: [search-outline] }
   body:
-    - heading: My accounts
-    - account: { label: Current account, balance: '£1,284.50' }
-    - account: { label: Savings account, balance: '£3,020.00' }
-    - panel: { tone: info, title: Stay safe, text: Never tell anyone your PIN or passcode. }
-  footer:
-    - tabBar:
-        selected: Home
-        items:
-          - { label: Home, icon: home }
-          - { label: Payments, icon: swap-horizontal }
-          - { label: Spending, icon: pie-chart-outline }
-          - { label: Help, icon: help-circle-outline }
+    - account: *currentAccount
+    - subheading: Pending
+    - list:
+        - { label: Market Square Books, detail: Today, value: −£8.99, icon: time-outline }
+        - { label: Village Stores, detail: Yesterday, value: −£14.20, icon: time-outline }
+    - subheading: Earlier
+    - list: &earlierPayments
+        - *pension
+        - *cafe
+        - *club
+        - { label: Cash machine, detail: 6 March, value: −£40.00, icon: cash-outline }
 
-accounts-with-menus:
-  header: { title: Your accounts, icons: [mail-outline] }
+bank-transaction:
+  header: { title: Transaction, back: true }
   body:
-    - heading: Hello, Jean
-    - account: { label: Current account, balance: '£1,284.50', menuIcon: ellipsis-vertical }
-    - account: { label: Savings account, balance: '£3,020.00', menuIcon: ellipsis-vertical }
-    - panel: { tone: info, title: Stay safe, text: Never tell anyone your PIN or password. }
-  footer:
-    - tabBar:
-        selected: Home
-        items:
-          - { label: Home, icon: home }
-          - { label: Payments, icon: swap-horizontal }
-          - { label: Search, icon: search-outline }
-          - { label: Cards, icon: card-outline }
-
-cheque-camera:
-  theme: dark
-  backdrop: [cheque-camera]
-  header: { title: Front of cheque, back: true, icons: [flash-outline] }
-  body:
-    - spacer: 110
-    - text: Hold still with the whole cheque in view
-
-cheque-form:
-  header: &chequeHeader { title: Deposit cheque, back: true }
-  body:
-    - tabs: &chequeTabs { items: [Deposit cheque, Deposit History], selected: Deposit cheque }
-    - field: { label: Amount, value: £50.00 }
-    - field: Reference (optional)
-    - button: { label: Front of cheque, icon: camera-outline, variant: upload }
-    - button: { label: Back of cheque, icon: camera-outline, variant: upload }
-
-cheque-form-with-front:
-  header: *chequeHeader
-  body:
-    - tabs: *chequeTabs
-    - field: { label: Amount, value: £50.00 }
-    - field: Reference (optional)
-    - button: { label: Front of cheque, icon: checkmark-circle, variant: upload }
-    - button: { label: Back of cheque, icon: camera-outline, variant: upload }
-
-cheque-review:
-  header: *chequeHeader
-  body:
-    - heading: Check your deposit
+    - hero: { icon: basket-outline, label: Village Stores, detail: Debit card payment }
     - summary:
-        - { label: Paying into, value: Current account }
-        - { label: Amount, value: £50.00 }
-        - { label: Photos, value: Front and back added }
-    - button: Confirm
+        - { label: Amount, value: £14.20 }
+        - { label: When, value: Yesterday at 11:05 }
+        - { label: Where, value: 'High Street, Anytown' }
+    - list: [{ label: Help with this transaction, icon: help-circle-outline }]
+
+natwest-group-account:
+  header: { title: Current account, back: true }
+  body:
+    - account: *currentAccount
+    - list:
+        - { label: View Transactions, icon: list }
+        - { label: Payments, icon: swap-horizontal }
+        - { label: Manage my card, icon: card-outline }
+        - { label: Direct Debits, icon: repeat }
+        - { label: Standing orders, icon: calendar-outline }
+        - { label: Statements, icon: document-text-outline }
+
+nationwide-account:
+  header: { title: Current account, back: true, icons: [search-outline] }
+  body:
+    - account: *currentAccount
+    - list: [{ label: View pending transactions, icon: time-outline }]
+    - subheading: Transactions
+    - list: *earlierPayments
+  footer:
+    - tabBar:
+        selected: Account
+        items:
+          - { label: Account, icon: wallet }
+          - { label: Pay, icon: swap-horizontal }
+          - { label: Cards, icon: card-outline }
+          - { label: More, icon: ellipsis-horizontal }

@@ -49,3 +49,68 @@
   font-size: 20px;
   letter-spacing: 0.08em;
 }
+
+.bank-card-carousel {
+  position: relative;
+
+  &::after {
+    content: '';
+    position: absolute;
+    top: 0;
+    left: 332px;
+    width: 80px;
+    height: 196px;
+    border-radius: 16px;
+    background: #37424e;
+  }
+}
+
+/* The element is the shaft, ::before the arrowhead and ::after the touch point. */
+.bank-swipe-arrow {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  width: 210px;
+  height: 9px;
+  margin: 32px auto 22px;
+  background: currentColor;
+  color: #16294a;
+
+  &::before {
+    content: '';
+    width: 30px;
+    height: 30px;
+    border: solid;
+    border-width: 0 0 9px 9px;
+    border-radius: 4px;
+    box-sizing: border-box;
+    rotate: 45deg;
+  }
+
+  &::after {
+    content: '';
+    width: 40px;
+    height: 40px;
+    margin-right: -4px;
+    border-radius: 50%;
+    background: currentColor;
+  }
+}
+
+.bank-notification {
+  position: absolute;
+  inset: 56px 14px auto;
+  z-index: 1;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 2px 14px;
+  border-radius: 22px;
+  background: #f4f4f6;
+  box-shadow: 0 6px 24px #0005;
+
+  .glyph {
+    width: 42px;
+    font-size: 24px;
+  }
+}
