@@ -1,0 +1,13 @@
+defaults: { theme: rbs }
+screens:
+  - extends: bank-log-in
+    header: { title: Royal Bank of Scotland }
+    mark: [control: passcode]
+  - extends: natwest-group-home
+    mark: [sample: Current account]
+  - extends: natwest-group-account
+    mark: [View Transactions]
+  - extends: bank-statement-with-pending
+    mark: [sample: Current account]
+  - extends: bank-statement-with-pending
+    mark: [sample: Market Square Books, sample: Pension]
