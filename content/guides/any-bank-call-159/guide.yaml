@@ -13,6 +13,10 @@ helpPhoneNumber: '159'
 prerequisites:
   - The name of your bank. Most large UK banks take part
   - Another phone, if you have one. The call may cost money
+prerequisiteGuides:
+  - iphone-make-call
+  - android-make-call
+  - samsung-make-call
 completionText: Your bank will tell you whether the call was real, and what to do next. If 159 did not connect, ring the number on the back of your card. If the caller rings again, hang up.
 keywords:
   - '159'

@@ -19,6 +19,7 @@ prerequisiteGuides:
   - android-install-app
   - iphone-switch-apps
   - android-switch-apps
+  - samsung-switch-apps
 completionText: The shop should now say that your order is placed. If it does not, look for its email and check your recent payments before you pay again.
 keywords:
   - approve payment
@@ -59,8 +60,8 @@ sourceReferences:
   - https://nationwidedemo.co.uk/en/course/start/online-shopping-authentication/video-online-shopping-authentication/video
   - https://www.nationwide.co.uk/help/fraud-and-security/online-shopping-security-checks
 steps:
-  - text: Choose the Nationwide app when the shop’s page asks how to check that it is you. Then move on.
-    altText: After you give your card details, a Visa Secure box appears on the shop’s page. Touch the choice about the app, and move on. Leave that page open.
+  - text: Choose the Nationwide app when the shop’s page asks how to check that it is you. Then tap that page’s button to go on.
+    altText: After you give your card details, a Visa Secure box appears on the shop’s page. Touch the choice about the app. Leave that page open.
     imageAlt: An example security check on a shop’s website. The choice of the banking app is marked, with the button below.
     branch: { label: I was not asked this, stepIndex: 2 }
     image: step-1.webp

@@ -19,6 +19,7 @@ prerequisiteGuides:
   - android-install-app
   - iphone-switch-apps
   - android-switch-apps
+  - samsung-switch-apps
 completionText: The shop should now say that your order is placed. If it does not, look for its email and check your recent payments before you pay again.
 keywords:
   - approve payment

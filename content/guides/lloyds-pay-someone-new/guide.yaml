@@ -1,0 +1,104 @@
+formatVersion: 1
+title: Pay someone new
+organisation: lloyds-bank
+platform: any
+section: Paying
+sortOrder: 20
+icon: cash-outline
+targetApp: lloyds-bank
+minutes: 10
+summary: Send money to a person or business for the first time.
+warningText: Told to move money to keep it safe? That is always a scam. Do not pay. Hang up and ring 159.
+helpText: Ring Lloyds on the number on the back of your card, or ask in a branch. If you suspect a scam, ring 159 before you pay. Call charges apply.
+helpPhoneNumber: '159'
+prerequisites:
+  - The Lloyds app, and your usual way to log on
+  - The name, sort code and number of their UK account
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
+completionText: Your payment has gone if Lloyds says that it is sent. If you are unsure, look at your recent payments before you try again. If it went to the wrong person, ring the bank at once.
+keywords:
+  - send money
+  - bank transfer
+  - transfer money
+  - make a payment
+  - new payee
+  - sort code
+  - pay a bill
+  - invoice
+exampleQueries:
+  - How do I make a transfer with Lloyds
+  - Pay a person from my Lloyds account
+  - How do I pay the window cleaner from my bank
+  - pay someone
+  - I’d like to give my son some money
+  - faster payment
+  - I have never sent money with my phone before
+  - Give a donation to the church by bank transfer
+counterexampleQueries:
+  - Set up a standing order
+  - Set up a new direct debit
+sourceReferences:
+  - https://www.lloydsbank.com/help-guidance/everyday-banking/payments-and-transfers/pay-someone-new.html?WT.ac=hub/guides/pay-new
+  - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-someone-new.html
+steps:
+  - text: Open the Lloyds app. Log on the way you usually do.
+    altText: The app checks that it is you, with secret numbers or letters, your fingerprint or your face. Give these only in the Lloyds app. If you have never used it, ask Lloyds to help you set it up.
+    imageAlt: A bank log-on screen with a padlock and number keys. The passcode space in the middle is marked.
+    passwordWarning: true
+    image: step-1.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
+  - text: Tap “Payments”.
+    altText: Older versions say “Pay & transfer”. If you see neither, touch your account first. This does not send any money.
+    imageAlt: The Lloyds home screen. “Payments” is marked, in the bar along the bottom.
+    image: step-2.webp
+    imageKind: illustration
+    highlight: { x: 0.255, y: 0.8991, w: 0.2041, h: 0.0724 }
+  - text: Check which account the money will come from. Then tap “Choose who to pay”.
+    altText: This form says where the money comes from and who gets it. Touch the part about who gets it. A list of people you have paid before then opens.
+    imageAlt: A payment form, with your account at the top. “Choose who to pay” is marked, below it.
+    image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3385, w: 0.9384, h: 0.0734 }
+  - text: Stop if an unexpected call or message asked for this money, even one from family. Otherwise, tap “Pay new”.
+    altText: Criminals pretend to be relatives, traders or the bank. If in doubt, ring the person on a number that you already know. The button is at the top, above the people you have paid before.
+    imageAlt: A list of people paid before. “Pay new” is marked, above the list.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2085, w: 0.9384, h: 0.0734 }
+  - text: Tap “Pay a person or company”.
+    altText: This is the choice for anyone who has given you a sort code and account number. Touch it once, and a form opens for their details.
+    imageAlt: A list of kinds of payment. The first row, “Pay a person or company”, is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0734 }
+  - text: Type the name, account number and sort code of the person you are paying. Then tap “Continue”.
+    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. Check every number twice.
+    imageAlt: A form with example details. The name, account number and sort code boxes are marked, with “Continue” below them.
+    passwordWarning: true
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2853 }
+  - text: Stop if the bank says that the name does not match. Otherwise, type the amount and a reference. Then tap “Continue”.
+    altText: The bank checks the name against the account, and a mismatch may be a mistake or a scam. The reference is a short note, such as an invoice number, that tells them who paid. Nothing is sent yet.
+    imageAlt: A tick shows that the name matches. It is marked, with the amount and reference boxes and the button below them.
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2768 }
+  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap “Confirm”. Answer any questions truthfully.
+    altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. Then touch the button once and wait.
+    imageAlt: A summary of the payment, ending with the name and amount. They are marked, with “Confirm” below them.
+    passwordWarning: true
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.6898, w: 0.9384, h: 0.2793 }
+  - text: To send the money, prove that it is you with your password, fingerprint or face.
+    altText: Lloyds checks who you are before it pays someone new. Do it only in the Lloyds app. Then wait until it says that the payment is sent.
+    imageAlt: An example of a security check, with a shield. The password box in the middle is marked.
+    passwordWarning: true
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0964 }
