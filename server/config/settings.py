@@ -5,24 +5,21 @@ from pathlib import Path
 from typing import Any
 
 import django_stubs_ext
-import environ
-from django.core.exceptions import ImproperlyConfigured
+
+from config.environment import (
+    env,
+    get_integer_variable,
+    get_required_variable,
+    get_secret_variable,
+    get_url_variable,
+)
 
 # Makes generic annotations such as `ModelAdmin[Guide]` valid at run time.
 django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
-env = environ.Env()
 
-
-def get_required_variable(name: str) -> str:
-    value: str = env.str(name, default="")
-    if not value:
-        raise ImproperlyConfigured(f"Set the {name} environment variable")
-    return value
-
-
-SECRET_KEY = get_required_variable("SECRET_KEY")
+SECRET_KEY = get_secret_variable("SECRET_KEY")
 ALLOWED_HOSTS = get_required_variable("ALLOWED_HOSTS").split(",")
 
 INSTALLED_APPS = [
@@ -75,9 +72,11 @@ TEMPLATES = [
     }
 ]
 
-DATABASES = {"default": env.db_url_config(get_required_variable("DATABASE_URL"))}
+DATABASES = {"default": env.db_url_config(get_url_variable("DATABASE_URL"))}
 DATABASES["default"] |= {"CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}
+# These free a thread when the database host is unreachable. Their units are s and ms.
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 3)
+DATABASES["default"]["OPTIONS"].setdefault("tcp_user_timeout", 10_000)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 LANGUAGE_CODE = "en-gb"
@@ -140,19 +139,22 @@ AUTH_PASSWORD_VALIDATORS = [
 DATA_UPLOAD_MAX_NUMBER_FIELDS = 10_000
 AXES_FAILURE_LIMIT = 5
 AXES_COOLOFF_TIME = timedelta(minutes=30)
+AXES_ENABLE_RETRY_AFTER_HEADER = True
 AXES_RESET_ON_SUCCESS = True
 AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]
 AXES_CLIENT_IP_CALLABLE = "core.client_ip.get_client_ip"
 
 # Sign-in
 SMS_GATEWAY_CLASS = "accounts.kannel.KannelSmsGateway"
-KANNEL_URL = get_required_variable("KANNEL_URL")
+KANNEL_URL = get_url_variable("KANNEL_URL")
 KANNEL_USERNAME = get_required_variable("KANNEL_USERNAME")
 KANNEL_PASSWORD = get_required_variable("KANNEL_PASSWORD")
 SMS_SENDER = env.str("SMS_SENDER", default="Tapalong")
-SMS_DAILY_LIMIT = env.int("SMS_DAILY_LIMIT", default=2000)
-# The default admits a class of 30 on one Wi-Fi, with four codes each. None disables the limit.
-SMS_HOURLY_LIMIT_PER_ADDRESS: int | None = env.int("SMS_HOURLY_LIMIT_PER_ADDRESS", default=120)
+SMS_DAILY_LIMIT = get_integer_variable("SMS_DAILY_LIMIT", default=2000, min_value=1)
+# The default allows four codes each for 30 users behind one IP address. 0 or None means no limit.
+SMS_HOURLY_LIMIT_PER_ADDRESS: int | None = get_integer_variable(
+    "SMS_HOURLY_LIMIT_PER_ADDRESS", default=120, min_value=0
+)
 
 # Assistant
 ASSISTANT_URL = env.str("ASSISTANT_URL", default="")
@@ -177,7 +179,7 @@ APP_STORE_URL = env.str("APP_STORE_URL", default="")
 PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="")
 
 # Background tasks
-CELERY_BROKER_URL = get_required_variable("REDIS_URL")
+CELERY_BROKER_URL = get_url_variable("REDIS_URL")
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1

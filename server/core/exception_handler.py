@@ -4,8 +4,10 @@ import logging
 from typing import Any
 
 from django.db import InterfaceError, OperationalError
-from django.http import HttpRequest, JsonResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.shortcuts import render
 from django.views.decorators.csrf import csrf_exempt
+from django.views.decorators.vary import vary_on_headers
 from rest_framework import exceptions
 
 from core.errors import ApiError, ErrorCode
@@ -41,7 +43,8 @@ def convert_exception(exception: Exception) -> ApiError | None:
         detail = "The request failed validation."
         return ApiError(ErrorCode.VALIDATION_ERROR, detail, fields=exception.detail)
     if isinstance(exception, OperationalError | InterfaceError):
-        logger.error("Database request failed: %s", exception)
+        # The message's later lines can quote the SQL statement, and with it a phone number.
+        logger.error("Database request failed: %s", str(exception).partition("\n")[0])
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")
     if error_code := ERROR_CODES_BY_EXCEPTION_TYPE.get(type(exception)):
         return ApiError(error_code, str(exception))
@@ -55,8 +58,12 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> JsonRespo
 
 
 @csrf_exempt
-def handle_unknown_path(request: HttpRequest) -> JsonResponse:
-    return build_error_response(ApiError(ErrorCode.NOT_FOUND, "No route matches the path."))
+@vary_on_headers("Accept")
+def handle_unknown_path(request: HttpRequest) -> HttpResponse:
+    if request.get_preferred_type(["application/json", "text/html"]) == "text/html":
+        return render(request, "pages/not_found.html", status=404)
+    detail = f"No route matches path={request.path!r}."
+    return build_error_response(ApiError(ErrorCode.NOT_FOUND, detail))
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:

@@ -19,7 +19,7 @@ class DefaultNoStoreMiddleware:
 
 
 class ApiErrorMiddleware(MiddlewareMixin):
-    """Gives views outside DRF the same 503 when the database is unavailable."""
+    """Applies the API's exception handler to other views, so a database failure is a 503."""
 
     def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
         return handle_exception(exception, context={})

@@ -6,7 +6,6 @@ from rest_framework.test import APIClient
 from tests.accounts.fake_sms_gateway import FakeSmsGateway
 from tests.factories import GuideFactory, MemberFactory
 from tests.fake_http_server import FakeHttpServer
-from tests.fakes import FakeAssistant
 from tests.helpers import build_member_client
 
 
@@ -27,15 +26,6 @@ def sms_gateway(monkeypatch):
     for name in ("attempted_messages", "sent_messages", "queued_errors"):
         monkeypatch.setattr(FakeSmsGateway, name, [])
     return FakeSmsGateway
-
-
-@pytest.fixture
-def assistant(settings, monkeypatch):
-    settings.ASSISTANT_CLASS = "tests.fakes.FakeAssistant"
-    initial_state = {"suggestions": [], "rewording": None, "error": None, "received_texts": []}
-    for name, value in initial_state.items():
-        monkeypatch.setattr(FakeAssistant, name, value)
-    return FakeAssistant
 
 
 @pytest.fixture

@@ -35,6 +35,26 @@ def test_malformed_path_is_json_404(member_client, path):
     assert member_client.put(path).json()["code"] == "not_found"
 
 
+def test_unknown_path_is_html_404_for_browser(api_client):
+    response = api_client.get("/no/such/page", headers=BROWSER_HEADERS)
+
+    assert (response.status_code, response.templates[0].name) == (404, "pages/not_found.html")
+
+
+@pytest.mark.parametrize("accept", ["*/*", "application/json, text/plain, */*"])
+def test_unknown_path_is_json_404_for_api_client(api_client, accept):
+    response = api_client.get("/no/such/page", headers={"Accept": accept})
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+def test_admin_lockout_sets_retry_after(client, db):
+    for _ in range(5):
+        response = client.post("/admin/login/", {"username": "editor", "password": "incorrect"})
+
+    assert (response.status_code, response["Retry-After"]) == (429, "1800")
+
+
 def test_wrong_method_is_json_405(api_client):
     assert api_client.post("/catalogue").json()["code"] == "method_not_allowed"
 
