@@ -44,6 +44,7 @@ steps:
   - text: Swipe up on your home screen to see your apps. Tap “Settings”, the picture of a cog.
     altText: Put a finger in the middle of the home screen and slide it upwards. Your apps are listed from A to Z, so look near the end.
     imageAlt: An Android list of apps. The “Settings” icon with a cog is marked.
+    branch: { label: I can’t find it, guide: android-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.6476, w: 0.2384, h: 0.1198 }
@@ -57,6 +58,7 @@ steps:
   - text: Find the slider for the ring or ringtone. Drag its handle to the right to make it louder.
     altText: Each kind of sound has its own line, so look for the word ring. Keep your finger on the glass as you move the handle. The phone may ring so that you can hear it.
     imageAlt: The sound settings, with several sliders. The one for the ring is marked.
+    branch: { label: It will not go louder, guide: android-check-silent-mode }
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3872, w: 0.9384, h: 0.1166 }

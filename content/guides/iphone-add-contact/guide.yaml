@@ -49,6 +49,7 @@ steps:
   - text: Go to your home screen and tap “Contacts”, the picture of a head and shoulders.
     altText: This app is your phone’s address book. It may be on another page, so slide the home screen to the left to look. Touch it once.
     imageAlt: An iPhone home screen. The “Contacts” icon is marked.
+    branch: { label: I can’t find it, guide: iphone-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3321, w: 0.2384, h: 0.1198 }

@@ -84,6 +84,7 @@ steps:
   - text: Go to your home screen and tap “FaceTime”, the green square with a video camera.
     altText: Phone and Messages are green too, so look for the camera shape. Opening it does not ring anyone. You may see your own face, but nobody else can yet.
     imageAlt: An iPhone home screen. The green “FaceTime” icon is marked.
+    branch: { label: I can’t find it, guide: iphone-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.0781, w: 0.2384, h: 0.1198 }

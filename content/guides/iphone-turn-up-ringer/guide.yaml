@@ -60,6 +60,7 @@ steps:
   - text: Go to your home screen and tap “Settings”.
     altText: The home screen is where all your apps are. Slide a finger up from the bottom edge, or press the round Home button. Then touch the grey square with a cog on it.
     imageAlt: An iPhone home screen full of apps. The grey “Settings” icon with a cog is marked.
+    branch: { label: I can’t find it, guide: iphone-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.3321, w: 0.2384, h: 0.1198 }
@@ -72,6 +73,7 @@ steps:
   - text: Drag the slider’s round handle to the right to make it louder.
     altText: Rest your finger on the white circle and keep it on the glass. Move it towards the loudspeaker with curved lines. The phone may ring so that you can hear it.
     imageAlt: The sound settings. A slider with a loudspeaker at each end is marked.
+    branch: { label: It will not go louder, guide: iphone-check-silent-mode }
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.183, w: 0.9384, h: 0.09 }

@@ -48,6 +48,7 @@ steps:
   - text: Swipe up on your home screen to see your apps. Tap “Contacts”, the orange square with a person.
     altText: Put a finger in the middle of the home screen and slide it upwards. Slide sideways for more apps. This one is your phone’s address book.
     imageAlt: The Samsung Apps screen. The orange “Contacts” icon is marked.
+    branch: { label: I can’t find it, guide: samsung-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.2596, w: 0.2384, h: 0.1198 }

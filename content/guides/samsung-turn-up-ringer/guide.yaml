@@ -45,6 +45,7 @@ steps:
   - text: Swipe up on your home screen to see your apps. Tap “Settings”, the picture of a cog.
     altText: Put a finger in the middle of the home screen and slide it upwards. Slide sideways for more apps. Look for a white cog on a blue-grey square.
     imageAlt: The Samsung Apps screen. The “Settings” icon with a cog is marked.
+    branch: { label: I can’t find it, guide: samsung-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.2596, w: 0.2384, h: 0.1198 }
@@ -63,6 +64,7 @@ steps:
   - text: Find the ringtone slider. Drag its round handle to the right to make it louder.
     altText: Each kind of sound has its own line, and the ringtone is for calls. Keep your finger on the glass as you move the handle. The phone may ring so that you can hear it.
     imageAlt: The Volume page, with four sliders. The ringtone slider is marked, at the top.
+    branch: { label: It will not go louder, guide: samsung-check-silent-mode }
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0256, y: 0.1208, w: 0.9487, h: 0.1166 }
