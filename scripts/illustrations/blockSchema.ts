@@ -11,6 +11,7 @@ import { MESSAGING_BLOCKS } from './blocks/messaging';
 import { SYSTEM_BLOCKS } from './blocks/system';
 import { TEXT_BLOCKS } from './blocks/text';
 import { TYPING_BLOCKS } from './blocks/typing';
+import { WEBSITE_BLOCKS } from './blocks/websites';
 import { html } from './templates/html';
 
 const BLOCKS = {
@@ -25,6 +26,7 @@ const BLOCKS = {
   ...MESSAGING_BLOCKS,
   ...CAMERA_BLOCKS,
   ...SYSTEM_BLOCKS,
+  ...WEBSITE_BLOCKS,
 };
 
 /** A block is a mapping with a single key, which names its type. The output is its markup. */

@@ -34,6 +34,7 @@ export const SCREEN_STYLESHEET_NAMES = [
   'blocks/messaging',
   'blocks/camera',
   'blocks/system',
+  'blocks/websites',
   'gestures',
   ...readdirSync(THEMES_DIRECTORY)
     .filter((name) => name.endsWith('.css'))

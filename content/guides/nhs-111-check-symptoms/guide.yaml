@@ -1,11 +1,16 @@
 formatVersion: 1
 title: Check your symptoms
 organisation: nhs-111-online
+section: Urgent help
+sortOrder: 10
+icon: thermometer-outline
 platform: any
 minutes: 10
 summary: Find out what to do when you feel unwell and it cannot wait.
+warningText: In an emergency, ring 999 now. If you feel too unwell to use a website, ring 111.
+helpText: Ring 111 and answer the questions by phone. It is free, day and night. In an emergency, ring 999.
+helpPhoneNumber: '111'
 prerequisites:
-  - In an emergency, call 999 now instead
   - The person who is unwell is in England, and aged 5 or over
   - The postcode of where they are now
   - For a complex ongoing illness or end-of-life care, ring 111 instead
@@ -17,12 +22,8 @@ keywords:
   - poorly
   - urgent advice
   - out of hours
-  - feel ill
   - pain
   - injury
-  - dizzy
-  - fever
-  - surgery closed
 exampleQueries:
   - I feel poorly and the surgery is shut
   - Should I go to hospital or wait
@@ -60,6 +61,17 @@ exampleQueries:
   - I feel tired and queasy and am off my food
   - I am worried these sore spots could be shingles
   - My cold is getting worse and I don’t feel right
+counterexampleQueries:
+  - My dog is being sick
+  - My phone has a virus
+  - Book a routine check-up
+  - Check my blood test results
+  - I have run out of my medicine
+  - I need a sick note
+  - The boiler has broken down out of hours
+  - Ring the police when it is not an emergency
+  - What is the temperature outside
+  - Travel insurance with a medical condition
 sourceReferences:
   - https://github.com/NHS-DUEC/111-prototype-kit/tree/9b58ce8/app
   - https://111.nhs.uk/
@@ -101,8 +113,8 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1445 }
-  - text: Choose “Female” or “Male”. Then tap “Next”.
-    altText: This asks about sex at birth, so that later questions fit the person. Touch one circle, then the green button.
+  - text: Choose their sex at birth, “Female” or “Male”, then tap “Next”. Keep answering until the website tells you what to do.
+    altText: This is the sex that was recorded when the person was born. Questions about the symptoms come next. If you cannot answer them, ring 111.
     imageAlt: The question What was your sex at birth? Both answers and the “Next” button are marked.
     image: step-7.webp
     imageKind: illustration

@@ -1,13 +1,22 @@
 formatVersion: 1
 title: Cancel a GP appointment
 organisation: nhs-app
+section: Appointments
+sortOrder: 12
+icon: close-circle-outline
 platform: any
+targetApp: nhs-app
 minutes: 3
 summary: Tell your surgery that you cannot come.
+warningText: Moving your appointment? Check that another time is free first, as cancelling cannot be undone.
+helpText: Ring or visit your surgery. They can cancel it, or move it to another time.
 prerequisites:
   - The NHS App on your phone, logged in
   - A GP surgery in England or the Isle of Man
   - An appointment that shows in the NHS App
+prerequisiteGuides:
+  - nhs-app-set-up
+  - nhs-app-log-in
 completionText: Check that it has gone from “Upcoming appointments”. If the app will not let you cancel, ring your surgery. To change the time, book a new appointment.
 keywords:
   - cancel appointment
@@ -16,11 +25,8 @@ keywords:
   - change appointment
   - rearrange
   - reschedule
-  - move appointment
   - postpone
   - upcoming appointments
-  - manage appointments
-  - no longer needed
 exampleQueries:
   - I can’t make it to the doctor on Tuesday
   - I feel better and don’t need my appointment
@@ -58,14 +64,26 @@ exampleQueries:
   - The time they gave me at the doctor’s doesn’t suit any more
   - I am going to miss my appointment and ought to let them know
   - I would like to cancel my review and rebook for later
+counterexampleQueries:
+  - Cancel my hospital appointment
+  - I can’t get to the dentist on Friday
+  - Cancel a Direct Debit
+  - Cancel my eye test
+  - Make a new appointment with the doctor
+  - Cancel my prescription order
+  - The hospital has cancelled my operation
+  - Cancel a train ticket
+  - Put off the hairdresser
+  - Cancel a subscription
 sourceReferences:
   - https://www.nhs.uk/nhs-app/help/appointments/managing-gp-appointments
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
 steps:
   - text: Open the NHS App and tap “Appointments”.
-    altText: Leave Tapalong for a moment and open the NHS App. Its first screen has a list, with “Appointments” near the top. Touch that word once, then come back here.
+    altText: The NHS App’s first screen has a list, with “Appointments” near the top. Touch that word once. If you see another page, touch “Home” at the bottom first.
     imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
+    branch: { label: Find another time first, guide: nhs-app-book-gp-appointment }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2456, w: 0.9384, h: 0.0687 }
@@ -75,15 +93,21 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.295, w: 0.9384, h: 0.0687 }
-  - text: Tap the appointment that you want to cancel.
-    altText: Look under “Upcoming appointments” for the right day and time. Touch that row once. If it is not listed, ring your surgery instead.
+  - text: Tap the appointment that you want to cancel. If it is not listed, ring your surgery.
+    altText: Look under “Upcoming appointments” for the right day and time. Touch that row once. This only opens it.
     imageAlt: Lists of upcoming and past appointments. The upcoming one is marked as an example.
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.1114 }
   - text: Check the date, as you cannot undo this. Then tap “Cancel this appointment”.
-    altText: Cancelling frees your time for someone else. You may be asked for a reason, or if you are sure. Keep answering until the app says it is cancelled.
-    imageAlt: The details of one appointment. “Cancel this appointment” is marked, below them.
+    altText: Cancelling frees your time for someone else. If the button is missing, it may be too late to cancel in the app. Ring your surgery instead.
+    imageAlt: The details of one appointment are marked, with “Cancel this appointment” below them.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.4455, w: 0.9384, h: 0.0687 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.3278 }
+  - text: Give a reason or confirm, if the app asks. It is only cancelled when the app says so.
+    altText: Keep answering until you see a message that it is cancelled. Its words may differ from our picture. If none comes, ring your surgery.
+    imageAlt: An example message saying that the appointment is cancelled is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1279, w: 0.9384, h: 0.1402 }

@@ -24,4 +24,12 @@ screens:
           - { label: Location, value: Orchard Lane Surgery }
           - { label: Healthcare professional, value: Dr Ashworth }
       - button: { label: Cancel this appointment, variant: danger }
-    mark: [Cancel this appointment]
+    mark: [sample: Date and time, Cancel this appointment]
+  - extends: nhs-page
+    body:
+      - panel: { tone: success, title: Your appointment is cancelled }
+      - summary:
+          - { label: Date and time, value: 'Tuesday 16 March, 9:40am' }
+          - { label: Location, value: Orchard Lane Surgery }
+      - list: [Manage GP appointments]
+    mark: [sample: Your appointment is cancelled]

@@ -1,12 +1,21 @@
 formatVersion: 1
 title: Find your NHS number
 organisation: nhs-app
+section: Your records
+sortOrder: 32
+icon: id-card-outline
 platform: any
+targetApp: nhs-app
 minutes: 2
 summary: Look up the number that hospitals and forms ask for.
+warningText: You do not need this number to get care. If you need help that cannot wait, ring 111.
+helpText: Look at a prescription or a letter from the NHS, or ask your surgery.
 prerequisites:
   - The NHS App on your phone, logged in as yourself
   - A GP surgery in England or the Isle of Man
+prerequisiteGuides:
+  - nhs-app-set-up
+  - nhs-app-log-in
 completionText: Your NHS number has 10 digits. Keep it somewhere safe for forms and phone calls. You can always find it again under “Profile”.
 keywords:
   - NHS number
@@ -15,10 +24,7 @@ keywords:
   - medical number
   - ten digits
   - medical card
-  - NHS profile
-  - national health number
   - NHS ID
-  - patient details
 exampleQueries:
   - What is my NHS number
   - The hospital asked for my health number
@@ -56,6 +62,17 @@ exampleQueries:
   - I know my National Insurance but not my NHS number
   - The private physio needs my NHS reference number
   - I have never known what my national health number is
+counterexampleQueries:
+  - What is my National Insurance number
+  - What is my own mobile number
+  - What is the phone number of my surgery
+  - Find my bank account number
+  - What number do I ring for the NHS
+  - Where is my passport number
+  - Find my driving licence number
+  - What is my blood group
+  - My NHS pension reference
+  - Find my Council Tax account number
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views

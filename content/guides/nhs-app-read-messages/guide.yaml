@@ -1,12 +1,21 @@
 formatVersion: 1
 title: Read your messages
 organisation: nhs-app
+section: Your records
+sortOrder: 31
+icon: mail-outline
 platform: any
+targetApp: nhs-app
 minutes: 3
 summary: Open a message from your surgery or hospital.
+warningText: Open the NHS App yourself, not from a link in a text. If you feel worse while waiting for a reply, ring 111.
+helpText: Ring or visit your surgery, and ask them to read the message to you. For a hospital’s message, ring the number on its letters.
 prerequisites:
   - The NHS App on your phone, logged in
   - A GP surgery in England or the Isle of Man
+prerequisiteGuides:
+  - nhs-app-set-up
+  - nhs-app-log-in
 completionText: The message stays in the NHS App, so you can read it again. If it asks you to do something, make a note. Ring the sender if it is not clear.
 keywords:
   - NHS message
@@ -16,10 +25,7 @@ keywords:
   - unread
   - doctor’s reply
   - NHS notification
-  - red dot
   - GP message
-  - clinic letter
-  - consultant
 exampleQueries:
   - It says I have a new message from the NHS
   - The surgery said they would write to me on the app
@@ -57,6 +63,17 @@ exampleQueries:
   - I keep being reminded about an unread NHS message
   - I may have missed a message from the health centre
   - I would like to look through my correspondence from the doctor
+counterexampleQueries:
+  - Send a message to my doctor
+  - Read a text from my son
+  - Listen to my voicemail
+  - Read my emails
+  - Is this text from the NHS a scam
+  - Read a WhatsApp message
+  - The bank has sent me a message
+  - Stop the NHS App sending notifications
+  - I need a letter from my doctor for the insurance
+  - Delete all my texts
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views
@@ -67,12 +84,13 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.3949, y: 0.8991, w: 0.2101, h: 0.0724 }
-  - text: Tap “Your NHS healthcare services”. If you already see your messages, skip this step.
-    altText: Some people’s messages are sorted into groups. Try this group first. For hospital messages, also try “Your hospital and specialist doctors”.
-    imageAlt: The Messages screen with three groups. The first, “Your NHS healthcare services”, is marked.
+  - text: Tap “Your NHS healthcare services”. For a hospital’s message, also try “Your hospital and specialist doctors”.
+    altText: Some people’s messages are sorted into groups. If one does not have your message, touch “Back” and try the next. Answers to a form may be in “Replies to your GP requests”.
+    imageAlt: The Messages screen with three groups. The first two are marked.
+    branch: { label: I already see my messages, stepIndex: 3 }
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.0687 }
+    highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.1492 }
   - text: Tap the message that you want to read.
     altText: The newest is at the top. Each row shows who sent it and its first few words. Touch anywhere on the row to see it all.
     imageAlt: A list of messages. The newest, at the top, has an unread dot and is marked.

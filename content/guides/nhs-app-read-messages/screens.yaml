@@ -9,7 +9,7 @@ screens:
       - list: [Your NHS healthcare services]
       - list: [Your hospital and specialist doctors]
       - list: [Replies to your GP requests]
-    mark: [Your NHS healthcare services]
+    mark: [Your NHS healthcare services, Your hospital and specialist doctors]
   - extends: nhs-messages-page
     body:
       - heading: Your messages

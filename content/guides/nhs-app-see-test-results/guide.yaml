@@ -1,27 +1,32 @@
 formatVersion: 1
 title: See your test results
 organisation: nhs-app
+section: Your records
+sortOrder: 30
+icon: flask-outline
 platform: any
+targetApp: nhs-app
 minutes: 3
 summary: Read the results of tests that your GP asked for.
+warningText: You may see a result before a doctor has explained it. Ask your surgery before changing any medicine.
+helpText: Ring or visit your surgery and ask for your results. They can also explain what they mean.
 prerequisites:
   - The NHS App on your phone, logged in
   - A GP surgery in England or the Isle of Man
   - A surgery that shares results in the app
+prerequisiteGuides:
+  - nhs-app-set-up
+  - nhs-app-log-in
 completionText: Your result should now be open. If it is missing, it may not be ready yet. Ask your surgery about anything that worries you or is not clear.
 keywords:
   - test results
   - blood test
-  - results
   - bloods
   - sample
-  - urine test
   - cholesterol
   - lab report
   - scan result
   - X-ray
-  - blood sugar
-  - swab
 exampleQueries:
   - Have my blood results come back
   - I had a test last week and have heard nothing
@@ -59,23 +64,34 @@ exampleQueries:
   - They sent a swab off to the lab
   - I want to know the reading from my diabetes test
   - My GP sent me for an MRI and I want to see what they found
+counterexampleQueries:
+  - Book a blood test
+  - football results
+  - Did my car pass its test
+  - Order a Covid test kit
+  - lottery results
+  - Do I need to fast before my test
+  - When is my scan appointment
+  - Book a hearing test
+  - election results
+  - How do I take my own blood pressure
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages
   - https://github.com/NHSDigital/native-nhsapp-ios-prototype/tree/3e55449
 steps:
   - text: Open the NHS App and tap “Test results”.
-    altText: Leave Tapalong for a moment and open the NHS App. Look just below “Appointments” in its first list. Touch “Test results” once, then come back here.
+    altText: Look just below “Appointments” in the NHS App’s first list, and touch the words once. If you see another page, touch “Home” at the bottom first.
     imageAlt: The NHS App home screen. “Test results”, third in the list, is marked.
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3048, w: 0.9384, h: 0.0687 }
-  - text: Tap “GP-ordered test results”.
-    altText: These are tests that your own surgery asked for. If a hospital asked for yours, touch “Hospital-ordered test results” instead.
-    imageAlt: The Test results screen with two rows. The first, “GP-ordered test results”, is marked.
+  - text: Tap “GP-ordered test results”. If a hospital asked for the test, tap “Hospital-ordered test results”.
+    altText: Results are kept under whoever asked for the test. If you are not sure, try the first row. The hospital’s pages may look different from our next pictures.
+    imageAlt: The Test results screen. Both rows, for GP and hospital tests, are marked.
     image: step-2.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.0687 }
+    highlight: { x: 0.0307, y: 0.2358, w: 0.9384, h: 0.1987 }
   - text: Read the notice. If you are ready to see your results, tap “Continue” in the NHS App.
     altText: You may see a result before a doctor has talked to you about it. The green button takes you on. If you would rather wait, touch “Back to home”.
     imageAlt: A yellow notice headed Sensitive information. The green “Continue” button below it is marked.

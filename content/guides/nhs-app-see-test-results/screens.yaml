@@ -9,7 +9,7 @@ screens:
       - list: [GP-ordered test results]
       - subheading: Hospital
       - list: [Hospital-ordered test results]
-    mark: [GP-ordered test results]
+    mark: [GP-ordered test results, Hospital-ordered test results]
   - extends: nhs-page
     body:
       - panel:
