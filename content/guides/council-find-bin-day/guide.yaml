@@ -1,12 +1,15 @@
 formatVersion: 1
 title: Find your bin day
 organisation: local-council
+section: Your home
+sortOrder: 10
+icon: trash-outline
 platform: any
 minutes: 5
 summary: See which bin goes out next, and on what day.
+helpText: Ring your council, and ask for your collection days. Its number is on your Council Tax bill.
 prerequisites:
   - Your postcode and address
-  - An internet connection. You do not need an account
 completionText: Write the next date for each bin on your calendar. Days can change around bank holidays, so check again then. If you could not find them, ring your council.
 keywords:
   - bin day
@@ -14,13 +17,9 @@ keywords:
   - rubbish
   - recycling
   - collection
-  - dustbin
   - bin men
   - refuse
-  - wheelie bin
   - garden waste
-  - dustmen
-  - food waste
 exampleQueries:
   - When do the bin men come
   - Which bin goes out this week
@@ -58,6 +57,17 @@ exampleQueries:
   - I want to know when they take the glass and tins
   - Easter has put the rubbish collections all out
   - My green bin is full of grass cuttings and I need the next date
+counterexampleQueries:
+  - Order a new wheelie bin
+  - My bin has been stolen
+  - Book the council to take away an old sofa
+  - What time does the tip open
+  - Pay for the garden waste service
+  - Empty the bin on my phone
+  - When is the post collected
+  - Report rubbish dumped in the lane
+  - I need help getting my bin to the kerb
+  - What can I put in the recycling
 sourceReferences:
   - https://www.gov.uk/rubbish-collection-day
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction
@@ -70,9 +80,10 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2064 }
-  - text: Choose your address, if you are asked. Then tap “Continue” on the website.
-    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list. If your council is already named, go on.
+  - text: Choose your address. Then tap “Continue” on the website.
+    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list.
     imageAlt: A list of example addresses. It is marked with the green “Continue” button.
+    branch: { label: It already names my council, stepIndex: 3 }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3511, w: 0.9384, h: 0.2488 }
@@ -82,7 +93,7 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3761, w: 0.9384, h: 0.0687 }
-  - text: Type your postcode again on your council’s bin page. Tap its search button, which may say “Go”.
+  - text: Find your council’s bin page, and type your postcode again. Tap its search button, which may say “Go”.
     altText: Your council does not know what you typed before. If there is no postcode box, first touch any words about bins or collections.
     imageAlt: An example council bin page. The postcode box and the “Go” button are marked.
     image: step-4.webp

@@ -1,14 +1,18 @@
 formatVersion: 1
-title: Get an older person’s bus pass
+title: Find where to apply for a bus pass
 organisation: local-council
+section: Getting about
+sortOrder: 20
+icon: bus-outline
 platform: any
 minutes: 10
-summary: Check when you can travel free, and find where to apply.
+summary: Check when you can travel free, and reach the form for your pass.
+warningText: A first older person’s bus pass is free. Do not pay another website to apply for you.
+helpText: Ring your council and ask how to apply for an older person’s bus pass. Its number is on your Council Tax bill.
 prerequisites:
   - Your date of birth and postcode
   - To apply, you may need proof of age and address, a photo and your National Insurance number
-  - Outside England, only the first four steps apply
-completionText: You have reached your council’s website, but have not applied yet. Follow their bus pass form to finish. If it is hard to use, ring them and ask for help.
+completionText: You have only applied once you finish that website’s form, and it says so. If it is hard to use, ring your council and ask for help.
 keywords:
   - bus pass
   - free bus
@@ -16,11 +20,7 @@ keywords:
   - concessionary
   - pensioner’s pass
   - travel pass
-  - senior bus card
-  - OAP pass
-  - apply for pass
   - bus pass age
-  - bus fares
 exampleQueries:
   - How do I get a bus pass
   - Am I old enough to go on the bus for free
@@ -57,6 +57,17 @@ exampleQueries:
   - I never got round to claiming my free travel
   - I would like an OAP pass for getting about on the bus
   - I have moved to a new area and need a bus pass from this council
+counterexampleQueries:
+  - What time is the next bus
+  - Renew my railcard
+  - Apply for a passport
+  - I left my umbrella on the bus
+  - Buy a coach ticket
+  - Top up my Oyster card
+  - Get a school bus pass for my grandson
+  - Apply for a disabled parking badge
+  - Complain about a bus driver
+  - Show my boarding pass
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://www.gov.uk/apply-for-elderly-person-bus-pass
@@ -83,27 +94,41 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.177 }
-  - text: Read your date. If you are old enough and in England, tap “apply for a bus pass”.
-    altText: The date is under “Your bus pass age”. In Scotland, Wales or Northern Ireland, touch your country’s name and follow that website instead.
-    imageAlt: The results page with an example date. The link “apply for a bus pass” is marked.
+  - text: Read the date under “Your bus pass age”. Outside England, tap your country’s name to find where to apply.
+    altText: This is when you can have a pass in England. If it is still to come, you cannot apply yet. In Scotland, Wales and Northern Ireland, the age is 60.
+    imageAlt: The results page. The example date and the links for Scotland, Wales and Northern Ireland are marked.
+    branch: { label: I live outside England, stepIndex: 9 }
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0717, y: 0.4303, w: 0.4272, h: 0.036 }
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.3079 }
+  - text: Tap “apply for a bus pass”, if you have reached that date.
+    altText: These are underlined words in the writing about England. Touching them starts a search for your council, which gives out the passes.
+    imageAlt: The results page. The link “apply for a bus pass” is marked.
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.6694, w: 0.4272, h: 0.036 }
   - text: Fill in “Enter a postcode”. Tap the green button under the box to find your council.
     altText: Your council gives out the passes, so the website needs your home postcode. Touch the box to type it. The button may say “Find your local council”.
     imageAlt: A page about applying for a bus pass. The postcode box and the green button under it are marked.
-    image: step-5.webp
-    imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2064 }
-  - text: Choose your address, if you are asked. Then tap “Continue” on the website.
-    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list. If your council is already named, go on.
-    imageAlt: A list of example addresses. It is marked with the green “Continue” button.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3511, w: 0.9384, h: 0.2488 }
-  - text: Tap the green button that starts with “Go to”. Apply on your council’s website.
-    altText: The button has your council’s name on it. Each council has its own form. Look for words about an older person’s bus pass.
-    imageAlt: A page naming an example council. The green button that goes to its website is marked.
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.2064 }
+  - text: Choose your address. Then tap “Continue” on the website.
+    altText: You only see this when a postcode covers more than one council. You may need to touch a box to open the list.
+    imageAlt: A list of example addresses. It is marked with the green “Continue” button.
+    branch: { label: It already names my council, stepIndex: 8 }
     image: step-7.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3511, w: 0.9384, h: 0.2488 }
+  - text: Tap the green button that starts with “Go to”.
+    altText: The button has your council’s name on it. It opens that council’s own website, which will look different.
+    imageAlt: A page naming an example council. The green button that goes to its website is marked.
+    image: step-8.webp
+    imageKind: illustration
     highlight: { x: 0.0307, y: 0.3761, w: 0.9384, h: 0.0687 }
+  - text: Find and tap the words about applying for an older person’s pass. Then fill in that website’s form.
+    altText: Each area has its own website, so our picture is only an example. You may be asked for a photo, and proof of your age and address.
+    imageAlt: An example council page about bus passes. The choice for applying is marked. Yours will look different.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.091 }

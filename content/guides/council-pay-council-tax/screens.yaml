@@ -1,30 +1,26 @@
-defaults:
-  theme: gov
-  url: gov.uk
-  header: { title: GOV.UK, icons: [menu, search] }
-  footer: [footerLinks: [Help, Privacy, Cookies, Contact]]
 screens:
-  - body:
+  - extends: gov-page
+    body:
       - heading: &title Pay your Council Tax
       - field: { label: Enter a postcode, hint: For example SW1A 2AA, size: short }
       - button: Find your local council
       - link: Find a postcode on Royal Mail’s postcode finder
     mark: [Enter a postcode, sample: Find your local council]
-  - body:
+  - extends: gov-page
+    body:
       - heading: *title
       - subheading: Select an address
       - radios: { options: [1 Orchard Lane, 2 Orchard Lane, 3 Orchard Lane] }
       - button: Continue
     mark: [control: choices, Continue]
-  - body:
+  - extends: gov-page
+    body:
       - heading: *title
       - text: Your postcode is in the area of Anytown Council.
       - button: Go to Anytown Council website
       - link: Search for a different postcode
     mark: [sample: Go to Anytown Council website]
-  - theme: council
-    url: anytown.gov.uk
-    header: &councilHeader { title: Anytown Council, icons: [menu] }
+  - extends: council-page
     body:
       - heading: Council Tax
       - list:
@@ -33,20 +29,25 @@ screens:
           - { label: Discounts and support, icon: people-outline }
           - { label: Tell us you have moved, icon: home-outline }
     mark: [sample: Pay online]
-  - theme: council
-    url: anytown.gov.uk
-    header: *councilHeader
+  - extends: council-page
     body:
       - heading: Enter card details
       - field: Card number
       - fieldRow: [Expiry date, Card security code]
       - field: Name on card
+      - subheading: Billing address
+      - field: Address
+    mark: [sample: Card number, sample: Name on card]
+  - extends: council-page
+    body:
+      - subheading: Billing address
+      - field: { label: Address, value: '2 Orchard Lane, Anytown' }
+      - field: { label: Postcode, size: short }
+      - field: Email
       - button: Continue
       - link: Cancel payment
-    mark: [sample: Card number, sample: Name on card]
-  - theme: council
-    url: anytown.gov.uk
-    header: *councilHeader
+    mark: [sample: Postcode, sample: Continue]
+  - extends: council-page
     body:
       - heading: Confirm your payment
       - summary:

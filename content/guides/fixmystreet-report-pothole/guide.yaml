@@ -1,28 +1,27 @@
 formatVersion: 1
 title: Report a pothole
 organisation: fixmystreet
+section: Your street
+sortOrder: 10
+icon: construct-outline
 platform: any
 minutes: 12
 summary: Tell your council about a hole or other fault in the street.
+warningText: If someone could be hurt right now, ring your council instead. Reports are public, so leave out private details.
+helpText: Ring your council and say where the problem is. Its number is on your Council Tax bill.
 prerequisites:
   - The street name or a nearby postcode
   - An email address that you can check
-  - Reports are public, so leave out private details
-  - If someone could be hurt right now, ring your council instead
 completionText: Your report is sent when you see “Thank you for reporting this issue!” FixMyStreet passes it to your council. Watch your email for a reply.
 keywords:
   - pothole
   - road repair
-  - hole in the road
   - pavement
   - street light
   - fly-tipping
-  - report a fault
   - highways
   - kerb
   - blocked drain
-  - paving slab
-  - tarmac
 exampleQueries:
   - There is a big hole in our road
   - Who do I tell about a broken pavement
@@ -60,6 +59,17 @@ exampleQueries:
   - I want to report graffiti and a smashed bus shelter
   - A road sign has been knocked down and highways should know
   - The holes along our street are getting dangerous
+counterexampleQueries:
+  - Report a missed bin collection
+  - My kitchen sink is blocked
+  - Report noisy neighbours
+  - I can smell gas in the street
+  - Report a power cut
+  - Claim compensation for a damaged wheel
+  - Report a crime
+  - My driveway needs resurfacing
+  - Are there roadworks on the motorway
+  - My council flat needs a repair
 sourceReferences:
   - https://www.fixmystreet.com/
   - https://github.com/mysociety/fixmystreet/tree/28d51a149f/templates/web/base
@@ -83,8 +93,8 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.8258, w: 0.9384, h: 0.0687 }
-  - text: Check that the pin is in the right place. Then tap “Continue” on the website.
-    altText: If it is wrong, slide the map and touch “Reposition report here”. Then touch the website’s “Continue”, not the one here in Tapalong.
+  - text: Tap “Continue” on the website. To move the pin first, slide the map and tap “Reposition report here”.
+    altText: The pin shows the council where to look. When it is right, touch the website’s “Continue”, not the one here in Tapalong.
     imageAlt: A street map with a pin. The “Continue” button below it is marked.
     image: step-4.webp
     imageKind: illustration
@@ -96,8 +106,9 @@ steps:
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3056 }
   - text: Read any nearby reports. If yours is not there, tap “Continue – report a new problem” on the website.
-    altText: If someone has reported the same pothole, you can stop here. This page only appears when there are reports close by. If you do not see it, go on.
+    altText: If someone has reported the same pothole, the council already knows. This page only appears when there are reports close by.
     imageAlt: A page headed Already been reported? The button for reporting a new problem is marked.
+    branch: { label: I don’t see this, stepIndex: 7 }
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.444, w: 0.9384, h: 0.0687 }
@@ -113,16 +124,22 @@ steps:
     image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3108 }
-  - text: Fill in “Name” and “Your email”. Then tap “Submit”.
-    altText: You can leave the phone number and password empty. To keep your name off the website, make sure “Show my name publicly” has no tick.
+  - text: Fill in “Name”. To keep it off the website, make sure that “Show my name publicly” has no tick.
+    altText: The council sees your name either way. If the small square has a tick, everyone else can too. Touch the square to take the tick away.
+    imageAlt: A form headed Tell us about you. The “Name” box and the empty “Show my name publicly” tick box are marked.
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.1628 }
+  - text: Fill in “Your email”. Then tap “Submit”.
+    altText: You can leave the phone number and password empty. Type the address carefully, as the website sends you a link to finish.
     imageAlt: A form headed Tell us about you. The email box and the “Submit” button are marked, below the name box.
     passwordWarning: true
-    image: step-9.webp
+    image: step-10.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.5476, w: 0.9384, h: 0.177 }
   - text: Open your email and tap the link in the message from FixMyStreet. This sends your report and makes it public.
     altText: The link proves that the email address is yours. Your report waits until you touch it. If no message comes, look in your junk folder.
     imageAlt: An example email from FixMyStreet. The link in it is marked.
-    image: step-10.webp
+    image: step-11.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3635, w: 0.3308, h: 0.036 }

@@ -50,13 +50,16 @@ screens:
       - button: Continue
     footer: *footer
     mark: [Summarise the problem, Explain what’s wrong, Continue]
-  - body:
+  - body: &reporter
       - heading: Tell us about you
       - field: { label: Name, value: Jean Taylor }
       - checkboxes: { options: [Show my name publicly] }
       - field: Phone number (optional)
       - field: { label: Your email, value: jean.taylor@example.com }
       - button: Submit
+    footer: *footer
+    mark: [Name, Show my name publicly]
+  - body: *reporter
     footer: *footer
     mark: [Your email, Submit]
   - theme: ios-plain

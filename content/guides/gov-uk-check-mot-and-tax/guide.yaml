@@ -1,28 +1,26 @@
 formatVersion: 1
 title: Check a car’s MOT and tax
 organisation: gov-uk
+section: Driving and passports
+sortOrder: 21
+icon: car-outline
 platform: any
 minutes: 3
 summary: See when your car’s MOT and road tax run out.
+warningText: This check is free, and needs no card details. A text or email with a link to pay your car tax may be a scam.
+helpText: Look at your last MOT certificate and your tax reminder letter. The garage that did the MOT can also tell you when it is due.
 prerequisites:
   - The registration number from the car’s number plate
-  - An internet connection. You do not need an account
 completionText: Put both dates on your calendar. This was only a check, so nothing has been renewed. If either has run out, sort it out before you drive.
 keywords:
   - MOT
   - car tax
   - road tax
-  - vehicle tax
   - DVLA
   - number plate
   - registration
   - tax disc
-  - MOT due
-  - taxed
-  - road fund licence
   - vehicle check
-  - vehicle details
-  - vehicle enquiry
 exampleQueries:
   - Is my car taxed
   - I can’t find my MOT certificate
@@ -59,8 +57,18 @@ exampleQueries:
   - My motorbike must be due its yearly test
   - Nothing has come from Swansea about the car tax
   - What information does the DVLA hold on this car
-  - Look up the history of a used car
   - Find the details of a vehicle from its registration
+counterexampleQueries:
+  - Book the car in for its MOT
+  - Pay for my road tax
+  - Renew my driving licence
+  - Renew my car insurance
+  - Tell the DVLA I have sold my car
+  - Check my income tax code
+  - Replace a lost log book
+  - Pay a speeding fine
+  - How much is my car worth
+  - Pay the congestion charge
 sourceReferences:
   - https://www.gov.uk/check-mot-status
   - https://www.gov.uk/check-vehicle-tax
@@ -74,21 +82,27 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.339, w: 0.9384, h: 0.0687 }
-  - text: Type the car’s registration number. Then tap “Continue” on the website.
+  - text: Type the car’s registration number. Then tap the website’s button under the box to go on.
     altText: Touch the box and copy the letters and numbers from the number plate. Then touch the website’s green button, not the one here in Tapalong.
-    imageAlt: A box with an example registration number. It is marked with the green “Continue” button.
+    imageAlt: A box with an example registration number. It is marked with the green button under it.
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1445 }
-  - text: Check the make and colour, and choose yes if they match. Then tap “Continue” on the website.
-    altText: This makes sure it has found the right car. Touch the circle that agrees. If it is not your car, choose to search again and check your typing.
-    imageAlt: A car’s make and colour above two answers. The answers and the “Continue” button are marked.
+  - text: Check the make and colour.
+    altText: This makes sure that the website has found the right car. The ones in our picture are made up. There is nothing to touch yet.
+    imageAlt: A page asking whether this is the right vehicle. An example make and colour are marked.
     image: step-3.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1676 }
+  - text: Choose yes if it is your car. Then tap the website’s button under the answers to go on.
+    altText: Touch the circle that agrees, and a dot fills it. If it is not your car, choose to search again and check your typing.
+    imageAlt: Two answers below a car’s make and colour. They are marked with the green button under them.
+    image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4811, w: 0.9384, h: 0.1919 }
   - text: Read the dates under “Taxed” and “MOT”.
     altText: The date after “Tax due:” is when to tax the car again. The date after “Expires:” is when its MOT ends. “Untaxed” means it has no tax now.
     imageAlt: Two green boxes, “Taxed” and “MOT”, are marked. Each shows an example date.
-    image: step-4.webp
+    image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.3 }

@@ -1,12 +1,17 @@
 formatVersion: 1
 title: Check your State Pension age
 organisation: gov-uk
+section: Pensions and benefits
+sortOrder: 13
+icon: calendar-number-outline
 platform: any
 minutes: 4
 summary: Find the date when your State Pension can start.
+warningText: This check is free, and needs no bank details. It does not claim your pension.
+helpText: Ring the Future Pension Centre on 0800 731 0175, and give them your date of birth.
+helpPhoneNumber: '0800 731 0175'
 prerequisites:
   - Your date of birth
-  - An internet connection. You do not need an account
 completionText: You now know the earliest date that your State Pension can start. This was only a check. It has not made a claim, and does not show how much you will get.
 keywords:
   - State Pension
@@ -15,11 +20,7 @@ keywords:
   - retire
   - old age pension
   - pension date
-  - when pension starts
   - pensionable age
-  - draw pension
-  - OAP
-  - stop work
 exampleQueries:
   - When do I get my pension
   - How old do I have to be to retire
@@ -54,6 +55,20 @@ exampleQueries:
   - A form asks whether I am of pensionable age
   - I am planning my retirement and need to know when the State Pension starts
   - I am 64 and tired of waiting for my pension
+  - Which birthday does my pension start from
+  - How long until I am a pensioner
+  - Look up the day I can stop work and draw my pension
+counterexampleQueries:
+  - How much State Pension will I get
+  - My pension is late this month
+  - What day is my pension paid over Christmas
+  - Trace an old workplace pension
+  - Change the bank account my pension goes into
+  - Fill gaps in my National Insurance
+  - Apply for Pension Credit
+  - How much is the pension going up in April
+  - Do I pay tax on my pension
+  - Tell the pension people that my husband has died
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb
@@ -77,9 +92,10 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.177 }
-  - text: Choose your answer, if asked whether you are male or female. Then tap “Continue” on the website.
-    altText: Only people born before 6 December 1953 see this question. “Prefer not to say” shows both possible dates. If you were not asked, go to the next step.
+  - text: Answer whether you are male or female. Then tap “Continue” on the website.
+    altText: Only people born before 6 December 1953 see this question. “Prefer not to say” shows both possible dates.
     imageAlt: The question Are you male or female? The three answers and the “Continue” button are marked.
+    branch: { label: I wasn’t asked this, stepIndex: 5 }
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2488 }

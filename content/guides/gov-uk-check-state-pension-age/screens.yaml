@@ -1,12 +1,8 @@
-defaults:
-  theme: gov
-  url: gov.uk
-  header: { title: GOV.UK, icons: [menu, search] }
-  footer: [footerLinks: [Help, Privacy, Cookies, Contact]]
 screens:
-  - extends: state-pension-start
+  - extends: gov-state-pension-start
     mark: [Start now]
-  - body:
+  - extends: gov-page
+    body:
       - heading: What would you like to calculate?
       - radios:
           options:
@@ -15,14 +11,16 @@ screens:
           selected: *selected
       - button: Continue
     mark: [control: choices, Continue]
-  - extends: state-pension-date-of-birth
+  - extends: gov-date-of-birth
     mark: [Day, Month, Year, Continue]
-  - body:
+  - extends: gov-page
+    body:
       - heading: Are you male or female?
       - radios: { options: [Male, Female, Prefer not to say] }
       - button: Continue
     mark: [control: choices, Continue]
-  - body:
+  - extends: gov-page
+    body:
       - heading: Information based on your answers
       - panel: { tone: info, title: Your State Pension age, text: You reached it on 14 May 2024. }
       - subheading: Pension Credit
