@@ -1,47 +1,44 @@
 formatVersion: 1
 title: Get bus directions
 organisation: google-maps
+section: Journeys
+sortOrder: 10
+icon: navigate-outline
 platform: any
+targetApp: google-maps
 minutes: 5
 summary: Find which bus to catch, from where and when.
+helpText: Ring the bus company, or ask a driver. The timetable at the stop usually has the company’s number.
 prerequisites:
   - The Google Maps app on your phone
   - The name or address of where you are going
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: You now know which bus to catch and where to get off. Write down its number and the stop names. Get to the stop a few minutes early.
 keywords:
-  - bus times
   - directions
   - which bus
-  - timetable
   - bus stop
   - route
-  - next bus
   - public transport
   - map
   - how to get there
-  - bus number
-  - last bus
   - nearest
-  - by bus
 exampleQueries:
   - Where is the nearest supermarket
-  - Find the closest chemist on the map
   - Is there a cafe nearby and how far is it
   - How far is it to the nearest library
   - Can I walk there or is it better by bus
   - Which bus goes to the hospital
-  - When is the next bus into town
   - How do I get to my friend’s house without a car
   - Where is the nearest bus stop
-  - They have taken the timetable down at the stop
   - What time is the last bus home
   - I don’t know where to get off
   - Do I need to change buses
   - I have to be at the clinic by ten so when should I leave
   - Show me the way by public transport
-  - bus times
   - bus route planner
-  - local bus timetable
   - Google Maps directions
   - buses near me
   - public transport directions
@@ -55,7 +52,6 @@ exampleQueries:
   - I want to visit my cousin and don’t know which bus to take
   - They have changed the bus routes and I am confused
   - I don’t drive now and need to find my way there by bus
-  - I am standing at the stop wondering when a bus is due
   - We fancy a trip to the seaside on the bus
   - I need a bus that gets me to outpatients on time
   - I am in a strange town and need the bus back
@@ -68,12 +64,24 @@ exampleQueries:
   - Will a bus take me to the museum
   - Can I reach the garden centre by bus
   - Which direction is the town hall from here
+counterexampleQueries:
+  - Apply for my bus pass
+  - Book a coach to Scotland
+  - Book a taxi
+  - I lost my purse on the bus
+  - Use my phone as a sat nav in the car
+  - Buy a bus ticket on my phone
+  - Share my location with my son
+  - Search Google for a recipe
+  - Hire a minibus
+  - How much is the bus fare
 sourceReferences:
   - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
   - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations
+  - http://www.themobilefanatics.com/2011/07/get-london-underground-directions-using-google-maps-on-your-phone/
 steps:
-  - text: Go to your home screen and open Google Maps.
-    altText: Leave Tapalong for a moment and look among your apps for a picture of a map pin. Touch it once, then come back here.
+  - text: Open Google Maps.
+    altText: Look among your apps for a picture of a map pin, and touch it once. An iPhone has its own maps app too, which looks different.
     imageAlt: A phone home screen full of apps. The maps icon, shaped like a pin, is marked.
     image: step-1.webp
     imageKind: illustration
@@ -84,8 +92,8 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.0639, w: 0.9384, h: 0.0639 }
-  - text: Tap the directions button at the bottom left.
-    altText: The name of your place appears below the map, with buttons under it. Touch the first one, for directions. It only shows the way.
+  - text: Tap the button for directions, at the bottom left under the place’s name.
+    altText: The name of your place appears below the map, with buttons under it. Touch the first one, which may say “Directions”. It only shows the way.
     imageAlt: A map with a pin on a place. The directions button is marked, at the bottom left.
     image: step-3.webp
     imageKind: illustration
@@ -96,9 +104,10 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.2602, y: 0.2156, w: 0.25, h: 0.0592 }
-  - text: Tap “Depart at…” if you are travelling later. If you are leaving now, skip this step.
-    altText: These words are just below the ways to travel. Touch them, pick your day and time, then touch “Done”.
+  - text: Tap “Depart at…” to travel later. Pick the day and time, then tap “Done”.
+    altText: These words are just below the ways to travel. Without them, the map shows buses that leave now.
     imageAlt: The directions screen. “Depart at…” is marked, on the left above the routes.
+    branch: { label: I’m leaving now, stepIndex: 6 }
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2879, w: 0.3614, h: 0.0545 }
@@ -110,7 +119,7 @@ steps:
     highlight: { x: 0.0307, y: 0.3542, w: 0.9384, h: 0.0879 }
   - text: Read where to catch the bus and where to get off.
     altText: The journey is listed in order, so slide it up to see the end. If there is a “Start” button, it can alert you near your stop.
-    imageAlt: A route on the map, with its stages listed below. The bus stage and the last stop are marked.
+    imageAlt: A route on the map, with its stages listed below. The first stop, the bus and the last stop are marked.
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.7198, w: 0.9384, h: 0.1688 }
+    highlight: { x: 0.0307, y: 0.6413, w: 0.9384, h: 0.2472 }

@@ -64,4 +64,4 @@ screens:
           - { label: Bus 12, detail: Ride 6 stops, value: '10:33', icon: bus }
           - { label: Get off at High Street, detail: Anytown Library, value: '10:48', icon: location }
       - button: { label: Start, icon: navigate }
-    mark: [sample: Bus 12, sample: Get off at High Street]
+    mark: [sample: Walk to Mill Lane, sample: Get off at High Street]

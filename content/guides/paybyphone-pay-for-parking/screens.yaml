@@ -4,14 +4,14 @@ screens:
     mark: [PayByPhone]
   - header: { title: Park, icons: [map-outline] }
     body:
-      - search: { placeholder: Location number }
+      - search: { value: '000123' }
+      - list: [{ label: Market Square car park, detail: '000123', icon: location }]
       - subheading: Nearby Locations
       - list:
-          - { label: Market Square car park, detail: '000123', icon: location }
           - { label: High Street, detail: '000124', icon: location }
           - { label: Station Road car park, detail: '000131', icon: location }
     footer: [keyboard: digits]
-    mark: [control: search]
+    mark: [control: search, sample: Market Square car park]
   - header: { title: Vehicle, back: true, icons: [add] }
     body:
       - panel: &location { tone: info, title: Market Square car park, text: Location 000123 }
@@ -28,17 +28,21 @@ screens:
       - button: Continue
     footer: [keyboard: digits]
     mark: [sample: How long?, Continue]
-  - header: { title: Summary, back: true }
-    body:
+  - header: &summaryHeader { title: Summary, back: true }
+    body: &summary
       - panel: *location
       - summary:
           - { label: Vehicle, value: AB00 CDE }
-          - { label: Length of stay, value: 2 hours }
           - { label: Ends, value: 'Today at 12:24pm' }
-          - { label: Cost, value: £2.40 }
-    footer:
+          - { label: Length of stay, value: 2 hours }
+    footer: &payment
+      - summary: [{ label: Cost, value: £2.40 }]
       - field: { label: Payment method, value: Card ending 0042, endIcon: chevron-down }
       - button: Pay & Park
+    mark: [sample: Market Square car park, sample: Ends]
+  - header: *summaryHeader
+    body: *summary
+    footer: *payment
     mark: [Pay & Park]
   - header: { title: Payment, back: true }
     body:
@@ -53,3 +57,4 @@ screens:
           - { label: Vehicle, value: AB00 CDE }
           - { label: Location, value: Market Square car park }
       - button: { label: Extend, variant: secondary }
+    mark: [sample: You are parked, sample: 'Ends today at 12:24pm']

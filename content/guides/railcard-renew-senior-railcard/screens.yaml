@@ -1,6 +1,6 @@
 defaults:
   theme: railcard
-  url: railcard.co.uk
+  url: senior-railcard.co.uk
   header: { title: Railcard, icons: [menu] }
   footer: [footerLinks: [Help, Terms, Privacy, Contact]]
 screens:
@@ -14,7 +14,7 @@ screens:
       - field: { label: Email address, value: jean.taylor@example.com }
       - field: { label: Password, value: •••••••••••• }
       - button: Log in
-    mark: [sample: Email address, sample: Password]
+    mark: [sample: Email address, sample: Log in]
   - body:
       - heading: Hello, Jean
       - subheading: Your Railcards
@@ -28,7 +28,7 @@ screens:
       - heading: Choose the type of Railcard you would like
       - radios: { options: [Digital, Plastic] }
       - button: Next
-    mark: [Digital, Plastic]
+    mark: [Digital, Plastic, sample: Next]
   - body:
       - heading: Check your details
       - summary:
@@ -36,11 +36,13 @@ screens:
           - { label: Address, value: '2 Orchard Lane, Anytown', link: Edit }
           - { label: Railcard, value: 'Senior, 1 year' }
       - button: Next
-    mark: [sample: Name, sample: Address]
-  - body:
+    mark: [sample: Name, sample: Next]
+  - body: &payment
       - heading: Payment
-      - panel: { tone: info, title: 'Senior Railcard, 1 year' }
+      - panel: { tone: info, title: 'Senior Railcard, 1 year', entries: [{ label: Total, value: £35.00 }] }
       - field: Card number
       - fieldRow: [Expiry date, Security code]
       - button: Pay
+    mark: [sample: 'Senior Railcard, 1 year']
+  - body: *payment
     mark: [sample: Card number, sample: Pay]

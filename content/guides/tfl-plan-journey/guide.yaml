@@ -1,13 +1,19 @@
 formatVersion: 1
 title: Plan a journey with less walking
 organisation: transport-for-london
+section: Journeys
+sortOrder: 10
+icon: subway-outline
 platform: any
 minutes: 7
 summary: Find an easier way across London by Tube, bus or train.
+warningText: A route with less walking can still have stairs. If you use a wheelchair or cannot manage steps, ring 0343 222 1234.
+helpText: Ring Transport for London on 0343 222 1234, or ask staff at a station. Tell them if you need a route with no steps.
+helpPhoneNumber: '0343 222 1234'
 prerequisites:
   - A journey in London. Elsewhere, use our Google Maps guide
   - Where you will start, and where you are going
-completionText: You now have a route with as little walking as possible. Write down each line and stop. Check again before you set off, as services can change.
+completionText: You now have a route with less walking, but it may still have stairs. Write down each line and stop. Check again before you set off, as services can change.
 keywords:
   - London
   - Tube
@@ -15,12 +21,8 @@ keywords:
   - TfL
   - journey planner
   - least walking
-  - stairs
-  - lift
   - Overground
   - London bus
-  - across London
-  - Elizabeth line
 exampleQueries:
   - How do I get across London
   - Which Tube do I take from Euston to Waterloo
@@ -35,7 +37,6 @@ exampleQueries:
   - TfL journey planner
   - Tube route
   - London Underground directions
-  - step-free Tube
   - Transport for London
   - least walking route
   - How do I plan a journey in London
@@ -44,20 +45,31 @@ exampleQueries:
   - How can I travel across London with less walking
   - Which Underground line goes to Westminster
   - Can I get to Greenwich on the DLR or Overground
-  - Is there an accessible route to Liverpool Street
   - I use a walking stick and need an easy way through London
-  - I can’t manage steps or escalators on the Tube
   - My train gets in at St Pancras and I have to cross London
   - We are visiting London and want to get to the museums
   - I can’t make head or tail of the Tube map
   - I don’t know where to change for the Piccadilly or Jubilee line
   - I have a heavy suitcase and want to avoid stairs on the Underground
-  - I am taking a friend in a wheelchair to Covent Garden
   - I want the shortest walk between Charing Cross and Oxford Street
   - I haven’t been on the Tube for years and need a route
   - I wonder if the Elizabeth line is easier than the Central or Northern
   - My legs are bad so I want a London journey without long walks
   - I would rather go by bus from London Bridge to Kew
+  - How do I get from Victoria coach station to Marylebone
+  - Way to Wembley by Tube
+  - I tire easily and want a gentle route to the Tower of London
+counterexampleQueries:
+  - Top up an Oyster card
+  - Pay the ULEZ charge
+  - Pay the London congestion charge
+  - I left my bag on the Tube
+  - Book a hotel in London
+  - Book a black cab
+  - Watch something on YouTube
+  - Driving directions to London
+  - Buy theatre tickets
+  - Renew my Freedom Pass
 sourceReferences:
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/PlanAJourney.cs
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/JourneyResults.cs
@@ -100,8 +112,9 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.5299, w: 0.9384, h: 0.0687 }
-  - text: Read each part of the route. Look for small pictures of stairs or lifts.
-    altText: The route runs down the page in the order you travel. The pictures stand for “Up stairs”, “Up lift” and “Level walkway”. If it looks hard, try another route.
-    imageAlt: Example directions between two stations, with symbols for a lift, a level walkway and stairs.
+  - text: Read each part of the route, and check its small pictures for stairs. If you cannot manage them, try another route.
+    altText: The route runs down the page in the order you travel. The pictures stand for “Up stairs”, “Up lift” and “Level walkway”. The website’s may be smaller than ours.
+    imageAlt: 'Example directions between two stations. Three symbols are marked: stairs, a lift and a level walkway.'
     image: step-7.webp
     imageKind: illustration
+    highlight: { x: 0.0307, y: 0.444, w: 0.523, h: 0.0758 }

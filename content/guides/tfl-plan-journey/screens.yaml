@@ -56,7 +56,9 @@ screens:
   - body:
       - heading: 10:30 to 10:42
       - list:
-          - { label: Your first station, detail: Level walkway, icon: location, endIcons: [walk] }
-          - { label: Southbound train, detail: 7 stops, icon: subway-outline, endIcons: [] }
-          - { label: Your last station, detail: 'Up lift, Up stairs', icon: flag, endIcons: [chevron-expand, trending-up] }
+          - { label: Your first station, detail: 'Southbound train, 7 stops', icon: subway-outline, endIcons: [] }
+          - { label: Your last station, detail: Way out to the street, icon: flag, endIcons: [] }
+      - symbols: [access-stairs, access-lift, access-level-walkway]
+      - text: Up stairs, Up lift, Level walkway
       - link: View on a map
+    mark: [control: symbols]

@@ -26,9 +26,10 @@
 
 .website-table {
   border-collapse: collapse;
+  font-size: 16px;
 
   td {
-    padding: 10px 4px;
+    padding: 10px 9px;
     border-bottom: 1px solid var(--divider);
   }
 
