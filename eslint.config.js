@@ -10,7 +10,12 @@ function resolveSourcePaths(directories) {
 }
 
 const restrictedImportZones = [
-  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './scripts'] },
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './scripts', './server'] },
+  {
+    target: resolveSourcePaths(['navigation', 'screens', 'components']),
+    from: ['./src/store', './src/hooks/useStores.ts'],
+    message: 'Use the hook of that store, such as useSession.',
+  },
   { target: resolveSourcePaths(LAYERS), from: './src/navigation' },
   {
     target: resolveSourcePaths(LEAF_DIRECTORIES),

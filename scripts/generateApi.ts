@@ -1,4 +1,7 @@
-/** Writes the OpenAPI file and the app's API types. With --check, fails if either is stale. */
+/**
+ * Writes the OpenAPI file, the app's API types and the app's copy of the privacy notice.
+ * With --check, fails if any of them is stale.
+ */
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 
@@ -27,3 +30,4 @@ emitFile(
   runCommand('poetry', '-C server run python manage.py spectacular --validate --fail-on-warn'),
 );
 emitFile(TYPES_PATH, runCommand('openapi-typescript', OPENAPI_PATH));
+emitFile('src/i18n/privacyNotice.generated.json', readFileSync('server/pages/privacy_notice.json', 'utf8'));

@@ -25,6 +25,14 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: accountPartialUpdate
+      parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       tags:
       - account
       requestBody:
@@ -56,6 +64,30 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/status:
+    post:
+      operationId: accountStatusCreate
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberReferenceRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountStatus'
+          description: ''
         default:
           description: Error
           content:
@@ -113,6 +145,22 @@ paths:
   /auth/logout:
     post:
       operationId: authLogoutCreate
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout-others:
+    post:
+      operationId: authLogoutOthersCreate
       tags:
       - auth
       security:
@@ -217,6 +265,14 @@ paths:
   /feedback:
     post:
       operationId: feedbackCreate
+      parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       tags:
       - feedback
       requestBody:
@@ -280,6 +336,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /health/sms:
+    get:
+      operationId: healthSmsRetrieve
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /operator:
     get:
       operationId: operatorRetrieve
@@ -324,6 +398,13 @@ paths:
     put:
       operationId: progressUpdate
       parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       - in: path
         name: guideId
         schema:
@@ -347,6 +428,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/Progress'
           description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -356,6 +439,13 @@ paths:
     delete:
       operationId: progressDestroy
       parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       - in: path
         name: guideId
         schema:
@@ -401,6 +491,13 @@ paths:
     put:
       operationId: savedUpdate
       parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       - in: path
         name: guideId
         schema:
@@ -423,6 +520,13 @@ paths:
     delete:
       operationId: savedDestroy
       parameters:
+      - in: query
+        name: ageMs
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Milliseconds since the member made the change.
       - in: path
         name: guideId
         schema:
@@ -444,6 +548,29 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountStatus:
+      type: object
+      properties:
+        isOpen:
+          type: boolean
+      required:
+      - isOpen
+    Branch:
+      type: object
+      properties:
+        label:
+          type: string
+        stepIndex:
+          type: integer
+          nullable: true
+        guideId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - guideId
+      - label
+      - stepIndex
     Catalogue:
       type: object
       properties:
@@ -497,25 +624,23 @@ components:
         id:
           type: string
           format: uuid
-        status:
-          $ref: '#/components/schemas/StatusEnum'
-        version:
-          type: integer
-        verifiedOn:
-          type: string
-          format: date
-          nullable: true
-        platform:
-          $ref: '#/components/schemas/PlatformEnum'
-        topicId:
-          type: string
-        organisationId:
-          type: string
         slug:
           type: string
         title:
           type: string
         summary:
+          type: string
+        organisationId:
+          type: string
+        topicId:
+          type: string
+        platform:
+          $ref: '#/components/schemas/PlatformEnum'
+        section:
+          type: string
+        sortOrder:
+          type: integer
+        icon:
           type: string
         prerequisites:
           type: array
@@ -529,11 +654,36 @@ components:
           type: integer
         minutes:
           type: integer
+        status:
+          $ref: '#/components/schemas/StatusEnum'
+        version:
+          type: integer
+        verifiedOn:
+          type: string
+          format: date
+          nullable: true
         updatedAt:
           type: string
           format: date-time
+        warningText:
+          type: string
+        helpText:
+          type: string
+        helpPhoneNumber:
+          type: string
         completionText:
           type: string
+        prerequisiteGuideIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        targetApp:
+          allOf:
+          - $ref: '#/components/schemas/TargetApp'
+          nullable: true
+          readOnly: true
         organisation:
           $ref: '#/components/schemas/Organisation'
         steps:
@@ -542,23 +692,31 @@ components:
             $ref: '#/components/schemas/Step'
       required:
       - completionText
+      - helpPhoneNumber
+      - helpText
+      - icon
       - id
       - keywords
       - minutes
       - organisation
       - organisationId
       - platform
+      - prerequisiteGuideIds
       - prerequisites
+      - section
       - slug
+      - sortOrder
       - status
       - stepCount
       - steps
       - summary
+      - targetApp
       - title
       - topicId
       - updatedAt
       - verifiedOn
       - version
+      - warningText
     GuideSuggestion:
       type: object
       properties:
@@ -567,8 +725,20 @@ components:
           format: uuid
         reason:
           type: string
+          description: The guide's summary.
+        candidateGuideIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Every guide with this title that suits the bank, phone or app
+            named, if any.
+        isOrganisationNamed:
+          type: boolean
       required:
+      - candidateGuideIds
       - guideId
+      - isOrganisationNamed
       - reason
     GuideSummary:
       type: object
@@ -576,25 +746,23 @@ components:
         id:
           type: string
           format: uuid
-        status:
-          $ref: '#/components/schemas/StatusEnum'
-        version:
-          type: integer
-        verifiedOn:
-          type: string
-          format: date
-          nullable: true
-        platform:
-          $ref: '#/components/schemas/PlatformEnum'
-        topicId:
-          type: string
-        organisationId:
-          type: string
         slug:
           type: string
         title:
           type: string
         summary:
+          type: string
+        organisationId:
+          type: string
+        topicId:
+          type: string
+        platform:
+          $ref: '#/components/schemas/PlatformEnum'
+        section:
+          type: string
+        sortOrder:
+          type: integer
+        icon:
           type: string
         prerequisites:
           type: array
@@ -608,17 +776,28 @@ components:
           type: integer
         minutes:
           type: integer
+        status:
+          $ref: '#/components/schemas/StatusEnum'
+        version:
+          type: integer
+        verifiedOn:
+          type: string
+          format: date
+          nullable: true
         updatedAt:
           type: string
           format: date-time
       required:
+      - icon
       - id
       - keywords
       - minutes
       - organisationId
       - platform
       - prerequisites
+      - section
       - slug
+      - sortOrder
       - status
       - stepCount
       - summary
@@ -676,13 +855,24 @@ components:
           $ref: '#/components/schemas/TextBoostEnum'
         speechRate:
           $ref: '#/components/schemas/SpeechRateEnum'
+        otherSessionCount:
+          type: integer
       required:
       - createdAt
       - id
+      - otherSessionCount
       - phoneE164
       - speechRate
       - statsEnabled
       - textBoost
+    MemberReferenceRequest:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+      required:
+      - memberId
     Operator:
       type: object
       properties:
@@ -736,7 +926,15 @@ components:
       type: string
     Progress:
       type: object
+      description: The stored progress of one guide.
       properties:
+        guideId:
+          type: string
+          format: uuid
+        guideTitle:
+          type: string
+        organisationName:
+          type: string
         guideVersion:
           type: integer
           maximum: 1000000
@@ -750,16 +948,12 @@ components:
         updatedAt:
           type: string
           format: date-time
-        guideId:
-          type: string
-          format: uuid
-        guideTitle:
-          type: string
       required:
       - currentStep
       - guideId
       - guideTitle
       - guideVersion
+      - organisationName
       - state
       - updatedAt
     ProgressUpdateRequest:
@@ -778,6 +972,17 @@ components:
         updatedAt:
           type: string
           format: date-time
+        baseUpdatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: '`updatedAt` of the server''s record as the device knew it
+            before this change.'
+        restartAgeMs:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: Milliseconds since the restart that this change includes.
       required:
       - currentStep
       - guideVersion
@@ -801,11 +1006,14 @@ components:
       - resendAfterSeconds
     SavedGuide:
       type: object
+      description: One saved guide.
       properties:
         guideId:
           type: string
           format: uuid
         guideTitle:
+          type: string
+        organisationName:
           type: string
         savedAt:
           type: string
@@ -813,6 +1021,7 @@ components:
       required:
       - guideId
       - guideTitle
+      - organisationName
       - savedAt
     Session:
       type: object
@@ -873,8 +1082,14 @@ components:
           type: string
           nullable: true
           readOnly: true
+        branch:
+          allOf:
+          - $ref: '#/components/schemas/Branch'
+          nullable: true
+          readOnly: true
       required:
       - altText
+      - branch
       - guideId
       - highlight
       - id
@@ -909,6 +1124,19 @@ components:
             $ref: '#/components/schemas/GuideSuggestion'
       required:
       - suggestions
+    TargetApp:
+      type: object
+      properties:
+        name:
+          type: string
+        androidPackage:
+          type: string
+        iosUrl:
+          type: string
+      required:
+      - androidPackage
+      - iosUrl
+      - name
     TextBoostEnum:
       enum:
       - 'off'
@@ -975,11 +1203,13 @@ components:
           - code_incorrect
           - code_expired
           - card_number_detected
+          - bank_details_detected
           - not_authenticated
           - not_found
           - guide_not_found
           - step_not_found
           - method_not_allowed
+          - not_acceptable
           - payload_too_large
           - unsupported_media_type
           - resend_cooldown_active

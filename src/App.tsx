@@ -1,69 +1,79 @@
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationToast } from './components/common/ConfirmationToast';
-import { RenderErrorBoundary } from './components/common/RenderErrorBoundary';
+import { PressLockProvider } from './components/common/PressLockProvider';
+import { AppErrorLayout, RenderErrorBoundary } from './components/common/RenderErrorBoundary';
 import { TextScaleProvider } from './components/common/TextScaleProvider';
-import { RuntimeContext } from './hooks/useRuntime';
+import { DeviceContext, useDevice } from './hooks/useDevice';
+import { StoresContext, useStores } from './hooks/useStores';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceServices } from './services/device/types';
-import { hydrateRuntime, startBackgroundTasks } from './store/actions/lifecycle';
-import { createRuntime } from './store/createRuntime';
-import type { AppRuntime } from './store/runtime';
+import { createStores } from './store/createStores';
 import { fontAssets } from './theme/fontAssets';
 
-interface AppProps {
-  services: DeviceServices;
-}
-
-// Android can mount the app again in the same process. A second runtime would sync stale changes.
-const runtimesByServices = new WeakMap<DeviceServices, AppRuntime>();
-
-function getRuntime(services: DeviceServices): AppRuntime {
-  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
-  runtimesByServices.set(services, runtime);
-  return runtime;
-}
-
-export function App({ services }: AppProps): ReactNode {
-  const runtime = getRuntime(services);
-  const [isReady, setIsReady] = useState(false);
+/** Keeps the splash screen until the stores and fonts have loaded. */
+function AppLoader(): ReactNode {
+  const { loadStores, startSync } = useStores();
+  const { logError } = useDevice();
+  const [isLoaded, setIsLoaded] = useState<boolean | null>(null);
 
   useEffect(() => {
     const fontLoad = loadAsync(fontAssets).catch((error) =>
-      runtime.device.logError('Loading fonts failed', error),
+      logError('Loading fonts failed', error),
     );
-    void Promise.all([hydrateRuntime(runtime), fontLoad]).then(() => setIsReady(true));
-  }, [runtime]);
+    void Promise.all([loadStores(), fontLoad]).then(([areStoresLoaded]) =>
+      setIsLoaded(areStoresLoaded),
+    );
+  }, [loadStores, logError]);
 
   useEffect(() => {
-    if (!isReady) {
-      return undefined;
+    if (isLoaded !== null) {
+      hideSplashScreen();
     }
-    hideSplashScreen();
-    return startBackgroundTasks(runtime);
-  }, [runtime, isReady]);
+    return isLoaded ? startSync() : undefined;
+  }, [isLoaded, startSync]);
 
-  if (!isReady) {
+  if (isLoaded === null) {
     return null;
   }
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <RuntimeContext value={runtime}>
-          <TextScaleProvider>
-            <StatusBar style="auto" />
-            <RenderErrorBoundary>
-              <RootNavigator />
-            </RenderErrorBoundary>
-            <ConfirmationToast />
-          </TextScaleProvider>
-        </RuntimeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+  return isLoaded ? (
+    <RootNavigator />
+  ) : (
+    <AppErrorLayout onRetry={() => loadStores().then(setIsLoaded)} />
   );
+}
+
+/**
+ * Returns the root component. The stores are created outside it, because Android can mount it
+ * several times in one process.
+ */
+export function createApp(device: DeviceServices): ComponentType {
+  const stores = createStores(device);
+
+  return function App(): ReactNode {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <DeviceContext value={device}>
+            <StoresContext value={stores}>
+              <TextScaleProvider>
+                <PressLockProvider>
+                  <StatusBar style="auto" />
+                  <RenderErrorBoundary onError={device.logError}>
+                    <AppLoader />
+                  </RenderErrorBoundary>
+                  <ConfirmationToast />
+                </PressLockProvider>
+              </TextScaleProvider>
+            </StoresContext>
+          </DeviceContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
 }

@@ -1,5 +1,6 @@
 import type { ImageStorage } from '../../src/services/device/types';
 import { getImageFileName } from '../../src/utils/imageNames';
+import { assertWebp } from '../../src/utils/webp';
 
 /** Keeps images in the browser's Cache Storage, and serves them as object URLs. */
 export function createBrowserImageStorage(): ImageStorage {
@@ -21,9 +22,7 @@ export function createBrowserImageStorage(): ImageStorage {
 
     async downloadFile(url, fileName) {
       const response = await fetch(url);
-      if (!response.ok) {
-        throw new Error(`Downloading ${url} failed with status ${response.status}`);
-      }
+      assertWebp(new Uint8Array(await response.clone().arrayBuffer()), url);
       await (await cachePromise).put(`/${fileName}`, response.clone());
       objectUrlsByFileName.set(fileName, URL.createObjectURL(await response.blob()));
     },

@@ -4,7 +4,6 @@ import { version } from '../../package.json';
 import type { DeviceServices, NetworkMonitor, SpeechEngine } from '../../src/services/device/types';
 import { createBrowserImageStorage } from './browserImageStorage';
 
-const TOKEN_KEY = 'previewToken';
 const SIMULATED_MS_PER_CHARACTER = 70;
 
 /** Writes each utterance to the console, and takes about as long as speaking it would. */
@@ -43,11 +42,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     config: { apiOrigin, linkOrigin: launchUrl.origin, appVersion: version },
     keyValueStorage: AsyncStorage,
-    tokenStorage: {
-      readToken: () => AsyncStorage.getItem(TOKEN_KEY),
-      writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-      deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
-    },
+    secureStorage: AsyncStorage,
     imageStorage: createBrowserImageStorage(),
     speechEngine: createConsoleSpeechEngine(),
     networkMonitor,

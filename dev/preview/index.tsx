@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { createBrowserServices } from './browserServices';
 
-const services = createBrowserServices();
-
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(createBrowserServices()));

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { expect, test as baseTest } from '@playwright/test';
 
-import { PRESS_LOCK_MS } from '../../src/store/pressLock.store';
+import { PRESS_LOCK_MS } from '../../src/utils/pressLock';
 import { API_ORIGIN } from './origins';
 
 export const FREEZE_CARD_SLUG = 'barclays-freeze-card';

@@ -12,7 +12,7 @@ import {
 import { API_ORIGIN } from './origins';
 
 async function addMemberGuides(page) {
-  const token = await page.evaluate(() => localStorage.getItem('previewToken'));
+  const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
   const headers = { Authorization: `Bearer ${token}` };
   const data = { guideVersion: 1, currentStep: 2, state: 'in_progress', updatedAt: new Date() };
   const { guides } = await fetchJson('/catalogue');

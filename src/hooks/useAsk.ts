@@ -1,15 +1,17 @@
 import { useRef, useState } from 'react';
 
-import { type ErrorCode, getErrorCode } from '../services/http.client';
-import { askAssistant } from '../store/actions/ask';
+import { type Failure, reportFailure } from '../services/apiError';
+import { fetchSuggestions } from '../services/assistant.service';
 import type { GuideSuggestion } from '../types/api';
+import { useCatalogue } from './useCatalogue';
+import { useDevice } from './useDevice';
 import { useReconnect } from './useReconnect';
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 interface AskState {
   isPending?: boolean;
   suggestions?: GuideSuggestion[];
-  errorCode?: ErrorCode;
+  failure?: Failure;
 }
 
 interface SuggestionRequest extends AskState {
@@ -19,11 +21,26 @@ interface SuggestionRequest extends AskState {
 }
 
 export function useAsk(): SuggestionRequest {
-  const runtime = useRuntime();
+  const { http, askHistory, catalogue } = useStores();
+  const { logError } = useDevice();
+  const { guideEntriesById } = useCatalogue();
   const [state, setState] = useState<AskState>({});
   const latestRequestId = useRef(0);
 
-  useReconnect(() => setState((current) => (current.errorCode === 'offline' ? {} : current)));
+  useReconnect(() => setState((current) => (current.failure?.code === 'offline' ? {} : current)));
+
+  async function requestSuggestions(text: string): Promise<AskState> {
+    const suggestions = await fetchSuggestions(http, { text });
+    const guideIds = suggestions.map((suggestion) => suggestion.guideId);
+    askHistory.getState().addQuery(text, guideIds);
+    // The catalogue may not be loaded, or may be older than a suggested guide.
+    const isCatalogueCurrent =
+      (guideEntriesById.size > 0 && guideIds.every((guideId) => guideEntriesById.has(guideId))) ||
+      (await catalogue.getState().refreshCatalogue());
+    return isCatalogueCurrent
+      ? { suggestions }
+      : { failure: catalogue.getState().failure ?? undefined };
+  }
 
   function clearSuggestions(): void {
     latestRequestId.current += 1;
@@ -34,10 +51,9 @@ export function useAsk(): SuggestionRequest {
     latestRequestId.current += 1;
     const requestId = latestRequestId.current;
     setState({ isPending: true });
-    const result = await askAssistant(runtime, query.trim()).then(
-      (suggestions) => ({ suggestions }),
-      (error) => ({ errorCode: getErrorCode(error) }),
-    );
+    const result = await requestSuggestions(query.trim()).catch((error) => ({
+      failure: reportFailure(logError, 'Requesting suggestions', error),
+    }));
     if (requestId === latestRequestId.current) {
       setState(result);
     }

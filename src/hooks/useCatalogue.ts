@@ -1,11 +1,10 @@
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ErrorCode } from '../services/http.client';
-import { retryCatalogue } from '../store/actions/catalogue';
+import type { Failure } from '../services/apiError';
 import type { Catalogue } from '../types/api';
 import { buildCatalogueIndex, type CatalogueIndex } from '../utils/catalogueIndex';
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 const EMPTY_CATALOGUE: Catalogue = { topics: [], organisations: [], guides: [] };
 
@@ -20,19 +19,17 @@ function getCatalogueIndex(catalogue: Catalogue): CatalogueIndex {
 
 /** Returns the catalogue on the device, which is empty until the first download. */
 export function useCatalogue(): CatalogueIndex {
-  const catalogue = useStore(useRuntime().stores.catalogue, (state) => state.catalogue);
+  const catalogue = useStore(useStores().catalogue, (state) => state.catalogue);
   return getCatalogueIndex(catalogue ?? EMPTY_CATALOGUE);
 }
 
 interface CatalogueStatus {
   isLoaded: boolean;
-  errorCode: ErrorCode | null;
+  failure: Failure | null;
   retryLoad(): void;
 }
 
 export function useCatalogueStatus(): CatalogueStatus {
-  const runtime = useRuntime();
-  const isLoaded = useStore(runtime.stores.catalogue, (state) => state.catalogue !== null);
-  const errorCode = useStore(runtime.stores.connection, (state) => state.catalogueErrorCode);
-  return { isLoaded, errorCode, retryLoad: () => retryCatalogue(runtime) };
+  const { catalogue, failure, retryRefresh } = useStore(useStores().catalogue);
+  return { isLoaded: catalogue !== null, failure, retryLoad: retryRefresh };
 }

@@ -1,45 +1,79 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { openGuide } from '../store/actions/guides';
-import type { GuideResult } from '../store/loadedGuides.store';
+import type { GuideResult } from '../store/guides.store';
+import type { Guide } from '../types/api';
+import type { GuideEntry } from '../utils/catalogueIndex';
+import { getImageFileName } from '../utils/imageNames';
 import { useAppStateListener } from './useAppStateListener';
-import { useIsOnline } from './useIsOnline';
-import { useRuntime } from './useRuntime';
+import { useCatalogue } from './useCatalogue';
+import { useReconnect } from './useReconnect';
+import { useStores } from './useStores';
 
 export interface GuideRequest extends GuideResult {
+  /** The revalidation that began on mount has ended, with or without a response. */
+  isRevalidated: boolean;
   retryLoad(): void;
 }
 
-/** Loads the guide from the device, and revalidates it now and whenever connectivity changes. */
+/** Loads the guide from the device, and revalidates it on mount and on reconnect. */
 export function useGuide(slug: string): GuideRequest {
-  const runtime = useRuntime();
-  const isOnline = useIsOnline();
-  const result = useStore(runtime.stores.loadedGuides, (state) => state.resultsBySlug.get(slug));
+  const { guides } = useStores();
+  const openGuide = useStore(guides, (state) => state.openGuide);
+  const result = useStore(guides, (state) => state.resultsBySlug.get(slug));
+  const [isRevalidated, setIsRevalidated] = useState(false);
 
   useEffect(() => {
-    void openGuide(runtime, slug);
-  }, [runtime, slug, isOnline]);
+    void openGuide(slug).then(() => setIsRevalidated(true));
+  }, [openGuide, slug]);
 
   function retryLoad(): void {
-    void openGuide(runtime, slug);
+    void openGuide(slug);
   }
 
+  useReconnect(retryLoad);
   useAppStateListener('active', () => {
-    if (result?.errorCode) {
+    if (result?.failure) {
       retryLoad();
     }
   });
 
-  return { ...result, retryLoad };
+  return { ...result, isRevalidated, retryLoad };
 }
 
-/** Keeps the first copy that loads, so that an update or withdrawal cannot change the steps. */
-export function usePinnedGuide(slug: string): GuideRequest {
-  const request = useGuide(slug);
-  const [pinnedGuide, setPinnedGuide] = useState(request.guide);
-  if (pinnedGuide === undefined && request.guide !== undefined) {
-    setPinnedGuide(request.guide);
+/** Returns the latest copy until its first revalidation ends, and that same copy from then on. */
+export function usePinnedGuide({ guide, isRevalidated }: GuideRequest): Guide | undefined {
+  const [pinnedGuide, setPinnedGuide] = useState<Guide>();
+  if (pinnedGuide === undefined && guide !== undefined && isRevalidated) {
+    setPinnedGuide(guide);
   }
-  return { ...request, guide: pinnedGuide };
+  return pinnedGuide ?? guide;
+}
+
+/** Returns the copy that an open Step screen shows, or else the latest loaded copy. */
+export function useLoadedGuide(slug: string): Guide | undefined {
+  const { guides, memberGuides } = useStores();
+  const openGuide = useStore(
+    memberGuides,
+    ({ openSteps }) => openSteps.find(({ guide }) => guide.slug === slug)?.guide,
+  );
+  const latestGuide = useStore(guides, (state) => state.resultsBySlug.get(slug)?.guide);
+  return openGuide ?? latestGuide;
+}
+
+/** Returns the loaded guide's entry, or the catalogue's while the guide is not loaded. */
+export function useGuideEntry(slug: string): GuideEntry | undefined {
+  const guide = useLoadedGuide(slug);
+  const { guideEntries } = useCatalogue();
+  return guide
+    ? { guide, organisation: guide.organisation }
+    : guideEntries.find((entry) => entry.guide.slug === slug);
+}
+
+/** True only if the guide and every one of its images are on the device. */
+export function useIsGuideCached(guideId: string): boolean {
+  return useStore(useStores().guides, ({ entries, storedImageNames }) => {
+    const entry = entries.find((candidate) => candidate.id === guideId);
+    return entry?.imageUrls.every((url) => storedImageNames.has(getImageFileName(url))) ?? false;
+  });
 }

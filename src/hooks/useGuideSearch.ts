@@ -2,26 +2,34 @@ import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { GuideEntry } from '../utils/catalogueIndex';
-import { createGuideSearch } from '../utils/guideSearch';
+import { buildSearchIndex, searchGuides } from '../utils/search/guideSearch';
 import { useCatalogue } from './useCatalogue';
 import { useIsOnline } from './useIsOnline';
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 /** Returns keyword matches from the device. Offline, only cached guides are searched. */
 export function useGuideSearch(query: string): GuideEntry[] {
-  // Initially empty, so that the screen appears before the search index is built.
-  const guideEntries = useDeferredValue(useCatalogue().guideEntries, []);
-  const isOnline = useIsOnline();
-  const cacheEntries = useStore(useRuntime().stores.guideCache, (state) =>
-    isOnline ? null : state.entries,
+  const stores = useStores();
+  const { guideEntriesById } = useCatalogue();
+  // Initially null, so that the screen appears before the search index is built.
+  const catalogue = useDeferredValue(
+    useStore(stores.catalogue, (state) => state.catalogue),
+    null,
   );
+  const isOnline = useIsOnline();
+  const cacheEntries = useStore(stores.guides, (state) => (isOnline ? null : state.entries));
 
-  const searchGuides = useMemo(() => {
+  const searchIndex = useMemo(() => {
+    if (catalogue === null) {
+      return null;
+    }
     const cachedIds = cacheEntries && new Set(cacheEntries.map((entry) => entry.id));
-    return createGuideSearch(
-      cachedIds ? guideEntries.filter(({ guide }) => cachedIds.has(guide.id)) : guideEntries,
-    );
-  }, [guideEntries, cacheEntries]);
+    const guides = catalogue.guides.filter((guide) => cachedIds?.has(guide.id) ?? true);
+    return buildSearchIndex({ ...catalogue, guides });
+  }, [catalogue, cacheEntries]);
 
-  return useMemo(() => searchGuides(query), [searchGuides, query]);
+  return useMemo(() => {
+    const guides = searchIndex ? searchGuides(searchIndex, query) : [];
+    return guides.flatMap((guide) => guideEntriesById.get(guide.id) ?? []);
+  }, [searchIndex, query, guideEntriesById]);
 }

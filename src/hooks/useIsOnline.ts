@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 export function useIsOnline(): boolean {
-  return useStore(useRuntime().stores.connection, (state) => state.isOnline);
+  return useStore(useStores().connection, (state) => state.isOnline);
 }

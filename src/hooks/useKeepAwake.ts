@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useRuntime } from './useRuntime';
+import { useDevice } from './useDevice';
 
 /** Keeps the display on while the screen is focused, rather than while it is mounted. */
 export function useKeepAwake(): void {
-  const { device } = useRuntime();
+  const device = useDevice();
   useFocusEffect(
     useCallback(() => {
       function setKeepAwake(isEnabled: boolean): void {

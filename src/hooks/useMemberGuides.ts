@@ -1,32 +1,57 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Progress } from '../types/api';
+import type { MemberGuidesState } from '../store/memberGuides.store';
+import type { Progress, SavedGuide } from '../types/api';
 import type { MemberGuides } from '../types/pendingChange';
-import { applyChanges } from '../utils/pendingChanges';
-import { useRuntime } from './useRuntime';
+import { applyGuideChanges } from '../utils/pendingChanges';
+import { findGuideRecord } from '../utils/progress';
+import { useCatalogue } from './useCatalogue';
+import { useStores } from './useStores';
 
-interface MemberGuidesView extends MemberGuides {
-  unfinishedRecords: Progress[];
-  hasFinishedGuide: boolean;
-}
+const VISITOR_GUIDES: MemberGuides = { progressRecords: [], savedGuides: [] };
 
 /** Returns the server's records with the pending changes applied. Empty for a visitor. */
-export function useMemberGuides(): MemberGuidesView {
-  const { stores } = useRuntime();
-  const isMember = useStore(stores.session, (state) => state.member !== null);
-  const syncedState = useStore(stores.memberGuides);
-  const changes = useStore(stores.pendingChanges, (state) => state.changes);
+export function useMemberGuides(): MemberGuides {
+  const { session, memberGuides } = useStores();
+  const isMember = useStore(session, (state) => state.member !== null);
+  const state = useStore(memberGuides);
+  return isMember ? applyGuideChanges(state, state.pendingChanges) : VISITOR_GUIDES;
+}
 
-  return useMemo(() => {
-    const { progressRecords, savedGuides } = applyChanges(syncedState, isMember ? changes : []);
-    return {
-      progressRecords,
-      savedGuides,
-      unfinishedRecords: progressRecords.filter((record) => record.state === 'in_progress'),
-      hasFinishedGuide:
-        syncedState.hasFinishedGuide ||
-        progressRecords.some((record) => record.state === 'finished'),
-    };
-  }, [syncedState, isMember, changes]);
+export function useProgress(guideId: string): Progress | undefined {
+  return findGuideRecord(useMemberGuides().progressRecords, guideId);
+}
+
+/** Returns the two lists on Home. A withdrawn guide that belongs in both is only in the first. */
+export function useMemberGuideLists(): {
+  unfinishedRecords: Progress[];
+  savedGuides: SavedGuide[];
+} {
+  const { progressRecords, savedGuides } = useMemberGuides();
+  const { guideEntriesById } = useCatalogue();
+  const unfinishedRecords = progressRecords.filter((record) => record.state === 'in_progress');
+  return {
+    unfinishedRecords,
+    savedGuides: savedGuides.filter(
+      ({ guideId }) =>
+        guideEntriesById.has(guideId) || !findGuideRecord(unfinishedRecords, guideId),
+    ),
+  };
+}
+
+type MemberGuideActions = Pick<
+  MemberGuidesState,
+  | 'openStep'
+  | 'closeStep'
+  | 'moveToStep'
+  | 'finishGuide'
+  | 'removeProgress'
+  | 'saveGuide'
+  | 'unsaveGuide'
+  | 'sendFeedback'
+>;
+
+/** The actions never change, so this does not subscribe to the store. */
+export function useMemberGuideActions(): MemberGuideActions {
+  return useStores().memberGuides.getState();
 }

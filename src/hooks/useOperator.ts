@@ -1,22 +1,25 @@
 import { useEffect, useState } from 'react';
 
+import { reportFailure } from '../services/apiError';
 import { fetchOperator } from '../services/operator.service';
 import type { Operator } from '../types/api';
+import { useDevice } from './useDevice';
 import { useIsOnline } from './useIsOnline';
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 export function useOperator(): Operator | null {
-  const { device, http } = useRuntime();
+  const { http } = useStores();
+  const { logError } = useDevice();
   const isOnline = useIsOnline();
   const [operator, setOperator] = useState<Operator | null>(null);
 
   useEffect(() => {
     if (isOnline) {
       fetchOperator(http).then(setOperator, (error) =>
-        device.logError('Fetching the operator failed', error),
+        reportFailure(logError, 'Fetching the operator', error),
       );
     }
-  }, [device, http, isOnline]);
+  }, [logError, http, isOnline]);
 
   return operator;
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 export function useReconnect(onReconnect: () => void): void {
-  const { connection } = useRuntime().stores;
+  const { connection } = useStores();
   useEffect(
     () =>
       connection.subscribe((state, previousState) => {

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useAppStateListener } from './useAppStateListener';
-import { useRuntime } from './useRuntime';
-import { useSetting } from './useSetting';
+import { useDevice } from './useDevice';
+import { useSettings } from './useSettings';
 
 const START_TIMEOUT_MS = 5_000;
 
@@ -17,8 +17,8 @@ export interface Speech {
 
 /** Speaks `text` on request. Stops when `text` changes, on blur and in the background. */
 export function useSpeech(text: string): Speech {
-  const { device } = useRuntime();
-  const [rate] = useSetting('speechRate');
+  const device = useDevice();
+  const rate = useSettings().speechRate;
   const [status, setStatus] = useState<SpeechStatus>('idle');
   const isSpeaking = status === 'starting' || status === 'speaking';
 

@@ -1,31 +1,35 @@
 import { useState } from 'react';
 
-import { type ErrorCode, getErrorCode } from '../services/http.client';
+import { type Failure, reportFailure } from '../services/apiError';
+import { useDevice } from './useDevice';
 import { useReconnect } from './useReconnect';
 
 interface Submission {
   isPending: boolean;
-  errorCode: ErrorCode | null;
+  failure: Failure | null;
   runSubmission(action: () => Promise<void>): Promise<void>;
-  clearError(): void;
+  clearFailure(): void;
 }
 
-/** Tracks a form's request. An offline error clears by itself on reconnect. */
+/** Tracks a form's request. An `offline` failure is cleared on reconnect. */
 export function useSubmission(): Submission {
+  const { logError } = useDevice();
   const [isPending, setIsPending] = useState(false);
-  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
 
-  useReconnect(() => setErrorCode((code) => (code === 'offline' ? null : code)));
+  useReconnect(() => setFailure((current) => (current?.code === 'offline' ? null : current)));
 
   async function runSubmission(action: () => Promise<void>): Promise<void> {
     if (isPending) {
       return;
     }
     setIsPending(true);
-    setErrorCode(null);
-    await action().catch((error) => setErrorCode(getErrorCode(error)));
+    setFailure(null);
+    await action().catch((error) =>
+      setFailure(reportFailure(logError, 'Submitting a form', error)),
+    );
     setIsPending(false);
   }
 
-  return { isPending, errorCode, runSubmission, clearError: () => setErrorCode(null) };
+  return { isPending, failure, runSubmission, clearFailure: () => setFailure(null) };
 }

@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { runWithPressLock } from '../store/pressLock.store';
-import { useRuntime } from './useRuntime';
+import { usePressGuard } from './usePressLock';
 
 /** Handles Android's system Back while the screen is focused, with double-tap protection. */
 export function useSystemBack(onBack: () => void): void {
-  const { pressLock } = useRuntime().stores;
+  const guardPress = usePressGuard();
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -15,9 +14,9 @@ export function useSystemBack(onBack: () => void): void {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      runWithPressLock(pressLock, onBack);
+      guardPress(onBack);
       return true;
     });
     return () => subscription.remove();
-  }, [pressLock, isFocused, onBack]);
+  }, [guardPress, isFocused, onBack]);
 }

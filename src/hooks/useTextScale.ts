@@ -1,7 +1,8 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import { type TextVariantName, textVariants } from '../theme';
 import { computeFontSize, type TextScale } from '../utils/fontSize';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface TextLayout extends TextScale {
   /** Rows and grids become one column. */
@@ -13,11 +14,7 @@ export interface TextLayout extends TextScale {
 export const TextScaleContext = createContext<TextLayout | null>(null);
 
 export function useTextScale(): TextLayout {
-  const textLayout = useContext(TextScaleContext);
-  if (textLayout === null) {
-    throw new Error('useTextScale must be called inside TextScaleProvider');
-  }
-  return textLayout;
+  return useRequiredContext(TextScaleContext, 'TextScaleContext');
 }
 
 export function useFontSize(variant: TextVariantName): number {

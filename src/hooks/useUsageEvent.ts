@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { recordUsageEvent } from '../store/actions/usageEvents';
 import type { UsageEvent } from '../types/api';
-import { useRuntime } from './useRuntime';
+import { useStores } from './useStores';
 
 /** Records the event on mount, and again if an argument changes. */
 export function useUsageEvent(name: UsageEvent['name'], guideId: string, stepIndex?: number): void {
-  const runtime = useRuntime();
-  useEffect(() => {
-    recordUsageEvent(runtime, { name, guideId, stepIndex });
-  }, [runtime, name, guideId, stepIndex]);
+  const { recordEvent } = useStores().usageEvents.getState();
+  useEffect(
+    () => recordEvent({ name, guideId, stepIndex }),
+    [recordEvent, name, guideId, stepIndex],
+  );
 }

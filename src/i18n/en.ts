@@ -1,9 +1,5 @@
-// The server's /privacy page renders the same file.
-import privacySections from '../../server/pages/privacy_notice.json';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCharacterName, formatCount, formatDate, formatUpcomingTime } from './format';
+import privacySections from './privacyNotice.generated.json';
 
 export const strings = {
   appName: 'Tapalong',
@@ -34,8 +30,9 @@ export const strings = {
     showAllSaved: (count: number) => `See all ${count} saved guides`,
     showAllOrganisations: (count: number) => `See all ${count} organisations`,
     sessionEnded: {
-      revoked: 'You have been signed out. Sign in again to carry on with your guides.',
-      signed_out: 'You have signed out. You can still look at every guide.',
+      revoked:
+        'You have been signed out on this phone. You can sign in again with your mobile number.',
+      signed_out: 'You have signed out. Sign in again when you want to follow a guide.',
       deleted: 'Your account is closed and your details have been deleted.',
     },
   },
@@ -67,12 +64,17 @@ export const strings = {
     emergencyLine: 'In an emergency, call 999.',
   },
   urgentAdvice: {
-    medical: {
+    nhs111: {
+      title: 'If this cannot wait, call NHS 111.',
+      body: 'It is free, day or night. If a life is at risk, call 999.',
+      phoneNumber: '111',
+    },
+    emergency: {
       title: 'If someone is seriously ill or hurt, call 999 now.',
       body: 'Do not wait for a guide.',
       phoneNumber: '999',
     },
-    suicide: {
+    samaritans: {
       title: 'You can talk to Samaritans on 116 123.',
       body: 'It is free, day or night. If your life is in danger, call 999.',
       phoneNumber: '116 123',
@@ -91,6 +93,21 @@ export const strings = {
     start: 'Start',
     resume: (stepIndex: number) => `Resume at step ${stepIndex}`,
     restart: 'Start again',
+    removeProgress: 'Remove from Carry on',
+    progressPrompts: {
+      restart: {
+        title: 'Go back to step 1?',
+        text: 'You will lose your place in this guide.',
+        confirm: 'Yes, start again',
+        cancel: 'No, keep my place',
+      },
+      remove: {
+        title: 'Take this guide off your Carry on list?',
+        text: 'You will lose your place in it.',
+        confirm: 'Yes, remove it',
+        cancel: 'No, keep my place',
+      },
+    },
     save: 'Save',
     unsave: 'Unsave',
     share: 'Share',
@@ -100,10 +117,7 @@ export const strings = {
     allSteps: 'Read all the steps',
     updated: 'This guide was updated',
     updatedHint: 'since you last used it, so it starts again from step 1.',
-    verifiedOn: (isoDate: string) => {
-      const options = { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' } as const;
-      return `We last checked this guide on ${new Date(isoDate).toLocaleDateString('en-GB', options)}.`;
-    },
+    verifiedOn: (isoDate: string) => `We last checked this guide on ${formatDate(isoDate)}.`,
     unverified: 'We have not yet checked this guide on a phone. Your screens may look different.',
     unavailableTitle: 'This guide is no longer available',
     unavailable: 'There may be a newer one. Have a look on the home screen.',
@@ -125,6 +139,14 @@ export const strings = {
     exit: 'Stop for now',
     next: 'Continue',
     finish: 'Finish',
+    guideChanges: {
+      updated: { title: 'This guide was updated', text: 'just now. These are the old steps.' },
+      withdrawn: {
+        title: 'No longer available.',
+        text: 'We have taken this guide down, so these steps may be wrong.',
+      },
+    },
+    openNewVersion: 'Start the new steps',
     passwordWarningTitle: 'Never type passwords here in Tapalong.',
     passwordWarning: 'Only use the real app.',
     imageKind: { screenshot: 'Picture of the screen', illustration: 'Drawing of the screen' },
@@ -188,21 +210,38 @@ export const strings = {
     sendCode: 'Text me a code',
     phoneAssurance: 'We only use your number to sign you in. We will never ring you.',
     codeTitle: 'Enter your code',
-    codeIntroduction: (phoneNumber: string) => `We have sent a text to ${phoneNumber}.`,
+    codeIntroduction: (phoneNumber: string) => `Look out for a text to ${phoneNumber}.`,
+    earlierCode: (phoneNumber: string) =>
+      `If you already have a code for ${phoneNumber}, type it here.`,
+    limitReached: 'We cannot send any more codes just now.',
+    retryTime: (time: Date) => `You can ask again at ${formatUpcomingTime(time)}.`,
     codeLabel: '6-digit code',
     verify: 'Continue',
     codeAssurance: 'You can leave Tapalong to read the text. This screen will wait for you.',
     resend: 'Send a new code',
     resendCountdown: (seconds: number) =>
       `You can ask for a new code in ${formatCount(seconds, 'second')}.`,
-    resent: 'New code sent',
+    resendRequested: 'We have asked for a new code.',
+    noTextTitle: 'No text?',
+    noText:
+      'It can take a minute or two. Check the number above, and that your phone has a signal.',
+    noTextAfterResend:
+      'If nothing comes this time, the fault may be ours. Try again later, or go back and look for “Another way to do it”.',
     changeNumber: 'Change number',
+    invalidNumber: 'Please enter a UK mobile number starting 07',
+    numberFaults: {
+      character: (character: string) =>
+        `This one has ${formatCharacterName(character)}. Use only digits and spaces.`,
+      zeroAfterCountryCode: 'Leave out the 0 after +44.',
+      tooShort: (count: number) => `This one is ${formatCount(count, 'digit')} short.`,
+      tooLong: (count: number) => `This one has ${formatCount(count, 'digit')} too many.`,
+    },
+    invalidCode: 'Please enter the 6 digits from the text.',
+    tooManyAttempts: (seconds: number) =>
+      `Too many tries just now. Please try again in ${formatCount(seconds, 'second')}.`,
     errors: {
-      invalid_phone_number: 'Please enter a UK mobile number starting 07',
-      validation_error: 'Please enter the 6 digits from the text.',
       code_incorrect: 'That code is not right. Check the text and try again.',
       code_expired: 'That code no longer works. Please ask for a new one.',
-      rate_limited: 'We cannot send any more codes just now. Please try again later.',
       sms_unavailable: 'We cannot send texts just now. Please try again in a few minutes.',
     },
   },
@@ -222,10 +261,16 @@ export const strings = {
     signIn: 'Sign in',
     account: 'Your account',
     signOut: 'Sign out',
-    unsentChangesTitle: 'Your latest changes have not reached us yet.',
-    unsentChanges: 'If you sign out now, they will be lost.',
-    cancelSignOut: 'Stay signed in',
-    confirmSignOut: 'Sign out anyway',
+    signOutPrompt: {
+      title: 'Your latest changes have not reached us yet.',
+      text: 'If you sign out now, they will be lost.',
+      confirm: 'Sign out anyway',
+      cancel: 'Stay signed in',
+    },
+    otherPhones: (count: number) =>
+      `You are also signed in on ${formatCount(count, 'other phone')}.`,
+    signOutOtherPhones: 'Sign out other phones',
+    otherPhonesSignedOut: 'Other phones signed out',
     version: (version: string) => `Tapalong version ${version}`,
   },
   privacy: {
@@ -251,6 +296,7 @@ export const strings = {
     confirmationError: 'Please type the word CLOSE to close your account.',
     cancel: 'Keep my account',
     notDeleted: 'Nothing has been deleted.',
-    unconfirmed: 'We could not confirm that your account is closed.',
+    unconfirmed:
+      'We do not know yet whether your account was closed. We will check as soon as we can.',
   },
 };

@@ -4,10 +4,11 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { useDevice } from '../hooks/useDevice';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { useRuntime } from '../hooks/useRuntime';
+import { useSession, useSessionEnd } from '../hooks/useSession';
 import { AllOrganisationsScreen } from '../screens/AllOrganisationsScreen';
 import { AllStepsScreen } from '../screens/AllStepsScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
@@ -27,30 +28,25 @@ import { TopicScreen } from '../screens/TopicScreen';
 import { ZoomScreen } from '../screens/ZoomScreen';
 import { useColors } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
-import { createLinkingOptions, getRestoredNavigationState } from './linking';
+import { createLinkingOptions, getInitialNavigationState } from './linking';
 import { ScreenContainer } from './ScreenContainer';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
-  const runtime = useRuntime();
+  const device = useDevice();
+  const { signInAttempt } = useSession();
   const { background } = useColors();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  const linking = useMemo(() => createLinkingOptions(runtime.device), [runtime]);
-  const [initialState] = useState(() => getRestoredNavigationState(runtime));
+  const [linking] = useState(() => createLinkingOptions(device.config.linkOrigin));
+  const [initialState] = useState(() =>
+    getInitialNavigationState(device.getLaunchUrl(), signInAttempt),
+  );
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
 
-  // However a session ends, Home explains it.
-  useEffect(
-    () =>
-      runtime.stores.session.subscribe(({ member }, previousState) => {
-        if (member === null && previousState.member !== null && navigationRef.isReady()) {
-          navigationRef.reset({ routes: [{ name: 'Home' }] });
-        }
-      }),
-    [runtime, navigationRef],
-  );
+  // Home shows why the session ended.
+  useSessionEnd(() => navigationRef.reset({ routes: [{ name: 'Home' }] }));
 
   return (
     <NavigationContainer

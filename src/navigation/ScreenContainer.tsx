@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../hooks/useRuntime';
-import { restartPressLock } from '../store/pressLock.store';
+import { useIsPressLocked, usePressGuard } from '../hooks/usePressLock';
 
 /**
  * Hides a covered screen from screen readers, and absorbs touches during the press lock so that
@@ -12,15 +10,15 @@ import { restartPressLock } from '../store/pressLock.store';
  */
 export function ScreenContainer({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
-  const { pressLock } = useRuntime().stores;
-  const isLocked = useStore(pressLock, (state) => state.isLocked);
+  const guardPress = usePressGuard();
+  const isLocked = useIsPressLocked();
   return (
     <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
       {children}
       {isLocked && (
         <View
           collapsable={false}
-          onTouchStart={() => restartPressLock(pressLock)}
+          onTouchStart={() => guardPress()}
           style={StyleSheet.absoluteFill}
         />
       )}

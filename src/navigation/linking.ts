@@ -1,36 +1,46 @@
 import type { InitialState, LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
-import type { DeviceServices } from '../services/device/types';
-import type { AppRuntime } from '../store/runtime';
 import type { RootStackParamList } from '../types/navigation';
+import type { SignInAttempt } from '../types/session';
+import { parseGuideSlug } from '../utils/guideLink';
 
-export function createLinkingOptions(device: DeviceServices): LinkingOptions<RootStackParamList> {
+function buildGuideRoutes(slug: string | undefined): InitialState['routes'] {
+  return [{ name: 'Home' }, ...(slug ? [{ name: 'GuideOverview', params: { slug } }] : [])];
+}
+
+/** Handles the links that arrive while the app is running. */
+export function createLinkingOptions(linkOrigin: string): LinkingOptions<RootStackParamList> {
   return {
-    prefixes: [device.config.linkOrigin, 'tapalong://'],
-    config: { initialRouteName: 'Home', screens: { Home: '', GuideOverview: 'g/:slug' } },
-    // The default gives up after 150 ms, which a slow phone can exceed.
-    getInitialURL: () => device.getLaunchUrl(),
+    prefixes: [linkOrigin, 'tapalong://'],
+    config: { screens: { Home: '', GuideOverview: 'g/:slug' } },
+    // getInitialNavigationState handles the launch URL, which the default drops after 150 ms.
+    getInitialURL: () => null,
+    subscribe(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        listener(url.toLowerCase()),
+      );
+      return () => subscription.remove();
+    },
+    getStateFromPath: (path) => ({ routes: buildGuideRoutes(parseGuideSlug(path)) }),
     // Without an action the stack is reset, so the overview never opens on top of a step or modal.
     getActionFromState: () => undefined,
   };
 }
 
-/** Reopens the code form if the app was killed during sign-in, unless another link launched it. */
-export function getRestoredNavigationState({
-  device,
-  stores,
-}: AppRuntime): InitialState | undefined {
-  const { signInAttempt } = stores.session.getState();
-  if (signInAttempt === null) {
-    return undefined;
+/** Restores the code form of `signInAttempt`, unless `launchUrl` names another guide. */
+export function getInitialNavigationState(
+  launchUrl: string | null,
+  signInAttempt: SignInAttempt | null,
+): InitialState {
+  const linkedSlug = parseGuideSlug(launchUrl ?? '');
+  if (signInAttempt) {
+    const { intent } = signInAttempt;
+    if (linkedSlug === undefined || linkedSlug === intent?.slug) {
+      return {
+        routes: [...buildGuideRoutes(intent?.slug), { name: 'SignIn', params: { intent } }],
+      };
+    }
   }
-  const { intent } = signInAttempt;
-  const linkedSlug = device.getLaunchUrl()?.match(/\/g\/([\w-]+)/)?.[1];
-  if (linkedSlug !== undefined && linkedSlug !== intent?.guide.slug) {
-    return undefined;
-  }
-  const overviewRoutes = intent
-    ? [{ name: 'GuideOverview', params: { slug: intent.guide.slug } }]
-    : [];
-  return { routes: [{ name: 'Home' }, ...overviewRoutes, { name: 'SignIn', params: { intent } }] };
+  return { routes: buildGuideRoutes(linkedSlug) };
 }

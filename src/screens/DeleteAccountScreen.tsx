@@ -8,54 +8,57 @@ import { ScreenTitle } from '../components/common/ScreenTitle';
 import { getErrorStatus } from '../components/common/StatusView';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { TextField } from '../components/common/TextField';
-import { useRuntime } from '../hooks/useRuntime';
+import { useAccount } from '../hooks/useAccount';
 import { useSession } from '../hooks/useSession';
 import { useSubmission } from '../hooks/useSubmission';
 import { strings } from '../i18n/en';
-import type { ErrorCode } from '../services/http.client';
-import { deleteMember } from '../store/actions/endSession';
 import type { ScreenProps } from '../types/navigation';
-
-function getErrorMessage(errorCode: ErrorCode, isDeletionUnconfirmed: boolean): string {
-  const { confirmationError, unconfirmed, notDeleted } = strings.deleteAccount;
-  if (errorCode === 'validation_error') {
-    return confirmationError;
-  }
-  return `${getErrorStatus(errorCode).message} ${isDeletionUnconfirmed ? unconfirmed : notDeleted}`;
-}
+import { removeBlankCharacters } from '../utils/text';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
-  const runtime = useRuntime();
+  const copy = strings.deleteAccount;
   const { isDeletionUnconfirmed } = useSession();
+  const { deleteMember } = useAccount();
+  const { isPending, failure, runSubmission } = useSubmission();
   const [confirmation, setConfirmation] = useState('');
-  const { isPending, errorCode, runSubmission } = useSubmission();
+  const [isInvalid, setIsInvalid] = useState(false);
+  const outcome = isDeletionUnconfirmed ? copy.unconfirmed : copy.notDeleted;
+  const failureMessage = failure && `${getErrorStatus(failure.code).message} ${outcome}`;
+
+  function submitDeletion(): void {
+    const isConfirmed = removeBlankCharacters(confirmation).toUpperCase() === copy.confirmationWord;
+    setIsInvalid(!isConfirmed);
+    if (isConfirmed) {
+      void runSubmission(deleteMember);
+    }
+  }
 
   return (
     <ScreenLayout>
-      <ScreenTitle title={strings.deleteAccount.title} />
-      <ScaledText>{strings.deleteAccount.introduction}</ScaledText>
-      <SurfacePanel title={strings.deleteAccount.dataHeading}>
-        {strings.deleteAccount.dataItems.map((item) => (
+      <ScreenTitle title={copy.title} />
+      <ScaledText>{copy.introduction}</ScaledText>
+      <SurfacePanel title={copy.dataHeading}>
+        {copy.dataItems.map((item) => (
           <IconText key={item} icon="trash-outline" text={item} />
         ))}
       </SurfacePanel>
       <TextField
-        label={strings.deleteAccount.confirmationLabel}
+        label={copy.confirmationLabel}
         value={confirmation}
         onChangeText={setConfirmation}
-        errorMessage={errorCode && getErrorMessage(errorCode, isDeletionUnconfirmed)}
+        errorMessage={isInvalid ? copy.confirmationError : failureMessage}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <ActionButton
         variant="danger"
-        label={strings.deleteAccount.title}
+        label={copy.title}
         isBusy={isPending}
-        onPress={() => runSubmission(() => deleteMember(runtime, confirmation))}
+        onPress={submitDeletion}
       />
       <ActionButton
         variant="primary"
-        label={strings.deleteAccount.cancel}
+        label={copy.cancel}
         disabled={isPending}
         onPress={navigation.goBack}
       />

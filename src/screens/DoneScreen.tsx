@@ -7,12 +7,18 @@ import { ScreenTitle } from '../components/common/ScreenTitle';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { CompletionBadge } from '../components/guide/CompletionBadge';
 import { FeedbackPanel } from '../components/guide/FeedbackPanel';
+import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
 import { SaveAndShareButtons } from '../components/guide/SaveAndShareButtons';
+import { useGuide } from '../hooks/useGuide';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
 
 export function DoneScreen({ navigation, route }: ScreenProps<'Done'>): ReactNode {
-  const { guide } = route.params;
+  const request = useGuide(route.params.slug);
+  const { guide } = request;
+  if (guide === undefined) {
+    return <GuideStatusLayout {...request} />;
+  }
   const homeButton = (
     <ActionButton
       variant="primary"
@@ -30,7 +36,11 @@ export function DoneScreen({ navigation, route }: ScreenProps<'Done'>): ReactNod
       <SurfacePanel>
         <ScaledText>{guide.completionText}</ScaledText>
       </SurfacePanel>
-      <SaveAndShareButtons guide={guide} saveLabel={strings.done.save} />
+      <SaveAndShareButtons
+        guide={guide}
+        organisation={guide.organisation}
+        saveLabel={strings.done.save}
+      />
       <FeedbackPanel guideId={guide.id} />
     </ScreenLayout>
   );

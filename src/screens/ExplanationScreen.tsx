@@ -8,6 +8,7 @@ import { SurfacePanel } from '../components/common/SurfacePanel';
 import { SpeechButton } from '../components/step/SpeechButton';
 import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useExplanation } from '../hooks/useExplanation';
+import { useRouteStep } from '../hooks/useRouteStep';
 import { useSpeech } from '../hooks/useSpeech';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { useUsageEvent } from '../hooks/useUsageEvent';
@@ -15,9 +16,9 @@ import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
 
 export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanation'>): ReactNode {
-  const { step, guideVersion } = route.params;
+  const { guide, step } = useRouteStep(route.params);
   const { title, mismatch, mismatchAdvice, close } = strings.explanation;
-  const explanation = useExplanation(step, guideVersion);
+  const explanation = useExplanation(step, guide.version);
   const [isMismatchReported, setIsMismatchReported] = useState(false);
   const explanationParagraphs = explanation === null ? [] : [explanation];
   const paragraphs = isMismatchReported ? mismatchAdvice : explanationParagraphs;

@@ -19,8 +19,7 @@ export function GuideOverviewScreen({ route }: ScreenProps<'GuideOverview'>): Re
     return <GuideOverview guide={request.guide} organisation={request.guide.organisation} />;
   }
   // The catalogue has everything that the overview shows, so it does not wait for the steps.
-  if (catalogueEntry && request.errorCode !== 'guide_not_found') {
-    const status = request.errorCode && getErrorStatus(request.errorCode);
+  if (catalogueEntry && !request.isUnavailable) { const status = request.failure && getErrorStatus(request.failure.code);
     const errorNotice = status && (
       <NoticeBanner isWarning isAnnounced icon={status.icon} text={status.message}>
         <ActionButton icon="refresh" label={strings.common.retry} onPress={request.retryLoad} />

@@ -26,15 +26,15 @@ const EMPTY_STATUS: Status = {
 
 function HomeContent(): ReactNode {
   const { topics } = useCatalogue();
-  const { isLoaded, errorCode, retryLoad } = useCatalogueStatus();
+  const { isLoaded, failure, retryLoad } = useCatalogueStatus();
   if (topics.length > 0) {
     return <HomeSections />;
   }
-  if (!isLoaded && errorCode === null) {
+  if (!isLoaded && failure === null) {
     return <LoadingView />;
   }
   return (
-    <StatusView {...(errorCode ? getErrorStatus(errorCode) : EMPTY_STATUS)}>
+    <StatusView {...(failure ? getErrorStatus(failure.code) : EMPTY_STATUS)}>
       <RetryButton onPress={retryLoad} />
     </StatusView>
   );

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { InProgressCard } from '../components/guide/MemberGuideCards';
+import { RemovableInProgressCard } from '../components/guide/MemberGuideCards';
 import { MemberGuideList } from '../components/guide/MemberGuideList';
-import { useMemberGuides } from '../hooks/useMemberGuides';
+import { useMemberGuideLists } from '../hooks/useMemberGuides';
 import { strings } from '../i18n/en';
 
 export function InProgressGuidesScreen(): ReactNode {
-  const { unfinishedRecords } = useMemberGuides();
+  const { unfinishedRecords } = useMemberGuideLists();
   return (
     <MemberGuideList
       title={strings.home.inProgress}
       records={unfinishedRecords}
-      CardComponent={InProgressCard}
+      CardComponent={RemovableInProgressCard}
     />
   );
 }

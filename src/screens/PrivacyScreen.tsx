@@ -5,12 +5,12 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScreenTitle } from '../components/common/ScreenTitle';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { StatisticsSwitch } from '../components/settings/StatisticsSwitch';
+import { useDevice } from '../hooks/useDevice';
 import { useOperator } from '../hooks/useOperator';
-import { useRuntime } from '../hooks/useRuntime';
 import { strings } from '../i18n/en';
 
 export function PrivacyScreen(): ReactNode {
-  const { linkOrigin } = useRuntime().device.config;
+  const { linkOrigin } = useDevice().config;
   const operator = useOperator();
   return (
     <ScreenLayout>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { SavedGuideCard } from '../components/guide/MemberGuideCards';
 import { MemberGuideList } from '../components/guide/MemberGuideList';
-import { useMemberGuides } from '../hooks/useMemberGuides';
+import { useMemberGuideLists } from '../hooks/useMemberGuides';
 import { strings } from '../i18n/en';
 
 export function SavedGuidesScreen(): ReactNode {
-  const { savedGuides } = useMemberGuides();
+  const { savedGuides } = useMemberGuideLists();
   return (
     <MemberGuideList
       title={strings.home.saved}

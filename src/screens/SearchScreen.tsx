@@ -17,8 +17,8 @@ import { useAsk } from '../hooks/useAsk';
 import { useGuideSearch } from '../hooks/useGuideSearch';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { strings } from '../i18n/en';
-import { containsCardNumber } from '../utils/cardNumber';
-import { findUrgentAdvice } from '../utils/urgentAdvice';
+import { findSensitiveInput } from '../utils/search/sensitiveInput';
+import { findUrgentAdvice } from '../utils/search/urgentAdvice';
 
 const MAX_QUERY_LENGTH = 300;
 const LENGTH_WARNING_THRESHOLD = 50;
@@ -27,11 +27,11 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const isOnline = useIsOnline();
   const keywordMatches = useGuideSearch(query);
-  const { isPending, suggestions, errorCode, submitQuery, clearSuggestions } = useAsk();
+  const { isPending, suggestions, failure, submitQuery, clearSuggestions } = useAsk();
   const isQueryEmpty = query.trim() === '';
-  const hasCardNumber = containsCardNumber(query) || errorCode === 'card_number_detected';
-  const isOffline = !isOnline || errorCode === 'offline';
-  const urgentAdviceKinds = findUrgentAdvice(query);
+  const hasCardNumber = findSensitiveInput(query) !== null;
+  const isOffline = !isOnline || failure?.code === 'offline';
+  const urgentAdviceKinds = [findUrgentAdvice(query) ?? []].flat();
   const remainingLength = MAX_QUERY_LENGTH - query.length;
 
   function changeQuery(text: string): void {
@@ -42,7 +42,7 @@ export function SearchScreen(): ReactNode {
   function askQuery(text: string): void {
     setQuery(text);
     Keyboard.dismiss();
-    if (isOnline && text.trim() !== '') {
+    if (isOnline && text.trim() !== '' && findSensitiveInput(text) === null) {
       void submitQuery(text);
     }
   }
@@ -91,7 +91,7 @@ export function SearchScreen(): ReactNode {
       {isOffline && (
         <NoticeBanner isAnnounced icon="cloud-offline-outline" text={strings.common.offline} />
       )}
-      {errorCode && !isOffline && !hasCardNumber && (
+      {failure && !isOffline && !hasCardNumber && (
         <ErrorMessage message={strings.search.askFailed} />
       )}
       {isQueryEmpty && (

@@ -1,31 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../components/common/ActionButton';
-import { IconText } from '../components/common/IconText';
 import { NavigationCard } from '../components/common/NavigationCard';
 import { ScaledText } from '../components/common/ScaledText';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScreenTitle } from '../components/common/ScreenTitle';
 import { SurfacePanel } from '../components/common/SurfacePanel';
+import { AccountPanel } from '../components/settings/AccountPanel';
 import { OptionChips } from '../components/settings/OptionChips';
-import { SignOutControl } from '../components/settings/SignOutControl';
 import { StatisticsSwitch } from '../components/settings/StatisticsSwitch';
-import { SignInButton } from '../components/signIn/SignInButton';
 import { SpeechButton } from '../components/step/SpeechButton';
 import { SpeechStatus } from '../components/step/SpeechStatus';
-import { useRuntime } from '../hooks/useRuntime';
-import { useSession } from '../hooks/useSession';
-import { useSetting } from '../hooks/useSetting';
+import { useDevice } from '../hooks/useDevice';
+import { useSettings } from '../hooks/useSettings';
 import { useSpeech } from '../hooks/useSpeech';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
-import { formatUkMobile } from '../utils/phoneNumber';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { appVersion } = useRuntime().device.config;
-  const { member } = useSession();
-  const [textBoost, setTextBoost] = useSetting('textBoost');
-  const [speechRate, setSpeechRate] = useSetting('speechRate');
+  const { appVersion } = useDevice().config;
+  const { textBoost, speechRate, changeAccountSettings } = useSettings();
   const speech = useSpeech(strings.settings.speechSample);
 
   return (
@@ -37,7 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           values={['off', 'large', 'xlarge']}
           labels={strings.settings.textBoost}
           selectedValue={textBoost}
-          onSelect={setTextBoost}
+          onSelect={(value) => changeAccountSettings({ textBoost: value })}
         />
         <ScaledText variant="instruction">{strings.settings.textSample}</ScaledText>
       </SurfacePanel>
@@ -47,7 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           values={['slow', 'normal']}
           labels={strings.settings.speechRate}
           selectedValue={speechRate}
-          onSelect={setSpeechRate}
+          onSelect={(value) => changeAccountSettings({ speechRate: value })}
         />
         <SpeechButton speech={speech} startLabel={strings.settings.playSample} />
         <SpeechStatus speech={speech} />
@@ -57,19 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         title={strings.privacy.title}
         onPress={() => navigation.navigate('Privacy')}
       />
-      {member === null ? (
-        <SignInButton />
-      ) : (
-        <SurfacePanel title={strings.settings.account}>
-          <IconText icon="phone-portrait-outline" text={formatUkMobile(member.phoneE164)} />
-          <SignOutControl />
-          <ActionButton
-            variant="danger"
-            label={strings.deleteAccount.title}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </SurfacePanel>
-      )}
+      <AccountPanel />
       <ScaledText variant="caption" color="mutedText" isCentred>
         {strings.settings.version(appVersion)}
       </ScaledText>

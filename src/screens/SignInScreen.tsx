@@ -3,36 +3,36 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { showConfirmation } from '../components/common/ConfirmationToast';
 import { CodeForm } from '../components/signIn/CodeForm';
 import { PhoneNumberForm } from '../components/signIn/PhoneNumberForm';
-import { useRuntime } from '../hooks/useRuntime';
+import { useGuideEntry } from '../hooks/useGuide';
+import { useMemberGuideActions } from '../hooks/useMemberGuides';
 import { useSession } from '../hooks/useSession';
 import { strings } from '../i18n/en';
-import { saveGuide } from '../store/actions/memberGuides';
-import { clearSignInAttempt } from '../store/actions/signIn';
 import type { ScreenProps } from '../types/navigation';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const { intent } = route.params;
-  const runtime = useRuntime();
-  const { signInAttempt } = useSession();
+  const { signInAttempt, clearSignInAttempt } = useSession();
+  const { saveGuide } = useMemberGuideActions();
+  const guideEntry = useGuideEntry(intent?.slug ?? '');
   // Held here so that "Change number" returns to the number as it was typed.
   const [phoneInput, setPhoneInput] = useState('');
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => clearSignInAttempt(runtime)),
-    [navigation, runtime],
+    () => navigation.addListener('beforeRemove', clearSignInAttempt),
+    [navigation, clearSignInAttempt],
   );
 
   function completeIntent(): void {
-    if (intent?.action === 'save') {
-      saveGuide(runtime, intent.guide);
+    if (intent?.action === 'save' && guideEntry) {
+      saveGuide(guideEntry);
       showConfirmation(strings.overview.saved);
     }
-    // The person may have pressed Back while the code was being checked.
+    // Back may have been pressed during the verification request.
     if (!navigation.isFocused()) {
       return;
     }
     if (intent?.action === 'start') {
-      navigation.replace('Step', { slug: intent.guide.slug });
+      navigation.replace('Step', { slug: intent.slug });
     } else {
       navigation.goBack();
     }

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
+import { GuideChangeNotice } from '../components/step/GuideChangeNotice';
 import { GuideStepper } from '../components/step/GuideStepper';
-import { usePinnedGuide } from '../hooks/useGuide';
+import { useGuide, usePinnedGuide } from '../hooks/useGuide';
 import type { ScreenProps } from '../types/navigation';
 
 export function StepScreen({ route }: ScreenProps<'Step'>): ReactNode {
-  const { slug, shouldRestart = false } = route.params;
-  const request = usePinnedGuide(slug);
-  if (request.guide === undefined) {
+  const request = useGuide(route.params.slug);
+  // Steps must not change while they are being followed, so a later change only adds a notice.
+  const guide = usePinnedGuide(request);
+  if (guide === undefined) {
     return <GuideStatusLayout {...request} />;
   }
-  return <GuideStepper guide={request.guide} shouldRestart={shouldRestart} />;
+  const hasNewVersion = request.guide !== undefined && request.guide.version !== guide.version;
+  const changeNotice = (hasNewVersion || request.isUnavailable) && (
+    <GuideChangeNotice slug={guide.slug} change={hasNewVersion ? 'updated' : 'withdrawn'} />
+  );
+  return <GuideStepper key={guide.version} guide={guide} changeNotice={changeNotice} />;
 }

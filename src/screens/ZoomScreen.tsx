@@ -10,6 +10,7 @@ import { HighlightOverlay } from '../components/step/HighlightOverlay';
 import { ZoomControls } from '../components/step/ZoomControls';
 import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
 import { useImageUri } from '../hooks/useImageUri';
+import { useRouteStep } from '../hooks/useRouteStep';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { useZoom } from '../hooks/useZoom';
 import { strings } from '../i18n/en';
@@ -19,7 +20,9 @@ import type { ScreenProps } from '../types/navigation';
 import { computeZoomBounds } from '../utils/zoomTransform';
 
 export function ZoomScreen({ navigation, route }: ScreenProps<'Zoom'>): ReactNode {
-  const { imageUrl, imageAlt, imageWidth, imageHeight, highlight } = route.params.step;
+  const { imageUrl, imageAlt, imageWidth, imageHeight, highlight } = useRouteStep(
+    route.params,
+  ).step;
   const uri = useImageUri(imageUrl);
   const imageRef = useAccessibilityFocus();
   const [viewport, setViewport] = useState<Size>(useWindowDimensions());

@@ -1,38 +1,63 @@
-import type { Member, Schemas, Settings } from '../types/api';
-import type { HttpClient } from './http.client';
+import * as v from 'valibot';
 
-/** Resolves to the number of seconds before another code may be requested. */
+import type { Member, Schemas } from '../types/api';
+import { memberSchema } from '../types/apiSchemas';
+import type { SignInAttempt } from '../types/session';
+import { isApiError } from './apiError';
+import { expectBody, expectNoBody, type HttpClient } from './http.client';
+
+/** Also resolves for a 429, because a code that was sent earlier can still be verified. */
 export async function postCodeRequest(
   http: HttpClient,
   data: Schemas['PhoneNumberRequest'],
-): Promise<number> {
-  const response = await http<Schemas['ResendCooldown']>({
-    method: 'POST',
-    url: '/auth/code',
-    data,
-  });
-  return response.data.resendAfterSeconds;
+): Promise<Pick<SignInAttempt, 'resendAfterSeconds' | 'isRateLimited'>> {
+  const responseSchema = expectBody(v.object({ resendAfterSeconds: v.number() }), 202);
+  try {
+    const body = await http({ method: 'POST', url: '/auth/code', data }, responseSchema);
+    return { ...body, isRateLimited: false };
+  } catch (error) {
+    if (!isApiError(error, 'resend_cooldown_active', 'rate_limited')) {
+      throw error;
+    }
+    return {
+      resendAfterSeconds: error.retryAfterSeconds,
+      isRateLimited: error.code === 'rate_limited',
+    };
+  }
 }
 
-export async function postVerification(
+export function postVerification(
   http: HttpClient,
   data: Schemas['VerificationRequest'],
 ): Promise<Schemas['Session']> {
-  return (await http<Schemas['Session']>({ method: 'POST', url: '/auth/verify', data })).data;
+  const responseSchema = expectBody(v.object({ token: v.string(), member: memberSchema }));
+  return http({ method: 'POST', url: '/auth/verify', data }, responseSchema);
 }
 
+/** Also resolves if the token is already invalid. */
 export async function postLogout(http: HttpClient): Promise<void> {
-  await http({ method: 'POST', url: '/auth/logout' });
+  try {
+    await http({ method: 'POST', url: '/auth/logout' }, expectNoBody());
+  } catch (error) {
+    if (!isApiError(error, 'not_authenticated')) {
+      throw error;
+    }
+  }
 }
 
-export async function fetchAccount(http: HttpClient): Promise<Member> {
-  return (await http<Member>({ url: '/account' })).data;
+export async function postLogoutOthers(http: HttpClient): Promise<void> {
+  await http({ method: 'POST', url: '/auth/logout-others' }, expectNoBody());
 }
 
-export async function patchAccount(http: HttpClient, data: Partial<Settings>): Promise<void> {
-  await http({ method: 'PATCH', url: '/account', data });
+export function fetchAccount(http: HttpClient): Promise<Member> {
+  return http({ url: '/account' }, expectBody(memberSchema));
+}
+
+export async function fetchIsAccountOpen(http: HttpClient, memberId: string): Promise<boolean> {
+  const config = { method: 'POST', url: '/account/status', data: { memberId } };
+  return (await http(config, expectBody(v.object({ isOpen: v.boolean() })))).isOpen;
 }
 
 export async function deleteAccount(http: HttpClient): Promise<void> {
-  await http({ method: 'DELETE', url: '/account' });
+  await http({ method: 'DELETE', url: '/account' }, expectNoBody());
 }

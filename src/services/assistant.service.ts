@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import type { GuideSuggestion, Schemas } from '../types/api';
-import type { HttpClient } from './http.client';
+import { suggestionSchema } from '../types/apiSchemas';
+import { expectBody, type HttpClient } from './http.client';
 
 const EXPLANATION_TIMEOUT_MS = 2_000;
 
@@ -7,8 +10,8 @@ export async function fetchSuggestions(
   http: HttpClient,
   data: Schemas['QueryRequest'],
 ): Promise<GuideSuggestion[]> {
-  const response = await http<Schemas['SuggestionList']>({ method: 'POST', url: '/ask', data });
-  return response.data.suggestions;
+  const responseSchema = expectBody(v.object({ suggestions: v.array(suggestionSchema) }));
+  return (await http({ method: 'POST', url: '/ask', data }, responseSchema)).suggestions;
 }
 
 export async function fetchExplanation(
@@ -16,5 +19,5 @@ export async function fetchExplanation(
   data: Schemas['StepReferenceRequest'],
 ): Promise<string | null> {
   const config = { method: 'POST', url: '/explain', data, timeout: EXPLANATION_TIMEOUT_MS };
-  return (await http<Schemas['Explanation']>(config)).data.text;
+  return (await http(config, expectBody(v.object({ text: v.nullable(v.string()) })))).text;
 }

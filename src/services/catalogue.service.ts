@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import type { Catalogue, Guide } from '../types/api';
-import type { HttpClient } from './http.client';
+import { catalogueSchema, guideSchema } from '../types/apiSchemas';
+import { expectNoBody, type HttpClient } from './http.client';
 
 export interface TaggedDocument<Body> {
   body: Body;
@@ -7,26 +10,29 @@ export interface TaggedDocument<Body> {
 }
 
 /** Resolves to null if the document still has `etag`. */
-async function fetchIfChanged<Body>(
+function fetchIfChanged<Body>(
   http: HttpClient,
   url: string,
   etag: string,
+  bodySchema: v.GenericSchema<unknown, Body>,
 ): Promise<TaggedDocument<Body> | null> {
-  const response = await http<Body>({
-    url,
-    headers: etag ? { 'If-None-Match': etag } : {},
-    validateStatus: (status) => status === 200 || status === 304,
-  });
-  return response.status === 304
-    ? null
-    : { body: response.data, etag: response.headers.etag ?? '' };
+  const documentSchema = v.pipe(
+    v.object({
+      status: v.literal(200),
+      data: bodySchema,
+      headers: v.object({ etag: v.optional(v.string(), '') }),
+    }),
+    v.transform(({ data, headers }) => ({ body: data, etag: headers.etag })),
+  );
+  const headers = etag ? { 'If-None-Match': etag } : {};
+  return http({ url, headers }, v.union([expectNoBody(304), documentSchema]));
 }
 
 export function fetchCatalogue(
   http: HttpClient,
   etag: string,
 ): Promise<TaggedDocument<Catalogue> | null> {
-  return fetchIfChanged(http, '/catalogue', etag);
+  return fetchIfChanged(http, '/catalogue', etag, catalogueSchema);
 }
 
 export function fetchGuide(
@@ -34,5 +40,5 @@ export function fetchGuide(
   slug: string,
   etag: string,
 ): Promise<TaggedDocument<Guide> | null> {
-  return fetchIfChanged(http, `/guides/${encodeURIComponent(slug)}`, etag);
+  return fetchIfChanged(http, `/guides/${encodeURIComponent(slug)}`, etag, guideSchema);
 }

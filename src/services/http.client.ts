@@ -1,55 +1,70 @@
-import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import * as v from 'valibot';
 
-import type { Schemas } from '../types/api';
+import { errorBodySchema } from '../types/apiSchemas';
 import { runWithTimeout } from '../utils/timeout';
+import { ApiError } from './apiError';
 import type { DeviceServices } from './device/types';
 
 const REQUEST_TIMEOUT_MS = 8_000;
 
-/** `offline` is any request without a response: Android cannot tell a timeout from the rest. */
-export type ErrorCode = Schemas['Error']['code'] | 'offline';
+/** Validates a response's status and body, and converts it to the request's result. */
+export type ResponseSchema<Result> = v.GenericSchema<unknown, Result>;
 
-export class ApiError extends Error {
-  constructor(
-    readonly code: ErrorCode,
-    readonly retryAfterSeconds = 0,
-  ) {
-    super(`API request failed with code ${code}`);
-  }
+/** Rejects with an ApiError unless the response matches `responseSchema`. */
+export type HttpClient = <Result>(
+  config: AxiosRequestConfig,
+  responseSchema: ResponseSchema<Result>,
+) => Promise<Result>;
+
+export function expectBody<Body>(
+  bodySchema: v.GenericSchema<unknown, Body>,
+  status = 200,
+): ResponseSchema<Body> {
+  return v.pipe(
+    v.object({ status: v.literal(status), data: v.unknown() }),
+    v.transform((response) => response.data),
+    bodySchema,
+  );
 }
 
-export function getErrorCode(error: unknown): ErrorCode {
-  return error instanceof ApiError ? error.code : 'server_error';
+export function expectNoBody(status = 204): ResponseSchema<null> {
+  return v.pipe(
+    v.object({ status: v.literal(status) }),
+    v.transform(() => null),
+  );
 }
 
-/** True if sending the same request again cannot succeed. */
-export function isPermanentRejection(error: unknown): boolean {
-  return ['validation_error', 'guide_not_found', 'not_found'].includes(getErrorCode(error));
-}
+/** `onApiResponse` is called for each successful response. */
+export function createHttpClient(device: DeviceServices, onApiResponse: () => void): HttpClient {
+  const client = create({
+    baseURL: device.config.apiOrigin,
+    adapter: device.httpAdapter,
+    validateStatus: () => true,
+  });
 
-/** Rejects with an ApiError. */
-export type HttpClient = <Body>(config: AxiosRequestConfig) => Promise<AxiosResponse<Body>>;
+  return async ({ timeout = REQUEST_TIMEOUT_MS, ...config }, responseSchema) => {
+    // A signal rather than axios's `timeout`, which on iOS may limit idle time only.
+    const response = await runWithTimeout(timeout, (signal) =>
+      client.request({ ...config, signal }),
+    ).catch((error: unknown) => {
+      throw isAxiosError(error) ? new ApiError('offline') : error;
+    });
 
-function convertToApiError(error: unknown): ApiError {
-  if (!isAxiosError<Schemas['Error'] | undefined>(error) || !error.response) {
-    return new ApiError('offline');
-  }
-  const { data, headers } = error.response;
-  return new ApiError(data?.code ?? 'server_error', Number(headers['retry-after'] ?? 0));
-}
-
-export function createHttpClient(device: DeviceServices): HttpClient {
-  const client = create({ baseURL: device.config.apiOrigin, adapter: device.httpAdapter });
-  return async ({ timeout = REQUEST_TIMEOUT_MS, ...config }) => {
-    try {
-      // A signal rather than axios's `timeout`, which on iOS may limit idle time only.
-      return await runWithTimeout(timeout, (signal) => client.request({ ...config, signal }));
-    } catch (error) {
-      throw convertToApiError(error);
+    const result = v.safeParse(responseSchema, response);
+    if (result.success) {
+      onApiResponse();
+      return result.output;
     }
+    const errorBody = v.safeParse(errorBodySchema, response.data);
+    if (response.status >= 400 && errorBody.success) {
+      throw new ApiError(errorBody.output.code, Number(response.headers['retry-after'] ?? 0));
+    }
+    throw new ApiError('offline');
   };
 }
 
 export function authorizeClient(http: HttpClient, token: string): HttpClient {
-  return (config) => http({ ...config, headers: { Authorization: `Bearer ${token}` } });
+  return (config, responseSchema) =>
+    http({ ...config, headers: { Authorization: `Bearer ${token}` } }, responseSchema);
 }

@@ -1,6 +1,11 @@
-import type { Operator } from '../types/api';
-import type { HttpClient } from './http.client';
+import * as v from 'valibot';
 
-export async function fetchOperator(http: HttpClient): Promise<Operator> {
-  return (await http<Operator>({ url: '/operator' })).data;
+import type { Operator } from '../types/api';
+import { expectBody, type HttpClient } from './http.client';
+
+export function fetchOperator(http: HttpClient): Promise<Operator> {
+  return http(
+    { url: '/operator' },
+    expectBody(v.object({ name: v.string(), contact: v.string() })),
+  );
 }

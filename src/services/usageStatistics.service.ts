@@ -1,6 +1,6 @@
 import type { UsageEvent } from '../types/api';
-import type { HttpClient } from './http.client';
+import { expectNoBody, type HttpClient } from './http.client';
 
 export async function postUsageEvent(http: HttpClient, data: UsageEvent): Promise<void> {
-  await http({ method: 'POST', url: '/events', data });
+  await http({ method: 'POST', url: '/events', data }, expectNoBody());
 }

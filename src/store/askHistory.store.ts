@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
-import type { DeviceServices } from '../services/device/types';
-import { createPersistedStore, type PersistedStore } from './persistence';
+import { isQueryStorable } from '../utils/queryHistory';
+import { migrateAskHistoryToVersion2 } from './migrations';
+import { createPersistedStore, type PersistedStore, type StorageDependencies } from './persistence';
+
+const MAX_HISTORY_LENGTH = 5;
 
 const schema = v.object({
   /** Newest first. */
@@ -10,9 +13,26 @@ const schema = v.object({
   ),
 });
 
-export type AskHistoryState = v.InferOutput<typeof schema>;
+export interface AskHistoryState extends v.InferOutput<typeof schema> {
+  addQuery(text: string, resultGuideIds: string[]): void;
+  clearQueries(): void;
+}
 
-export function createAskHistoryStore(device: DeviceServices): PersistedStore<AskHistoryState> {
-  const initialState: AskHistoryState = { queries: [] };
-  return createPersistedStore(device, { key: 'askHistory', version: 1, schema, initialState });
+export function createAskHistoryStore(
+  dependencies: StorageDependencies,
+): PersistedStore<AskHistoryState> {
+  const format = { key: 'askHistory', schema, migrations: [migrateAskHistoryToVersion2] };
+  return createPersistedStore<AskHistoryState>(dependencies, format, (set, get) => ({
+    queries: [],
+
+    addQuery(text, resultGuideIds) {
+      if (isQueryStorable(text)) {
+        const query = { text, resultGuideIds, createdAt: new Date().toISOString() };
+        const otherQueries = get().queries.filter((other) => other.text !== text);
+        set({ queries: [query, ...otherQueries].slice(0, MAX_HISTORY_LENGTH) });
+      }
+    },
+
+    clearQueries: () => set({ queries: [] }),
+  }));
 }

@@ -1,15 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ErrorCode } from '../services/http.client';
-
 export interface ConnectionState {
   isOnline: boolean;
-  catalogueErrorCode: ErrorCode | null;
+  setOnline(isOnline: boolean): void;
 }
 
 export function createConnectionStore(): StoreApi<ConnectionState> {
-  return createStore<ConnectionState>(() => ({
+  return createStore<ConnectionState>((set) => ({
     isOnline: true,
-    catalogueErrorCode: null,
+    setOnline: (isOnline) => set({ isOnline }),
   }));
 }

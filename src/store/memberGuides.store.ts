@@ -1,24 +1,195 @@
 import * as v from 'valibot';
 
-import type { DeviceServices } from '../services/device/types';
-import { createPersistedStore, type PersistedStore } from './persistence';
-import { progressSchema, savedGuideSchema } from './storedSchemas';
+import { isApiError, reportFailure } from '../services/apiError';
+import { fetchMemberGuides, sendChange } from '../services/memberGuides.service';
+import type { AccountSettings, Guide, Progress } from '../types/api';
+import { progressSchema, savedGuideSchema } from '../types/apiSchemas';
+import { type PendingChange, pendingChangeSchema } from '../types/pendingChange';
+import type { GuideEntry } from '../utils/catalogueIndex';
+import { findOpenStep, type GuideVersion, type OpenStep, removeOpenStep } from '../utils/openSteps';
+import {
+  appendChange,
+  applyGuideChanges,
+  applySettingsChanges,
+  buildProgressChange,
+  buildSettingsChanges,
+} from '../utils/pendingChanges';
+import { findGuideRecord, isResumable } from '../utils/progress';
+import { createRetryingTask, type RetryingTask } from '../utils/retryingTask';
+import { migrateMemberGuidesToVersion2 } from './migrations';
+import { createPersistedStore, type PersistedStore, type StorageDependencies } from './persistence';
+import type { SessionState } from './session.store';
+import type { UsageEventsState } from './usageEvents.store';
 
 const schema = v.object({
+  /** The only member to whose account `pendingChanges` may be sent. */
+  memberId: v.nullable(v.string()),
+  /** The records as the server last reported them, without `pendingChanges` applied. */
   progressRecords: v.array(progressSchema),
   savedGuides: v.array(savedGuideSchema),
-  /** Stays true when the only finished guide is restarted. */
-  hasFinishedGuide: v.boolean(),
+  pendingChanges: v.array(pendingChangeSchema),
 });
 
-/** The records as the server last reported them. Screens see them with pending changes applied. */
-export type MemberGuidesState = v.InferOutput<typeof schema>;
+export interface MemberGuidesState extends v.InferOutput<typeof schema> {
+  /** The last is the topmost Step screen. */
+  openSteps: OpenStep[];
+  /** The next sync must fetch the account's state. */
+  isStale: boolean;
+  /** Sends the pending changes, then fetches the account's state if it is stale. */
+  syncAccount: RetryingTask;
+  markStale(): void;
+  /** Resumes `guide`, or starts it if it has no progress in this version. */
+  openStep(guide: Guide): void;
+  closeStep(guide: GuideVersion): void;
+  moveToStep(guide: Guide, stepIndex: number): void;
+  finishGuide(guide: Guide): void;
+  /** Followed by `openStep`, this restarts the guide. */
+  removeProgress(guideId: string): void;
+  saveGuide(entry: GuideEntry): void;
+  unsaveGuide(guideId: string): void;
+  sendFeedback(guideId: string, helpful: boolean): void;
+  sendSettings(settings: Partial<AccountSettings>): void;
+  /** Discards all state unless it belongs to `memberId`. */
+  switchMember(memberId: string | null): void;
+  /** Keeps `pendingChanges`, in case the same member signs in again. */
+  clearServerRecords(): void;
+}
 
-export function createMemberGuidesStore(device: DeviceServices): PersistedStore<MemberGuidesState> {
-  const initialState: MemberGuidesState = {
-    progressRecords: [],
-    savedGuides: [],
-    hasFinishedGuide: false,
-  };
-  return createPersistedStore(device, { key: 'memberGuides', version: 1, schema, initialState });
+interface MemberGuidesDependencies extends StorageDependencies {
+  getSession(): Pick<SessionState, 'member' | 'memberHttp' | 'refreshMember'>;
+  recordEvent: UsageEventsState['recordEvent'];
+  onSettingsFetch(settings: AccountSettings): void;
+}
+
+const EMPTY_STATE = { progressRecords: [], savedGuides: [], pendingChanges: [], openSteps: [] };
+
+export function createMemberGuidesStore(
+  dependencies: MemberGuidesDependencies,
+): PersistedStore<MemberGuidesState> {
+  const { storage, logError, getSession, recordEvent, onSettingsFetch } = dependencies;
+  const migrations = [(state: unknown) => migrateMemberGuidesToVersion2(state, storage)];
+  const format = { key: 'memberGuides', schema, migrations };
+
+  return createPersistedStore<MemberGuidesState>(dependencies, format, (set, get) => {
+    function recordChange(change: PendingChange): void {
+      const { member } = getSession();
+      if (member !== null) {
+        set({ memberId: member.id, pendingChanges: appendChange(get().pendingChanges, change) });
+        void get().syncAccount();
+      }
+    }
+
+    async function pushChange(change: PendingChange): Promise<void> {
+      try {
+        const storedChange = await sendChange(getSession().memberHttp, change);
+        set(applyGuideChanges(get(), [storedChange]));
+      } catch (error) {
+        if (!isApiError(error, 'validation_error', 'guide_not_found')) {
+          throw error;
+        }
+        logError(`The server permanently rejected a change with kind=${change.kind}`, error);
+      }
+      // Compared by identity, so that a change that replaced this one stays pending.
+      set({ pendingChanges: get().pendingChanges.filter((other) => other !== change) });
+    }
+
+    async function pullAccount(): Promise<void> {
+      const { memberHttp, refreshMember } = getSession();
+      const [records, member] = await Promise.all([fetchMemberGuides(memberHttp), refreshMember()]);
+      onSettingsFetch(applySettingsChanges(member, get().pendingChanges));
+      set({ ...records, isStale: false });
+    }
+
+    async function pushAndPull(): Promise<void> {
+      const pushes = getSession().member ? get().pendingChanges.map(pushChange) : [];
+      // A failed push blocks neither the other pushes nor the pull. It is rethrown last.
+      await Promise.allSettled(pushes);
+      if (getSession().member && get().isStale) {
+        await pullAccount();
+      }
+      await Promise.all(pushes);
+    }
+
+    /** Returns the progress in `guide`, unless it is finished or for another version. */
+    function findResumableProgress(guide: Guide): Progress | undefined {
+      const { progressRecords } = applyGuideChanges(get(), get().pendingChanges);
+      const progress = findGuideRecord(progressRecords, guide.id);
+      return isResumable(guide, progress) ? progress : undefined;
+    }
+
+    return {
+      ...EMPTY_STATE,
+      memberId: null,
+      isStale: true,
+
+      syncAccount: createRetryingTask(pushAndPull, (error) =>
+        reportFailure(logError, 'Syncing the account', error),
+      ),
+
+      markStale: () => set({ isStale: true }),
+
+      openStep(guide) {
+        const stepIndex =
+          findOpenStep(get().openSteps, guide)?.stepIndex ??
+          findResumableProgress(guide)?.currentStep;
+        const otherSteps = removeOpenStep(get().openSteps, guide);
+        set({ openSteps: [...otherSteps, { guide, stepIndex: stepIndex ?? 1 }] });
+        if (stepIndex === undefined) {
+          get().moveToStep(guide, 1);
+        }
+      },
+
+      closeStep: (guide) => set({ openSteps: removeOpenStep(get().openSteps, guide) }),
+
+      moveToStep(guide, stepIndex) {
+        if (findResumableProgress(guide) === undefined) {
+          recordEvent({ name: 'guide_started', guideId: guide.id });
+        }
+        const openSteps = get().openSteps.map((step) =>
+          step.guide.id === guide.id ? { guide, stepIndex } : step,
+        );
+        set({ openSteps });
+        recordChange(
+          buildProgressChange(guide, { currentStep: stepIndex, state: 'in_progress' }, get()),
+        );
+      },
+
+      finishGuide(guide) {
+        recordEvent({ name: 'guide_finished', guideId: guide.id });
+        recordChange(
+          buildProgressChange(guide, { currentStep: guide.stepCount, state: 'finished' }, get()),
+        );
+      },
+
+      removeProgress: (guideId) =>
+        recordChange({ kind: 'progress', changedAt: Date.now(), guideId, record: null }),
+
+      saveGuide({ guide, organisation }) {
+        const record = {
+          guideId: guide.id,
+          guideTitle: guide.title,
+          organisationName: organisation.name,
+          savedAt: new Date().toISOString(),
+        };
+        recordChange({ kind: 'saved', changedAt: Date.now(), guideId: guide.id, record });
+      },
+
+      unsaveGuide: (guideId) =>
+        recordChange({ kind: 'saved', changedAt: Date.now(), guideId, record: null }),
+
+      sendFeedback: (guideId, helpful) =>
+        recordChange({ kind: 'feedback', changedAt: Date.now(), guideId, helpful }),
+
+      sendSettings: (settings) => buildSettingsChanges(settings).forEach(recordChange),
+
+      switchMember(memberId) {
+        if (memberId === null || memberId !== get().memberId) {
+          set({ ...EMPTY_STATE, memberId });
+        }
+        get().markStale();
+      },
+
+      clearServerRecords: () => set({ progressRecords: [], savedGuides: [], openSteps: [] }),
+    };
+  });
 }

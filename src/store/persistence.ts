@@ -1,56 +1,88 @@
-import { type GenericSchema, parse } from 'valibot';
-import { createStore, type StoreApi } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import * as v from 'valibot';
+import { createStore, type StateCreator, type StoreApi } from 'zustand';
+import { persist, type PersistStorage } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 
-import type { DeviceServices } from '../services/device/types';
+import type { LogError } from '../services/device/types';
+import { type RetryingStorage, StorageReadError } from '../services/retryingStorage';
 
-export type PersistedStore<State> = StoreApi<State> & {
-  persist: { rehydrate(): Promise<void> | void };
-};
-
-interface PersistenceOptions<State> {
-  key: string;
-  version: number;
-  schema: GenericSchema<State>;
-  initialState: State;
-  /** Replaces `initialState` when a value is stored but cannot be read. */
-  recoveryState?: State;
+export interface StorageDependencies {
+  storage: RetryingStorage;
+  logError: LogError;
 }
 
-/** A failed read costs this store's value, and a failed write leaves the state in memory only. */
+export interface PersistedStore<State> extends StoreApi<State> {
+  /** Reads the stored state. Rejects with a StorageReadError, and logs a corrupt value. */
+  loadState(): Promise<void>;
+}
+
+interface StoredFormat<Stored> {
+  key: string;
+  /** Its keys are the fields that are stored. */
+  schema: v.GenericSchema<unknown, Stored> & { entries: object };
+  /** `migrations[0]` converts version 1 to 2, and so on. Appending one raises the version. */
+  migrations?: ((storedState: unknown) => unknown)[];
+  /** Overrides the initial state if the stored value is corrupt. */
+  fallbackState?: Partial<Stored>;
+}
+
+/** Skips the write if only fields that are not stored have changed. */
+function createStateStorage(storage: RetryingStorage): PersistStorage<unknown> {
+  let lastState: unknown;
+  return {
+    getItem: async (key) => JSON.parse((await storage.readValue(key)) ?? 'null'),
+    removeItem: (key) => storage.writeValue(key, null),
+    setItem(key, value) {
+      if (!shallow(value.state, lastState)) {
+        lastState = value.state;
+        storage.writeValue(key, JSON.stringify(value));
+      }
+    },
+  };
+}
+
 export function createPersistedStore<State extends object>(
-  device: DeviceServices,
-  { key, version, schema, initialState, recoveryState }: PersistenceOptions<State>,
+  { storage, logError }: StorageDependencies,
+  { key, schema, migrations = [], fallbackState = {} }: StoredFormat<Partial<State>>,
+  createState: StateCreator<State>,
 ): PersistedStore<State> {
-  const { keyValueStorage } = device;
-  const store: PersistedStore<State> = createStore<State>()(
-    persist(() => initialState, {
+  let loadError: unknown;
+
+  async function migrateState(storedState: unknown, storedVersion: number): Promise<unknown> {
+    let state = storedState;
+    for (const migration of migrations.slice(storedVersion - 1)) {
+      state = await migration(state);
+    }
+    return state;
+  }
+
+  const store = createStore<State>()(
+    persist(createState, {
       name: key,
-      version,
+      version: migrations.length + 1,
+      storage: createStateStorage(storage),
       skipHydration: true,
-      storage: createJSONStorage(() => ({
-        getItem: (name) => keyValueStorage.getItem(name),
-        removeItem: (name) => keyValueStorage.removeItem(name),
-        setItem: (name, value) =>
-          keyValueStorage
-            .setItem(name, value)
-            .catch((error) => device.logError(`Writing storage key ${name} failed`, error)),
-      })),
+      migrate: migrateState,
+      partialize: (state) =>
+        Object.fromEntries(Object.entries(state).filter(([name]) => name in schema.entries)),
       merge: (storedState, state) =>
-        storedState === undefined ? state : parse(schema, storedState),
+        storedState === undefined ? state : { ...state, ...v.parse(schema, storedState) },
       onRehydrateStorage: () => (_state, error) => {
-        if (error) {
-          device.logError(`Reading storage key ${key} failed`, error);
-        }
-        if (error && recoveryState) {
-          store.setState(recoveryState);
-        }
+        loadError = error;
       },
     }),
   );
-  return store;
-}
 
-export function resetStore<State>(store: StoreApi<State>): void {
-  store.setState(store.getInitialState(), true);
+  async function loadState(): Promise<void> {
+    await store.persist.rehydrate();
+    if (loadError instanceof StorageReadError) {
+      throw loadError;
+    }
+    if (loadError) {
+      logError(`The value of storage key ${key} is corrupt`, loadError);
+      store.setState(fallbackState);
+    }
+  }
+
+  return { ...store, loadState };
 }

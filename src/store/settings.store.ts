@@ -1,21 +1,56 @@
-import type { DeviceServices } from '../services/device/types';
-import type { Settings } from '../types/api';
-import { createPersistedStore, type PersistedStore } from './persistence';
-import { settingsSchema } from './storedSchemas';
+import * as v from 'valibot';
 
-export const DEFAULT_SETTINGS: Settings = {
+import type { AccountSettings } from '../types/api';
+import { accountSettingsSchema } from '../types/apiSchemas';
+import { createPersistedStore, type PersistedStore, type StorageDependencies } from './persistence';
+
+const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
   statsEnabled: true,
   textBoost: 'off',
   speechRate: 'normal',
 };
 
-export function createSettingsStore(device: DeviceServices): PersistedStore<Settings> {
-  return createPersistedStore<Settings>(device, {
-    key: 'settings',
-    version: 1,
-    schema: settingsSchema,
-    initialState: DEFAULT_SETTINGS,
-    // The unreadable value may have held an opt-out.
-    recoveryState: { ...DEFAULT_SETTINGS, statsEnabled: false },
-  });
+const schema = accountSettingsSchema;
+
+export interface SettingsState extends AccountSettings {
+  /** Changes the device's values and, for a member, the account's. */
+  changeAccountSettings(settings: Partial<AccountSettings>): void;
+  applyServerSettings(settings: AccountSettings): void;
+  /** Called at sign-in, so that a visitor's choices win over the account's values. */
+  sendNonDefaultSettings(): void;
+  /** Keeps `textBoost`, so that the app stays readable, and `statsEnabled`, which may be an opt-out. */
+  resetSettings(): void;
+}
+
+interface SettingsDependencies extends StorageDependencies {
+  sendSettings(settings: Partial<AccountSettings>): void;
+}
+
+export function createSettingsStore(
+  dependencies: SettingsDependencies,
+): PersistedStore<SettingsState> {
+  // A corrupt value may have held an opt-out.
+  const format = { key: 'settings', schema, fallbackState: { statsEnabled: false } };
+
+  return createPersistedStore<SettingsState>(dependencies, format, (set, get) => ({
+    ...DEFAULT_ACCOUNT_SETTINGS,
+
+    changeAccountSettings(settings) {
+      set(settings);
+      dependencies.sendSettings(settings);
+    },
+
+    applyServerSettings: ({ statsEnabled, textBoost, speechRate }) =>
+      set({ statsEnabled, textBoost, speechRate }),
+
+    sendNonDefaultSettings() {
+      for (const name of v.keyof(accountSettingsSchema).options) {
+        if (get()[name] !== DEFAULT_ACCOUNT_SETTINGS[name]) {
+          dependencies.sendSettings({ [name]: get()[name] });
+        }
+      }
+    },
+
+    resetSettings: () => set({ speechRate: DEFAULT_ACCOUNT_SETTINGS.speechRate }),
+  }));
 }

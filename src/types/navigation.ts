@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Guide, GuideReference, Step } from './api';
+import type { SignInIntent } from './session';
 
-/** What a visitor asked for, which happens once they have signed in. */
-export interface SignInIntent {
-  action: 'start' | 'save';
-  guide: GuideReference;
+export interface StepReference {
+  slug: string;
+  stepIndex: number;
 }
 
 export type RootStackParamList = {
@@ -18,10 +17,10 @@ export type RootStackParamList = {
   Search: undefined;
   GuideOverview: { slug: string };
   AllSteps: { slug: string };
-  Step: { slug: string; shouldRestart?: boolean };
-  Zoom: { step: Step };
-  Explanation: { step: Step; guideVersion: number };
-  Done: { guide: Guide };
+  Step: { slug: string };
+  Zoom: StepReference;
+  Explanation: StepReference;
+  Done: { slug: string };
   SignIn: { intent: SignInIntent | null };
   Settings: undefined;
   Privacy: undefined;

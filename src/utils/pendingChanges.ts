@@ -1,17 +1,32 @@
-import type { Settings } from '../types/api';
-import type { MemberGuides, PendingChange } from '../types/pendingChange';
+import type { AccountSettings, Guide, Progress } from '../types/api';
+import type { MemberGuides, PendingChange, ProgressChange } from '../types/pendingChange';
+import { computeUpdatedAt, findGuideRecord } from './progress';
 
 function getChangeKey(change: PendingChange): string {
-  return change.kind === 'settings' ? change.kind : `${change.kind}:${change.guideId}`;
+  const subject = change.kind === 'settings' ? Object.keys(change.settings) : change.guideId;
+  return `${change.kind}:${subject}`;
 }
 
-/** Appends `change`, replacing any earlier change of the same kind and guide. */
+/** Appends `change`, replacing any earlier change to the same record or setting. */
 export function appendChange(changes: PendingChange[], change: PendingChange): PendingChange[] {
   return [...changes.filter((other) => getChangeKey(other) !== getChangeKey(change)), change];
 }
 
-export function getPendingSettings(changes: PendingChange[]): Partial<Settings> {
-  return changes.find((change) => change.kind === 'settings')?.settings ?? {};
+export function buildSettingsChanges(settings: Partial<AccountSettings>): PendingChange[] {
+  return Object.entries(settings).map(([name, value]) => ({
+    kind: 'settings',
+    changedAt: Date.now(),
+    settings: { [name]: value },
+  }));
+}
+
+export function applySettingsChanges(
+  settings: AccountSettings,
+  changes: PendingChange[],
+): AccountSettings {
+  return changes
+    .filter((change) => change.kind === 'settings')
+    .reduce((result, change) => ({ ...result, ...change.settings }), settings);
 }
 
 function replaceRecord<GuideRecord extends { guideId: string }>(
@@ -22,7 +37,10 @@ function replaceRecord<GuideRecord extends { guideId: string }>(
   return change.record ? [change.record, ...otherRecords] : otherRecords;
 }
 
-export function applyChanges(memberGuides: MemberGuides, changes: PendingChange[]): MemberGuides {
+export function applyGuideChanges(
+  memberGuides: MemberGuides,
+  changes: PendingChange[],
+): MemberGuides {
   let { progressRecords, savedGuides } = memberGuides;
   for (const change of changes) {
     if (change.kind === 'progress') {
@@ -32,4 +50,33 @@ export function applyChanges(memberGuides: MemberGuides, changes: PendingChange[
     }
   }
   return { progressRecords, savedGuides };
+}
+
+/** `progressRecords` are the server's records, without `pendingChanges` applied. */
+export function buildProgressChange(
+  guide: Guide,
+  position: Pick<Progress, 'currentStep' | 'state'>,
+  { progressRecords, pendingChanges }: MemberGuides & { pendingChanges: PendingChange[] },
+): ProgressChange {
+  const serverRecord = findGuideRecord(progressRecords, guide.id);
+  const progressChanges = pendingChanges.filter((change) => change.kind === 'progress');
+  const replacedChange = findGuideRecord(progressChanges, guide.id);
+  const record = {
+    ...position,
+    guideId: guide.id,
+    guideTitle: guide.title,
+    organisationName: guide.organisation.name,
+    guideVersion: guide.version,
+    updatedAt: computeUpdatedAt([serverRecord, replacedChange?.record]),
+  };
+  return {
+    kind: 'progress',
+    changedAt: Date.now(),
+    guideId: guide.id,
+    record,
+    baseUpdatedAt: serverRecord?.updatedAt,
+    // A deletion followed by new progress is a restart.
+    restartedAt:
+      replacedChange?.record === null ? replacedChange.changedAt : replacedChange?.restartedAt,
+  };
 }

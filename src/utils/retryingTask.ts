@@ -1,8 +1,11 @@
+const INITIAL_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
 /**
  * Wraps `task` so that runs never overlap. All calls made during a run share one following run,
  * so each caller's promise covers a run that started after its call.
  */
-function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
+export function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
   let latestRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<Result> | null = null;
 
@@ -18,24 +21,26 @@ function createSerialTask<Result>(task: () => Promise<Result>): () => Promise<Re
   };
 }
 
-const INITIAL_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+/** Resolves to whether the run succeeded. A failed run is retried with exponential backoff. */
+export type RetryingTask = () => Promise<boolean>;
 
-/** A serial task that runs again, with exponential backoff, whenever `task` resolves to false. */
-export function createRetryingTask(task: () => Promise<boolean>): () => Promise<boolean> {
+export function createRetryingTask(task: () => Promise<void>, onError: (error: unknown) => void): RetryingTask {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const runTask: () => Promise<boolean> = createSerialTask(async () => {
+  const runTask: RetryingTask = createSerialTask(async () => {
     clearTimeout(retryTimer);
-    if (await task()) {
+    try {
+      await task();
       failureCount = 0;
       return true;
+    } catch (error) {
+      onError(error);
+      const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+      retryTimer = setTimeout(runTask, delayMs);
+      failureCount += 1;
+      return false;
     }
-    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-    retryTimer = setTimeout(runTask, delayMs);
-    failureCount += 1;
-    return false;
   });
   return runTask;
 }

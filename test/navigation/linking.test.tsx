@@ -5,7 +5,7 @@ import { createDevice, LINK_ORIGIN } from '../support/FakeDevice';
 import { getHeading, openLink, pressButtons } from '../support/interactions';
 import { GUIDE_PATH, OFFLINE_MESSAGE, renderApp, renderStepScreen } from '../support/renderApp';
 
-test.each(['', '/', '?utm_source=message', '/?slug=other'])(
+test.each(['', '/', '?utm_source=message', '/?slug=other', '.', '),', '%E2%80%9D'])(
   'a cold start opens the overview of a link ending in "%s"',
   async (suffix) => {
     await renderApp(createDevice(), GUIDE_PATH + suffix);
@@ -22,7 +22,7 @@ test('a cold start puts Home beneath the overview', async () => {
   expect(getHeading('Topics')).toBeOnTheScreen();
 });
 
-test.each([`${LINK_ORIGIN}/g/other`, 'tapalong://g/other'])(
+test.each([`${LINK_ORIGIN}/g/other`, 'tapalong://g/other', 'https://Tapalong.test/G/Other.'])(
   '%s opens the overview while another guide is open',
   async (url) => {
     await renderStepScreen(

@@ -57,13 +57,32 @@ test('resumes at step 1 with a notice when guideVersion differs', async () => {
   expect(screen.getByText(/This guide was updated/)).toBeOnTheScreen();
 });
 
-test.each(['in_progress', 'finished'])('Start again resets %s progress', async (state) => {
+test.each([
+  ['in_progress', ['Start again', 'Yes, start again']],
+  ['finished', ['Start again']],
+])('%s progress is reset by %j', async (state, buttonNames) => {
   const { server } = await renderWithProgress({ state });
 
-  await pressButtons('Start again');
+  await pressButtons(...buttonNames);
 
   const expected = { currentStep: 1, state: 'in_progress' };
   expect(server.getAccount().progress['freeze-card']).toMatchObject(expected);
+});
+
+test('a cancelled Start again keeps currentStep', async () => {
+  const { server } = await renderWithProgress({ currentStep: 3 });
+
+  await pressButtons('Start again', 'No, keep my place');
+
+  expect(server.getAccount().progress['freeze-card'].currentStep).toBe(3);
+});
+
+test('Remove from Carry on deletes the progress', async () => {
+  const { server } = await renderWithProgress({ currentStep: 3 });
+
+  await pressButtons('Remove from Carry on', 'Yes, remove it');
+
+  expect(server.getAccount().progress).toEqual({});
 });
 
 test('a member reads all the steps as one list', async () => {

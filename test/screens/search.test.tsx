@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
-import { buildGuide } from '../support/builders';
+import { buildGuide, buildSuggestion } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
 import { buildErrorResponse } from '../support/FakeServer';
 import {
@@ -31,10 +31,14 @@ beforeEach(async () => {
 });
 
 describe('keyword matches', () => {
-  test('appear without a request', () => {
+  test('appear without a request', async () => {
+    device.network.requests = [];
+
     enterText('freez');
+    await advanceTime(10_000);
 
     expect(getButton(/^Freeze a lost card/)).toBeOnTheScreen();
+    expect(device.network.requests).toEqual([]);
   });
 
   test('have their count announced', () => {
@@ -63,7 +67,9 @@ describe('keyword matches', () => {
 
 describe('Ask', () => {
   test("lists the suggestion for the device's platform first, with its reason", async () => {
-    device.server.suggestions = ['android', 'ios'].map((guideId) => ({ guideId, reason: 'Fits.' }));
+    device.server.suggestions = ['android', 'ios'].map((guideId) =>
+      buildSuggestion([guideId], { reason: 'Fits.' }),
+    );
 
     await askQuery('too small');
 
@@ -88,10 +94,10 @@ describe('Ask', () => {
   });
 
   test('ignores a late answer to an earlier query', async () => {
-    device.server.suggestions = [{ guideId: 'freeze-card', reason: 'Earlier.' }];
+    device.server.suggestions = [buildSuggestion(['freeze-card'], { reason: 'Earlier.' })];
     device.network.delayResponses('POST /ask', 5_000);
     await askQuery('first');
-    device.server.suggestions = [{ guideId: 'freeze-card', reason: 'Later.' }];
+    device.server.suggestions = [buildSuggestion(['freeze-card'], { reason: 'Later.' })];
     device.network.clearFaults();
 
     await askQuery('second');

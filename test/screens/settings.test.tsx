@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtons, pressControl, setAppState, setOnline } from '../support/interactions';
+import { createDevice, FakeDevice } from '../support/FakeDevice';
+import {
+  getButton,
+  getSwitch,
+  pressButtons,
+  pressControl,
+  setAppState,
+  setOnline,
+} from '../support/interactions';
 import { renderApp, renderMemberApp, renderStepScreen } from '../support/renderApp';
+import { launchMemberStores } from '../support/stores';
 
 function selectOption(name) {
   return pressControl(screen.getByRole('radio', { name }));
@@ -47,10 +56,10 @@ test('the switch in the privacy notice is the one in Settings', async () => {
   await renderApp();
   await pressButtons('Settings', 'Privacy notice');
 
-  await pressControl(screen.getByRole('switch'));
+  await pressControl(getSwitch('Usage statistics'));
   await pressButtons('Back');
 
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(getSwitch('Usage statistics')).not.toBeChecked();
 });
 
 test('a revoked token returns to Home with an explanation', async () => {
@@ -79,7 +88,7 @@ describe('Sign out', () => {
     await pressButtons('Stop for now', 'Settings', 'Sign out');
 
     const values = [...device.keyValueStorage.values].filter(([key]) => key !== 'catalogue');
-    const deviceData = [...values, ...device.imageStorage.fileNames, device.tokenStorage.token];
+    const deviceData = [...values, ...device.imageStorage.fileNames, device.getStoredToken()];
     expect(deviceData.join()).not.toMatch(/freeze-card|7700900123|member-|token-/);
   });
 
@@ -93,13 +102,51 @@ describe('Sign out', () => {
     expect(device.server.getAccount().progress['freeze-card'].currentStep).toBe(2);
   });
 
-  test('needs confirmation to discard changes that cannot be sent', async () => {
+  test('keeps the session while unsent changes await confirmation', async () => {
+    await setOnline(device, false);
+    await pressButtons('Continue', 'Stop for now', 'Settings');
+
+    await pressButtons('Sign out');
+
+    expect(getButton('Stay signed in')).toBeOnTheScreen();
+  });
+
+  test('discards unsent changes after confirmation', async () => {
     await setOnline(device, false);
     await pressButtons('Continue', 'Stop for now', 'Settings', 'Sign out');
-    expect(device.tokenStorage.token).not.toBeNull();
 
     await pressButtons('Sign out anyway');
+    await setOnline(device, true);
 
-    expect(device.tokenStorage.token).toBeNull();
+    expect(device.getStoredToken()).toBeNull();
+    expect(device.server.getAccount().progress['freeze-card'].currentStep).toBe(1);
+  });
+
+  test('keeps the text size', async () => {
+    await pressButtons('Larger text', 'Stop for now', 'Settings');
+
+    await pressButtons('Sign out', 'Settings');
+
+    expect(screen.getByRole('radio', { name: 'Large' })).toBeChecked();
+  });
+});
+
+describe('Sign out other phones', () => {
+  test('is absent without other sessions', async () => {
+    await renderMemberApp();
+
+    await pressButtons('Settings');
+
+    expect(screen.queryByText('Sign out other phones')).toBeNull();
+  });
+
+  test("revokes every token but the device's own", async () => {
+    const device = createDevice();
+    await launchMemberStores(new FakeDevice(device.server));
+    await renderMemberApp(device);
+
+    await pressButtons('Settings', 'Sign out other phones');
+
+    expect([...device.server.accountsByToken.keys()]).toEqual([device.getStoredToken()]);
   });
 });

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDevice } from '../support/FakeDevice';
-import { completeSignIn, getHeading, pressButtons } from '../support/interactions';
+import {
+  advanceTime,
+  completeSignIn,
+  getHeading,
+  getSwitch,
+  pressButtons,
+  pressControl,
+  setOnline,
+} from '../support/interactions';
+import { expectLoggedError } from '../support/loggedErrors';
 import { GUIDE_PATH, renderApp, renderStepScreen } from '../support/renderApp';
 
 describe.each([
@@ -12,7 +21,6 @@ describe.each([
     'catalogue',
     'settings',
     'memberGuides',
-    'pendingChanges',
     'guideCache',
     'askHistory',
     'usageEvents',
@@ -26,6 +34,7 @@ describe.each([
     await pressButtons(/^Freeze a lost card/);
 
     expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
+    expectLoggedError(/is corrupt|Reading cached guide/);
   });
 
   test('under session starts the app as a visitor', async () => {
@@ -36,6 +45,7 @@ describe.each([
 
     expect(getHeading('Topics')).toBeOnTheScreen();
     expect(screen.queryByText('Carry on where you left off')).toBeNull();
+    expectLoggedError(/key session is corrupt/);
   });
 });
 
@@ -49,4 +59,47 @@ test('a guide can be followed with a full disk', async () => {
   await pressButtons('Continue');
 
   expect(device.server.getAccount().progress['freeze-card'].currentStep).toBe(2);
+  expectLoggedError(/disk is full/);
+});
+
+test.each(['session', 'memberGuides', 'guideCache', 'guide:freeze-card'])(
+  'one failed read of %s loses no offline progress',
+  async (key) => {
+    const device = await renderStepScreen();
+    await setOnline(device, false);
+    await pressButtons('Continue');
+    device.keyValueStorage.readFailureCounts.set(key, 1);
+
+    await renderApp(device);
+    await pressButtons(/^Freeze a lost card/);
+
+    expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
+  },
+);
+
+test('Try again restores the session after storage was unreadable at launch', async () => {
+  const device = await renderStepScreen();
+  device.keyValueStorage.readFailureCounts.set('session', Infinity);
+  await renderApp(device);
+  device.keyValueStorage.readFailureCounts.clear();
+
+  await pressButtons('Try again');
+
+  expect(getHeading('Carry on where you left off')).toBeOnTheScreen();
+  expectLoggedError(/Reading storage key session failed/);
+});
+
+test('a statistics opt-out whose first write failed survives a relaunch', async () => {
+  const device = await renderApp();
+  await pressButtons('Settings');
+  device.keyValueStorage.isFull = true;
+  await pressControl(getSwitch('Usage statistics'));
+  device.keyValueStorage.isFull = false;
+  await advanceTime(60_000);
+
+  await renderApp(device);
+  await pressButtons('Settings');
+
+  expect(getSwitch('Usage statistics')).not.toBeChecked();
+  expectLoggedError(/disk is full/);
 });

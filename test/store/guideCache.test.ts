@@ -1,33 +1,33 @@
-import { openGuide } from '../../src/store/actions/guides';
-import { saveGuide } from '../../src/store/actions/memberGuides';
-import { listStoredSlugs } from '../../src/store/guideStorage';
 import { buildGuide, buildGuides } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
-import { flushPromises, launchMemberRuntime, launchRuntime } from '../support/runtime';
+import { expectLoggedError } from '../support/loggedErrors';
+import { flushPromises, launchMemberStores, launchStores } from '../support/stores';
 
 const guides = buildGuides(21);
 
 let device;
-let runtime;
+let stores;
 
 async function openGuides(openedGuides) {
   for (const { slug } of openedGuides) {
-    await openGuide(runtime, slug);
+    await stores.guides.getState().openGuide(slug);
     await flushPromises();
   }
 }
 
 beforeEach(async () => {
   device = createDevice(...guides);
-  runtime = await launchMemberRuntime(device);
+  stores = await launchMemberStores(device);
 });
 
 describe('opening a 21st guide', () => {
   test('keeps the latest 20', async () => {
     await openGuides(guides);
 
-    const expectedSlugs = guides.slice(1).map((guide) => guide.slug);
-    expect(await listStoredSlugs(device.keyValueStorage)).toEqual(expectedSlugs);
+    const expectedKeys = guides.slice(1).map((guide) => `guide:${guide.slug}`);
+    expect(
+      [...device.keyValueStorage.values.keys()].filter((key) => key.startsWith('guide:')),
+    ).toEqual(expectedKeys);
   });
 
   test("deletes the oldest guide's images", async () => {
@@ -37,7 +37,9 @@ describe('opening a 21st guide', () => {
   });
 
   test("keeps the oldest guide's images if it is saved", async () => {
-    saveGuide(runtime, guides[0]);
+    stores.memberGuides
+      .getState()
+      .saveGuide({ guide: guides[0], organisation: guides[0].organisation });
 
     await openGuides(guides);
 
@@ -64,14 +66,18 @@ describe('a later launch', () => {
   test.each(['GET /catalogue', 'GET /guides'])(
     'only revalidates an unchanged %s',
     async (route) => {
-      await openGuide(await launchRuntime(device), 'guide-0');
+      stores = await launchStores(device);
+
+      await openGuides([guides[0]]);
 
       expect(device.network.listRequests(route)).toMatchObject([{ responseStatus: 304 }]);
     },
   );
 
   test('downloads no image again', async () => {
-    await openGuide(await launchRuntime(device), 'guide-0');
+    stores = await launchStores(device);
+
+    await openGuides([guides[0]]);
 
     expect(device.imageStorage.downloadCount).toBe(0);
   });
@@ -83,7 +89,7 @@ describe('a later launch', () => {
       step: { imageUrl: '/media/new.webp' },
     });
 
-    await launchRuntime(device);
+    await launchStores(device);
 
     expect([...device.imageStorage.fileNames]).toEqual(['banking.webp', 'logo.webp', 'new.webp']);
   });
@@ -93,9 +99,10 @@ test('a corrupt index evicts nothing', async () => {
   await openGuides([guides[0]]);
   device.keyValueStorage.values.set('guideCache', '{');
   device.network.setOnline(false);
-  runtime = await launchRuntime(device);
+  stores = await launchStores(device);
 
   await openGuides([guides[0]]);
 
   expect(device.imageStorage.countStepImages('guide-0')).toBe(6);
+  expectLoggedError(/key guideCache is corrupt/);
 });

@@ -1,32 +1,31 @@
 import * as fc from 'fast-check';
 
-import {
-  getMemberGuides,
-  saveGuide,
-  saveProgress,
-  unsaveGuide,
-} from '../../src/store/actions/memberGuides';
 import { buildGuides } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
-import { launchMemberRuntime, launchRuntime, reconnectDevice } from '../support/runtime';
+import {
+  getMemberGuides,
+  launchMemberStores,
+  launchStores,
+  reconnectDevice,
+} from '../support/stores';
 
 const guides = buildGuides(3);
 
 const OPERATIONS = {
-  moveToStep({ runtime, expected }, guide, stepIndex) {
-    saveProgress(runtime, guide, stepIndex, 'in_progress');
+  moveToStep({ stores, expected }, guide, stepIndex) {
+    stores.memberGuides.getState().moveToStep(guide, stepIndex);
     expected.stepsByGuideId[guide.id] = stepIndex;
   },
-  saveGuide({ runtime, expected }, guide) {
-    saveGuide(runtime, guide);
+  saveGuide({ stores, expected }, guide) {
+    stores.memberGuides.getState().saveGuide({ guide, organisation: guide.organisation });
     expected.savedIds.add(guide.id);
   },
-  unsaveGuide({ runtime, expected }, guide) {
-    unsaveGuide(runtime, guide.id);
+  unsaveGuide({ stores, expected }, guide) {
+    stores.memberGuides.getState().unsaveGuide(guide.id);
     expected.savedIds.delete(guide.id);
   },
   async restartApp(context) {
-    context.runtime = await launchRuntime(context.device);
+    context.stores = await launchStores(context.device);
   },
   disconnectNetwork: ({ device }) => device.network.setOnline(false),
   reconnectNetwork: ({ device }) => reconnectDevice(device),
@@ -53,7 +52,7 @@ async function checkConvergence(commands) {
   jest.clearAllTimers();
   const device = createDevice(...guides);
   const expected = { stepsByGuideId: {}, savedIds: new Set() };
-  const context = { device, expected, runtime: await launchMemberRuntime(device) };
+  const context = { device, expected, stores: await launchMemberStores(device) };
   for (const { operationName, guideIndex, stepIndex, pauseMs } of commands) {
     await OPERATIONS[operationName](context, guides[guideIndex], stepIndex);
     await jest.advanceTimersByTimeAsync(pauseMs);
@@ -62,7 +61,7 @@ async function checkConvergence(commands) {
   await reconnectDevice(device);
   await jest.advanceTimersByTimeAsync(60_000);
 
-  const { progressRecords, savedGuides } = getMemberGuides(context.runtime);
+  const { progressRecords, savedGuides } = getMemberGuides(context.stores);
   const { progress, saved } = device.server.getAccount();
   expect(summariseRecords(progressRecords, savedGuides)).toEqual(expected);
   expect(summariseRecords(Object.values(progress), Object.values(saved))).toEqual(expected);

@@ -1,19 +1,23 @@
-import { updateSettings } from '../../src/store/actions/settings';
-import { MAX_QUEUED_EVENT_COUNT, recordUsageEvent } from '../../src/store/actions/usageEvents';
+import { MAX_QUEUED_EVENT_COUNT } from '../../src/store/usageEvents.store';
 import { buildGuide } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
 import { pressButtons } from '../support/interactions';
+import { expectLoggedError } from '../support/loggedErrors';
 import { renderStepScreen } from '../support/renderApp';
 import {
   flushPromises,
-  launchMemberRuntime,
-  launchRuntime,
+  launchMemberStores,
+  launchStores,
   reconnectDevice,
-} from '../support/runtime';
+} from '../support/stores';
 
 const EVENT = { name: 'guide_viewed', guideId: 'freeze-card' };
 
 let device;
+
+function recordEvent(stores) {
+  stores.usageEvents.getState().recordEvent(EVENT);
+}
 
 beforeEach(() => {
   device = createDevice(buildGuide({ stepCount: 1 }));
@@ -40,7 +44,7 @@ test('following a guide records each event once', async () => {
 });
 
 test("a member's event carries no token or identifier", async () => {
-  recordUsageEvent(await launchMemberRuntime(device), EVENT);
+  recordEvent(await launchMemberStores(device));
   await flushPromises();
 
   const [{ body, headers }] = device.network.listRequests('POST /events');
@@ -49,38 +53,68 @@ test("a member's event carries no token or identifier", async () => {
 });
 
 test('nothing is queued while statistics are off', async () => {
-  const runtime = await launchRuntime(device);
-  updateSettings(runtime, { statsEnabled: false });
+  const stores = await launchStores(device);
+  stores.settings.getState().changeAccountSettings({ statsEnabled: false });
 
-  recordUsageEvent(runtime, EVENT);
+  recordEvent(stores);
 
-  expect(runtime.stores.usageEvents.getState().events).toEqual([]);
+  expect(stores.usageEvents.getState().events).toEqual([]);
 });
 
 test('switching statistics off empties the queue', async () => {
-  const runtime = await launchRuntime(device);
+  const stores = await launchStores(device);
   device.network.setOnline(false);
-  recordUsageEvent(runtime, EVENT);
+  recordEvent(stores);
 
-  updateSettings(runtime, { statsEnabled: false });
+  stores.settings.getState().changeAccountSettings({ statsEnabled: false });
 
-  expect(runtime.stores.usageEvents.getState().events).toEqual([]);
+  expect(stores.usageEvents.getState().events).toEqual([]);
 });
 
 test('nothing is sent if the stored choice is unreadable', async () => {
   device.keyValueStorage.values.set('settings', '{');
 
-  recordUsageEvent(await launchRuntime(device), EVENT);
+  recordEvent(await launchStores(device));
   await flushPromises();
 
   expect(device.server.events).toEqual([]);
+  expectLoggedError(/key settings is corrupt/);
+});
+
+test.each([
+  ['launch', launchStores],
+  ['reconnect', reconnectDevice],
+])(
+  'nothing is sent at %s after statistics were switched off on another device',
+  async (_trigger, resumeDevice) => {
+    const stores = await launchMemberStores(device);
+    device.network.setOnline(false);
+    recordEvent(stores);
+    await flushPromises();
+    device.server.getAccount().member.statsEnabled = false;
+    device.network.isOnline = true;
+
+    await resumeDevice(device);
+
+    expect(device.server.events).toEqual([]);
+  },
+);
+
+test('an event whose response was lost is not sent again', async () => {
+  device.network.dropResponses('POST /events');
+  recordEvent(await launchStores(device));
+  await flushPromises();
+
+  await reconnectDevice(device);
+
+  expect(device.server.events).toHaveLength(1);
 });
 
 test('the queue is bounded', async () => {
-  const runtime = await launchRuntime(device);
+  const stores = await launchStores(device);
   device.network.setOnline(false);
   for (let count = 0; count <= MAX_QUEUED_EVENT_COUNT; count += 1) {
-    recordUsageEvent(runtime, EVENT);
+    recordEvent(stores);
   }
 
   await reconnectDevice(device);

@@ -1,6 +1,7 @@
 import { FakeNetwork } from './FakeNetwork';
 import { FakeServer } from './FakeServer';
-import { FakeImageStorage, FakeKeyValueStorage, FakeTokenStorage } from './fakeStorages';
+import { FakeImageStorage, FakeKeyValueStorage } from './fakeStorages';
+import { recordLoggedError } from './loggedErrors';
 
 export const LINK_ORIGIN = 'https://tapalong.test';
 
@@ -20,10 +21,10 @@ class FakeSpeechEngine {
   }
 }
 
-/** A phone whose storage outlives each launch of the app. */
+/** A device whose storage persists across launches of the app. */
 export class FakeDevice {
   keyValueStorage = new FakeKeyValueStorage();
-  tokenStorage = new FakeTokenStorage();
+  secureStorage = new FakeKeyValueStorage();
   speechEngine = new FakeSpeechEngine();
   fontScale = 1;
   sharedMessages = [];
@@ -37,24 +38,28 @@ export class FakeDevice {
     this.imageStorage = new FakeImageStorage(this.network);
   }
 
-  /** Returns the services of a new launch, and cuts off any earlier launch as a kill would. */
+  getStoredToken() {
+    return this.secureStorage.values.get('sessionToken') ?? null;
+  }
+
+  /** Returns the services of a new launch. The I/O of any earlier launch never completes. */
   createServices(launchPath = null) {
     const launchNumber = ++this.launchCount;
     const runUnlessKilled = (operation) =>
       launchNumber === this.launchCount ? operation() : new Promise(() => {});
-    const storage = this.keyValueStorage;
+    const wrapStorage = (storage) => ({
+      getItem: (key) => runUnlessKilled(() => storage.getItem(key)),
+      getAllKeys: () => runUnlessKilled(() => storage.getAllKeys()),
+      setItem: (key, value) => runUnlessKilled(() => storage.setItem(key, value)),
+      removeItem: (key) => runUnlessKilled(() => storage.removeItem(key)),
+    });
     this.network.listeners.clear();
 
     return {
       config: { apiOrigin: 'https://api.test', linkOrigin: LINK_ORIGIN, appVersion: '1.2.3' },
       httpAdapter: (config) => runUnlessKilled(() => this.network.sendRequest(config)),
-      keyValueStorage: {
-        getItem: (key) => storage.getItem(key),
-        getAllKeys: () => runUnlessKilled(() => storage.getAllKeys()),
-        setItem: (key, value) => runUnlessKilled(() => storage.setItem(key, value)),
-        removeItem: (key) => runUnlessKilled(() => storage.removeItem(key)),
-      },
-      tokenStorage: this.tokenStorage,
+      keyValueStorage: wrapStorage(this.keyValueStorage),
+      secureStorage: wrapStorage(this.secureStorage),
       imageStorage: this.imageStorage,
       speechEngine: this.speechEngine,
       networkMonitor: this.network,
@@ -67,7 +72,7 @@ export class FakeDevice {
       setAccessibilityFocus: ({ props }) => {
         this.focusedLabel = props['aria-label'] ?? props.accessibilityLabel;
       },
-      logError: jest.fn(),
+      logError: recordLoggedError,
     };
   }
 }

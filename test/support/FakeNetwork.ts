@@ -38,7 +38,7 @@ export class FakeNetwork {
       const response = this.forwardRequest(request);
       return new Promise((resolve, reject) => {
         setTimeout(() => resolve(response), delayMs);
-        request.signal.addEventListener('abort', reject);
+        request.signal.addEventListener('abort', () => reject(new AxiosError('Aborted')));
       });
     });
   }
@@ -73,9 +73,6 @@ export class FakeNetwork {
     const result = await (interceptRequest?.(request) ?? this.forwardRequest(request));
     const response = { status: 200, headers: {}, config, ...result };
     request.responseStatus = response.status;
-    if (!config.validateStatus(response.status)) {
-      throw new AxiosError('Error response', undefined, config, undefined, response);
-    }
     return response;
   }
 }

@@ -40,7 +40,15 @@ export function buildGuide({
     keywords: [],
     minutes: 3,
     updatedAt: '2027-01-01T00:00:00Z',
+    section: '',
+    sortOrder: 100,
+    icon: '',
     completionText: 'Your card is frozen.',
+    warningText: '',
+    helpText: '',
+    helpPhoneNumber: '',
+    prerequisiteGuideIds: [],
+    targetApp: null,
     stepCount,
     steps: stepIndexes.map((index) => ({
       id: `${slug}-${index}`,
@@ -56,6 +64,7 @@ export function buildGuide({
       highlight: { x: 0.1, y: 0.5, w: 0.8, h: 0.06 },
       passwordWarning: false,
       linkUrl: null,
+      branch: null,
       ...step,
     })),
     ...overrides,
@@ -68,10 +77,16 @@ export function buildGuides(count) {
   );
 }
 
+export function buildSuggestion(candidateGuideIds, overrides = {}) {
+  const [guideId] = candidateGuideIds;
+  return { guideId, candidateGuideIds, reason: 'A reason.', isOrganisationNamed: false, ...overrides };
+}
+
 export function buildProgress(overrides = {}) {
   return {
     guideId: 'freeze-card',
     guideTitle: 'Freeze a lost card',
+    organisationName: 'Barclays',
     guideVersion: 1,
     currentStep: 3,
     state: 'in_progress',

@@ -1,14 +1,21 @@
 export class FakeKeyValueStorage {
   values = new Map();
   isFull = false;
+  /** The number of reads of each key that fail before one succeeds. */
+  readFailureCounts = new Map();
 
   async getItem(key) {
+    const failureCount = this.readFailureCounts.get(key) ?? 0;
+    if (failureCount > 0) {
+      this.readFailureCounts.set(key, failureCount - 1);
+      throw new Error(`Reading key=${key} failed`);
+    }
     return this.values.get(key) ?? null;
   }
 
   async setItem(key, value) {
     if (this.isFull) {
-      throw new Error('The disk is full');
+      throw new Error(`Writing key=${key} failed: the disk is full`);
     }
     this.values.set(key, value);
   }
@@ -19,26 +26,6 @@ export class FakeKeyValueStorage {
 
   async getAllKeys() {
     return [...this.values.keys()];
-  }
-}
-
-export class FakeTokenStorage {
-  token = null;
-  isLocked = false;
-
-  async readToken() {
-    if (this.isLocked) {
-      throw new Error('The keychain is locked');
-    }
-    return this.token;
-  }
-
-  async writeToken(token) {
-    this.token = token;
-  }
-
-  async deleteToken() {
-    this.token = null;
   }
 }
 

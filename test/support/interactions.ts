@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 
-import { PRESS_LOCK_MS } from '../../src/store/pressLock.store';
+import { PRESS_LOCK_MS } from '../../src/utils/pressLock';
 import { SIGN_IN_CODE } from './FakeServer';
 
 export function advanceTime(milliseconds) {
@@ -14,6 +14,10 @@ export function getButton(name) {
 
 export function getHeading(name) {
   return screen.getByRole('heading', { name });
+}
+
+export function getSwitch(name) {
+  return screen.getByRole('switch', { name });
 }
 
 export async function pressControl(element) {

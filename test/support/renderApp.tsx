@@ -1,18 +1,18 @@
 import { cleanupAsync, render } from '@testing-library/react-native';
 
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { createDevice } from './FakeDevice';
 import { advanceTime, emitLayout, pressButtons } from './interactions';
-import { launchMemberRuntime } from './runtime';
+import { launchMemberStores } from './stores';
 
 export const GUIDE_PATH = '/g/freeze-card';
 export const OFFLINE_MESSAGE = "You're offline. Try again when connected.";
 
 /** Cold-starts the app on `device`, and kills any earlier launch. Each helper returns `device`. */
 export async function renderApp(device = createDevice(), launchPath = null) {
-  const services = device.createServices(launchPath);
+  const App = createApp(device.createServices(launchPath));
   await cleanupAsync();
-  render(<App services={services} />);
+  render(<App />);
   // Once to read the device's storage, and once for the first screen's requests.
   await advanceTime(0);
   await advanceTime(0);
@@ -20,7 +20,7 @@ export async function renderApp(device = createDevice(), launchPath = null) {
 }
 
 export async function renderMemberApp(device = createDevice(), launchPath = null) {
-  await launchMemberRuntime(device);
+  await launchMemberStores(device);
   return renderApp(device, launchPath);
 }
 

@@ -1,5 +1,7 @@
 import { AppState, DeviceEventEmitter, Dimensions, Linking } from 'react-native';
 
+import { assertNoUnexpectedErrors } from './loggedErrors';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -16,4 +18,8 @@ beforeEach(() => {
   Linking.openURL = jest.fn(async () => {});
 });
 
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  DeviceEventEmitter.removeAllListeners('change');
+  assertNoUnexpectedErrors();
+});

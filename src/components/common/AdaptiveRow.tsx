@@ -1,31 +1,24 @@
-import {
-  Children,
-  cloneElement,
-  isValidElement,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../../hooks/useTextScale';
 import { spacing } from '../../theme';
 
-/** Equal columns at normal text sizes, and one column at large ones. It sets each child's style. */
+/** Equal columns at normal text sizes, and one column at large ones. */
 export function AdaptiveRow({ children }: PropsWithChildren): ReactNode {
   const { isStacked } = useTextScale();
   return (
-    <View style={isStacked ? styles.column : styles.row}>
-      {Children.map(children, (child) =>
-        isValidElement<ViewProps>(child)
-          ? cloneElement(child, { style: !isStacked && styles.cell })
-          : child,
+    <View style={[styles.container, !isStacked && styles.row]}>
+      {Children.map(
+        children,
+        (child) => child && <View style={!isStacked && styles.cell}>{child}</View>,
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  container: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

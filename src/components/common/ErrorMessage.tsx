@@ -2,12 +2,19 @@ import type { ReactNode } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconText } from './IconText';
+import { ScaledText } from './ScaledText';
 
 interface ErrorMessageProps {
   message: string;
+  detail?: string | null;
 }
 
-export function ErrorMessage({ message }: ErrorMessageProps): ReactNode {
-  useAnnouncement(message);
-  return <IconText icon="alert-circle" color="danger" weight="bold" text={message} />;
+export function ErrorMessage({ message, detail = null }: ErrorMessageProps): ReactNode {
+  useAnnouncement(detail === null ? message : `${message}. ${detail}`);
+  return (
+    <>
+      <IconText icon="alert-circle" color="danger" weight="bold" text={message} />
+      {detail !== null && <ScaledText color="danger">{detail}</ScaledText>}
+    </>
+  );
 }

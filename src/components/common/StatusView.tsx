@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
-import type { ErrorCode } from '../../services/http.client';
+import type { Failure } from '../../services/apiError';
 import { radii, spacing, useColors } from '../../theme';
 import { type IconName, ScaledIcon } from './ScaledIcon';
 import { ScaledText } from './ScaledText';
@@ -15,7 +15,7 @@ export interface Status {
   message: string;
 }
 
-export function getErrorStatus(errorCode: ErrorCode): Status {
+export function getErrorStatus(errorCode: Failure['code']): Status {
   const { offlineTitle, offline, errorTitle, error } = strings.common;
   return errorCode === 'offline'
     ? { icon: 'cloud-offline-outline', title: offlineTitle, message: offline }

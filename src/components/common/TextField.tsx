@@ -12,13 +12,13 @@ interface TextFieldProps extends TextInputProps {
   /** For a field whose screen title already says what it is. */
   isLabelHidden?: boolean;
   errorMessage: string | null;
+  errorDetail?: string | null;
 }
 
 export function TextField({
   label,
   isLabelHidden = false,
-  errorMessage,
-  ...inputProps
+  errorMessage, errorDetail, ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const fontSize = useFontSize('input');
@@ -37,7 +37,7 @@ export function TextField({
         style={[styles.input, colorStyle, { fontSize }]}
         {...inputProps}
       />
-      {errorMessage !== null && <ErrorMessage message={errorMessage} />}
+      {errorMessage !== null && <ErrorMessage message={errorMessage} detail={errorDetail} />}
     </View>
   );
 }

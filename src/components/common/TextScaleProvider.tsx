@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSetting } from '../../hooks/useSetting';
+import { useDevice } from '../../hooks/useDevice';
+import { useSettings } from '../../hooks/useSettings';
 import { TextScaleContext } from '../../hooks/useTextScale';
 import { sizes } from '../../theme';
 import { BOOST_FACTORS } from '../../utils/fontSize';
@@ -12,8 +12,8 @@ const MIN_ROW_WIDTH = 320;
 const MIN_DECORATED_WIDTH = 240;
 
 export function TextScaleProvider({ children }: PropsWithChildren): ReactNode {
-  const { device } = useRuntime();
-  const [textBoost] = useSetting('textBoost');
+  const device = useDevice();
+  const { textBoost } = useSettings();
   const window = useWindowDimensions();
 
   const textLayout = useMemo(() => {

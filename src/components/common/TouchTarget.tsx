@@ -8,8 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useRuntime } from '../../hooks/useRuntime';
-import { runWithPressLock } from '../../store/pressLock.store';
+import { usePressGuard } from '../../hooks/usePressLock';
 import { sizes } from '../../theme';
 
 export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -27,11 +26,11 @@ export function TouchTarget({
   style,
   ...pressableProps
 }: TouchTargetProps): ReactNode {
-  const { pressLock } = useRuntime().stores;
+  const guardPress = usePressGuard();
   return (
     <Pressable
       role="button"
-      onPress={() => (allowsRepeat ? onPress() : runWithPressLock(pressLock, onPress))}
+      onPress={() => (allowsRepeat ? onPress() : guardPress(onPress))}
       style={({ pressed }) => [
         styles.target,
         style,

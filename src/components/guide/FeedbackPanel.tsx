@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useMemberGuideActions } from '../../hooks/useMemberGuides';
 import { strings } from '../../i18n/en';
-import { recordChange } from '../../store/actions/memberGuides';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
 import { IconText } from '../common/IconText';
@@ -19,13 +18,13 @@ interface FeedbackPanelProps {
 }
 
 export function FeedbackPanel({ guideId }: FeedbackPanelProps): ReactNode {
-  const runtime = useRuntime();
+  const { sendFeedback } = useMemberGuideActions();
   const [answer, setAnswer] = useState<boolean | null>(null);
   useAnnouncement(answer === null ? null : strings.done.feedbackSent);
 
   function submitFeedback(helpful: boolean): void {
     setAnswer(helpful);
-    recordChange(runtime, { kind: 'feedback', guideId, helpful });
+    sendFeedback(guideId, helpful);
   }
 
   return (

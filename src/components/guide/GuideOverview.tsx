@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMemberGuides } from '../../hooks/useMemberGuides';
+import { useIsGuideCached } from '../../hooks/useGuide';
+import { useMemberGuideActions, useMemberGuides } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
-import { useIsGuideCached } from '../../hooks/useIsGuideCached';
 import { useUsageEvent } from '../../hooks/useUsageEvent';
 import { strings } from '../../i18n/en';
 import type { GuideEntry } from '../../utils/catalogueIndex';
@@ -18,6 +18,7 @@ import { ScreenTitle } from '../common/ScreenTitle';
 import { SurfacePanel } from '../common/SurfacePanel';
 import { GuideUpdatedNotice } from './GuideUpdatedNotice';
 import { IntroductionPanel } from './IntroductionPanel';
+import { ProgressControls } from './ProgressControls';
 import { SaveAndShareButtons } from './SaveAndShareButtons';
 
 interface GuideOverviewProps extends GuideEntry {
@@ -27,7 +28,9 @@ interface GuideOverviewProps extends GuideEntry {
 export function GuideOverview({ guide, organisation, errorNotice }: GuideOverviewProps): ReactNode {
   const navigation = useAppNavigation();
   const { member } = useSession();
-  const { progressRecords, hasFinishedGuide } = useMemberGuides();
+  const { progressRecords } = useMemberGuides();
+  const { removeProgress } = useMemberGuideActions();
+  const hasFinishedGuide = progressRecords.some((record) => record.state === 'finished');
   const isCached = useIsGuideCached(guide.id);
   useUsageEvent('guide_viewed', guide.id);
 
@@ -41,8 +44,11 @@ export function GuideOverview({ guide, organisation, errorNotice }: GuideOvervie
 
   function startGuide(): void {
     if (member === null) {
-      navigation.navigate('SignIn', { intent: { action: 'start', guide } });
+      navigation.navigate('SignIn', { intent: { action: 'start', slug } });
     } else {
+      if (progress?.state === 'finished') {
+        removeProgress(guide.id);
+      }
       navigation.navigate('Step', { slug });
     }
   }
@@ -77,7 +83,11 @@ export function GuideOverview({ guide, organisation, errorNotice }: GuideOvervie
           ))}
         </SurfacePanel>
       )}
-      <SaveAndShareButtons guide={guide} saveLabel={strings.overview.save} />
+      <SaveAndShareButtons
+        guide={guide}
+        organisation={organisation}
+        saveLabel={strings.overview.save}
+      />
       {!hasFinishedGuide && <IntroductionPanel />}
       {member !== null && (
         <ActionButton
@@ -86,13 +96,7 @@ export function GuideOverview({ guide, organisation, errorNotice }: GuideOvervie
           onPress={() => navigation.navigate('AllSteps', { slug })}
         />
       )}
-      {progress?.state === 'in_progress' && (
-        <ActionButton
-          icon="refresh"
-          label={strings.overview.restart}
-          onPress={() => navigation.navigate('Step', { slug, shouldRestart: true })}
-        />
-      )}
+      {progress?.state === 'in_progress' && <ProgressControls guide={guide} />}
       <IconText
         icon="calendar-outline"
         color="mutedText"

@@ -7,16 +7,15 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { StatusLayout } from '../common/StatusLayout';
 import { getErrorStatus, LoadingView, StatusView } from '../common/StatusView';
 
-/** Takes the place of a screen whose guide is loading, unreachable or withdrawn. */
-export function GuideStatusLayout({ errorCode, retryLoad }: GuideRequest): ReactNode {
-  if (errorCode === 'guide_not_found') {
+/** Replaces a screen whose guide is loading, unreachable or withdrawn. */
+export function GuideStatusLayout({ isUnavailable, failure, retryLoad }: GuideRequest): ReactNode {
+  if (isUnavailable) {
     const { unavailableTitle, unavailable } = strings.overview;
     return <StatusLayout icon="book-outline" title={unavailableTitle} message={unavailable} />;
   }
   return (
     <ScreenLayout>
-      {errorCode ? (
-        <StatusView {...getErrorStatus(errorCode)}>
+      {failure ? ( <StatusView {...getErrorStatus(failure.code)}>
           <RetryButton onPress={retryLoad} />
         </StatusView>
       ) : (

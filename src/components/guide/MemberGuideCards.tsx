@@ -1,55 +1,68 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useIsGuideCached } from '../../hooks/useIsGuideCached';
+import { useIsGuideCached } from '../../hooks/useGuide';
+import { useMemberGuideActions } from '../../hooks/useMemberGuides';
 import { strings } from '../../i18n/en';
-import { removeProgress, unsaveGuide } from '../../store/actions/memberGuides';
+import { spacing } from '../../theme';
 import type { Progress, SavedGuide } from '../../types/api';
 import { getResumeStepIndex } from '../../utils/progress';
 import { ActionButton } from '../common/ActionButton';
+import { ConfirmationPrompt } from '../common/ConfirmationPrompt';
 import { NavigationCard } from '../common/NavigationCard';
 import { ProgressBar } from '../common/ProgressBar';
 import { ScaledText } from '../common/ScaledText';
 import { SurfacePanel } from '../common/SurfacePanel';
 
-interface UnavailableCardProps {
-  title: string;
-  onRemove(): void;
-}
-
-function UnavailableCard({ title, onRemove }: UnavailableCardProps): ReactNode {
-  return (
-    <SurfacePanel title={title}>
-      <ScaledText variant="detail" color="mutedText">
-        {strings.lists.unavailable}
-      </ScaledText>
-      <ActionButton
-        icon="trash-outline"
-        label={strings.lists.remove}
-        aria-label={strings.lists.removeGuide(title)}
-        onPress={onRemove}
-      />
-    </SurfacePanel>
-  );
-}
-
 export interface MemberGuideCardProps<GuideRecord> {
   record: GuideRecord;
 }
 
+/** Stands for a withdrawn guide in both lists, and removes it from both. */
+function UnavailableCard({ record }: MemberGuideCardProps<Progress | SavedGuide>): ReactNode {
+  const { removeProgress, unsaveGuide } = useMemberGuideActions();
+
+  function removeGuide(): void {
+    removeProgress(record.guideId);
+    unsaveGuide(record.guideId);
+  }
+
+  return (
+    <SurfacePanel title={record.guideTitle}>
+      <View>
+        <ScaledText variant="detail" color="mutedText">
+          {record.organisationName}
+        </ScaledText>
+        <ScaledText variant="smallLabel">{strings.lists.unavailable}</ScaledText>
+      </View>
+      <RemoveButton guideTitle={record.guideTitle} onPress={removeGuide} />
+    </SurfacePanel>
+  );
+}
+
+interface RemoveButtonProps {
+  guideTitle: string;
+  onPress(): void;
+}
+
+function RemoveButton({ guideTitle, onPress }: RemoveButtonProps): ReactNode {
+  return (
+    <ActionButton
+      icon="trash-outline"
+      label={strings.lists.remove}
+      aria-label={strings.lists.removeGuide(guideTitle)}
+      onPress={onPress}
+    />
+  );
+}
+
 export function InProgressCard({ record }: MemberGuideCardProps<Progress>): ReactNode {
   const navigation = useAppNavigation();
-  const runtime = useRuntime();
   const entry = useCatalogue().guideEntriesById.get(record.guideId);
   if (entry === undefined) {
-    return (
-      <UnavailableCard
-        title={record.guideTitle}
-        onRemove={() => removeProgress(runtime, record.guideId)}
-      />
-    );
+    return <UnavailableCard record={record} />;
   }
   const { guide, organisation } = entry;
   const stepIndex = getResumeStepIndex(guide, record);
@@ -66,18 +79,33 @@ export function InProgressCard({ record }: MemberGuideCardProps<Progress>): Reac
   );
 }
 
+export function RemovableInProgressCard({ record }: MemberGuideCardProps<Progress>): ReactNode {
+  const { removeProgress } = useMemberGuideActions();
+  const isAvailable = useCatalogue().guideEntriesById.has(record.guideId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <View style={styles.group}>
+      <InProgressCard record={record} />
+      {isAvailable && !isConfirming && (
+        <RemoveButton guideTitle={record.guideTitle} onPress={() => setIsConfirming(true)} />
+      )}
+      {isConfirming && (
+        <ConfirmationPrompt
+          copy={strings.overview.progressPrompts.remove}
+          onConfirm={() => removeProgress(record.guideId)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
 export function SavedGuideCard({ record }: MemberGuideCardProps<SavedGuide>): ReactNode {
   const navigation = useAppNavigation();
-  const runtime = useRuntime();
   const entry = useCatalogue().guideEntriesById.get(record.guideId);
   const isCached = useIsGuideCached(record.guideId);
   if (entry === undefined) {
-    return (
-      <UnavailableCard
-        title={record.guideTitle}
-        onRemove={() => unsaveGuide(runtime, record.guideId)}
-      />
-    );
+    return <UnavailableCard record={record} />;
   }
   const { guide, organisation } = entry;
   return (
@@ -89,3 +117,5 @@ export function SavedGuideCard({ record }: MemberGuideCardProps<SavedGuide>): Re
     />
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm, paddingBottom: spacing.md } });

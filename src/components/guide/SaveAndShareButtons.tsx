@@ -1,42 +1,45 @@
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMemberGuides } from '../../hooks/useMemberGuides';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useDevice } from '../../hooks/useDevice';
+import { useMemberGuideActions, useMemberGuides } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
 import { strings } from '../../i18n/en';
-import { saveGuide, unsaveGuide } from '../../store/actions/memberGuides';
-import type { GuideReference } from '../../types/api';
+import type { GuideEntry } from '../../utils/catalogueIndex';
+import { buildGuideUrl } from '../../utils/guideLink';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
 import { showConfirmation } from '../common/ConfirmationToast';
 
-interface SaveAndShareButtonsProps {
-  guide: GuideReference;
+interface SaveAndShareButtonsProps extends GuideEntry {
   saveLabel: string;
 }
 
-export function SaveAndShareButtons({ guide, saveLabel }: SaveAndShareButtonsProps): ReactNode {
+export function SaveAndShareButtons({
+  guide,
+  organisation,
+  saveLabel,
+}: SaveAndShareButtonsProps): ReactNode {
   const navigation = useAppNavigation();
-  const runtime = useRuntime();
+  const device = useDevice();
+  const { saveGuide, unsaveGuide } = useMemberGuideActions();
   const { member } = useSession();
   const isSaved = useMemberGuides().savedGuides.some((record) => record.guideId === guide.id);
 
   function toggleSaved(): void {
     if (member === null) {
-      navigation.navigate('SignIn', { intent: { action: 'save', guide } });
+      navigation.navigate('SignIn', { intent: { action: 'save', slug: guide.slug } });
     } else if (isSaved) {
-      unsaveGuide(runtime, guide.id);
+      unsaveGuide(guide.id);
       showConfirmation(strings.overview.unsaved);
     } else {
-      saveGuide(runtime, guide);
+      saveGuide({ guide, organisation });
       showConfirmation(strings.overview.saved);
     }
   }
 
   function shareGuide(): void {
-    const { device } = runtime;
-    const url = `${device.config.linkOrigin}/g/${guide.slug}`;
+    const url = buildGuideUrl(device.config.linkOrigin, guide.slug);
     device
       .shareText(strings.overview.shareMessage(guide.title, url))
       .catch((error) => device.logError('Opening the share sheet failed', error));

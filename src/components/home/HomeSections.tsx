@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useMemberGuides } from '../../hooks/useMemberGuides';
+import { useMemberGuideLists } from '../../hooks/useMemberGuides';
 import { strings } from '../../i18n/en';
 import { sortOrganisationsForPlatform } from '../../utils/catalogueIndex';
 import { OrganisationCard } from '../catalogue/OrganisationCard';
@@ -17,7 +17,7 @@ const MAX_ORGANISATION_COUNT = 8;
 export function HomeSections(): ReactNode {
   const navigation = useAppNavigation();
   const { organisationEntries } = useCatalogue();
-  const { unfinishedRecords, savedGuides } = useMemberGuides();
+  const { unfinishedRecords, savedGuides } = useMemberGuideLists();
   const entriesByGuideCount = [...organisationEntries].sort(
     (first, second) => second.guides.length - first.guides.length,
   );

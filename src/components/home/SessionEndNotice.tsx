@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { strings } from '../../i18n/en';
 import { ActionButton } from '../common/ActionButton';
@@ -8,8 +7,7 @@ import { NoticeBanner } from '../common/NoticeBanner';
 import { SignInButton } from '../signIn/SignInButton';
 
 export function SessionEndNotice(): ReactNode {
-  const { stores } = useRuntime();
-  const { endReason } = useSession();
+  const { endReason, dismissEndReason } = useSession();
   if (endReason === null) {
     return null;
   }
@@ -20,10 +18,7 @@ export function SessionEndNotice(): ReactNode {
       isAnnounced
     >
       {endReason === 'revoked' && <SignInButton />}
-      <ActionButton
-        label={strings.common.dismiss}
-        onPress={() => stores.session.setState({ endReason: null })}
-      />
+      <ActionButton label={strings.common.dismiss} onPress={dismissEndReason} />
     </NoticeBanner>
   );
 }

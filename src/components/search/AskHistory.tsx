@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAskHistory } from '../../hooks/useAskHistory';
 import { strings } from '../../i18n/en';
-import { resetStore } from '../../store/persistence';
 import { ActionButton } from '../common/ActionButton';
 import { NavigationCard } from '../common/NavigationCard';
 import { SectionTitle } from '../common/SectionTitle';
@@ -13,8 +11,7 @@ interface AskHistoryProps {
 }
 
 export function AskHistory({ onSelect }: AskHistoryProps): ReactNode {
-  const { askHistory } = useRuntime().stores;
-  const { queries } = useStore(askHistory);
+  const { queries, clearQueries } = useAskHistory();
   if (queries.length === 0) {
     return null;
   }
@@ -27,7 +24,7 @@ export function AskHistory({ onSelect }: AskHistoryProps): ReactNode {
       <ActionButton
         icon="trash-outline"
         label={strings.search.clearHistory}
-        onPress={() => resetStore(askHistory)}
+        onPress={clearQueries}
       />
     </>
   );

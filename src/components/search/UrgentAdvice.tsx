@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useExternalUrl } from '../../hooks/useExternalUrl';
 import { strings } from '../../i18n/en';
-import type { UrgentAdviceKind } from '../../i18n/urgentPhrases';
+import type { UrgentAdviceKind } from '../../utils/search/urgentAdvice';
 import { removeBlankCharacters } from '../../utils/text';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorMessage } from '../common/ErrorMessage';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSetting } from '../../hooks/useSetting';
+import { useSettings } from '../../hooks/useSettings';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import { radii, spacing, useColors } from '../../theme';
@@ -13,7 +13,7 @@ import { TouchTarget } from '../common/TouchTarget';
 export function StatisticsSwitch(): ReactNode {
   const colors = useColors();
   const { isStacked } = useTextScale();
-  const [isEnabled, setIsEnabled] = useSetting('statsEnabled');
+  const { statsEnabled: isEnabled, changeAccountSettings } = useSettings();
   const { statistics, statisticsDetail, on, off } = strings.settings;
   const trackStyle = isEnabled
     ? ({ backgroundColor: colors.primary, alignItems: 'flex-end' } as const)
@@ -25,7 +25,7 @@ export function StatisticsSwitch(): ReactNode {
       aria-label={statistics}
       aria-checked={isEnabled}
       accessibilityHint={statisticsDetail}
-      onPress={() => setIsEnabled(!isEnabled)}
+      onPress={() => changeAccountSettings({ statsEnabled: !isEnabled })}
       style={[usePanelStyle(), !isStacked && styles.row]}
     >
       <View style={!isStacked && styles.description}>

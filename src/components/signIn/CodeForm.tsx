@@ -1,19 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
+import { useAccount } from '../../hooks/useAccount';
 import { useCountdown } from '../../hooks/useCountdown';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n/en';
-import { clearSignInAttempt, requestCode, signIn } from '../../store/actions/signIn';
-import type { SignInAttempt } from '../../store/session.store';
+import type { SignInAttempt } from '../../types/session';
 import { formatUkMobile } from '../../utils/phoneNumber';
+import { parseSignInCode } from '../../utils/signInCode';
 import { ActionButton } from '../common/ActionButton';
-import { showConfirmation } from '../common/ConfirmationToast';
 import { ErrorMessage } from '../common/ErrorMessage';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { ScaledText } from '../common/ScaledText';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScreenTitle } from '../common/ScreenTitle';
+import { SurfacePanel } from '../common/SurfacePanel';
 import { TextField } from '../common/TextField';
 import { getSignInErrorMessage } from './signInErrors';
 
@@ -23,65 +24,89 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ attempt, onSignedIn }: CodeFormProps): ReactNode {
-  const runtime = useRuntime();
-  const [codeInput, setCodeInput] = useState('');
+  const copy = strings.signIn;
+  const { requestCode, clearSignInAttempt } = useSession();
+  const { signIn } = useAccount();
   const verification = useSubmission();
   const resend = useSubmission();
+  const [codeInput, setCodeInput] = useState('');
+  const [isInvalid, setIsInvalid] = useState(false);
+  const [wasResent, setWasResent] = useState(false);
   const remainingSeconds = useCountdown(attempt.sentAt, attempt.resendAfterSeconds);
-  const resendErrorMessage = getSignInErrorMessage(resend.errorCode);
+  const resendErrorMessage = getSignInErrorMessage(resend.failure);
+  const phoneNumber = formatUkMobile(attempt.phoneE164);
 
   function submitCode(): void {
-    void verification.runSubmission(async () => {
-      await signIn(runtime, attempt.phoneE164, codeInput);
-      onSignedIn();
-    });
+    const code = parseSignInCode(codeInput);
+    setIsInvalid(code === null);
+    if (code !== null) {
+      void verification.runSubmission(() => signIn(attempt.phoneE164, code).then(onSignedIn));
+    }
   }
 
-  function resendCode(): void {
-    void resend.runSubmission(async () => {
-      await requestCode(runtime, attempt.phoneE164, attempt.intent);
-      setCodeInput('');
-      verification.clearError();
-      showConfirmation(strings.signIn.resent);
-    });
+  async function resendCode(): Promise<void> {
+    await requestCode(attempt.phoneE164, attempt.intent);
+    setCodeInput('');
+    setWasResent(true);
+    verification.clearFailure();
   }
 
   return (
     <ScreenLayout>
-      <ScreenTitle title={strings.signIn.codeTitle} />
-      <ScaledText>{strings.signIn.codeIntroduction(formatUkMobile(attempt.phoneE164))}</ScaledText>
+      <ScreenTitle title={copy.codeTitle} />
+      <ScaledText>
+        {attempt.isRateLimited ? copy.earlierCode(phoneNumber) : copy.codeIntroduction(phoneNumber)}
+      </ScaledText>
+      {attempt.isRateLimited && remainingSeconds > 0 && (
+        <NoticeBanner
+          isWarning
+          isAnnounced
+          icon="time-outline"
+          title={copy.limitReached}
+          text={copy.retryTime(new Date(attempt.sentAt + attempt.resendAfterSeconds * 1000))}
+        />
+      )}
       <TextField
-        label={strings.signIn.codeLabel}
+        label={copy.codeLabel}
         value={codeInput}
         onChangeText={setCodeInput}
         onSubmitEditing={submitCode}
-        errorMessage={getSignInErrorMessage(verification.errorCode)}
+        errorMessage={isInvalid ? copy.invalidCode : getSignInErrorMessage(verification.failure)}
         autoComplete="one-time-code"
         inputMode="numeric"
       />
       <ActionButton
         variant="primary"
-        label={strings.signIn.verify}
+        label={copy.verify}
         isBusy={verification.isPending}
         onPress={submitCode}
       />
-      <NoticeBanner icon="chatbubble-outline" text={strings.signIn.codeAssurance} />
-      <ActionButton
-        label={strings.signIn.changeNumber}
-        onPress={() => clearSignInAttempt(runtime)}
-      />
-      <ActionButton
-        label={strings.signIn.resend}
-        disabled={remainingSeconds > 0}
-        isBusy={resend.isPending}
-        onPress={resendCode}
-      />
-      {resendErrorMessage !== null && <ErrorMessage message={resendErrorMessage} />}
-      {remainingSeconds > 0 && (
-        <ScaledText variant="caption" color="mutedText" isCentred>
-          {strings.signIn.resendCountdown(remainingSeconds)}
-        </ScaledText>
-      )}
+      <NoticeBanner icon="chatbubble-outline" text={copy.codeAssurance} />
+      <SurfacePanel title={copy.noTextTitle}>
+        <ScaledText>{wasResent ? copy.noTextAfterResend : copy.noText}</ScaledText>
+        <ActionButton
+          label={copy.resend}
+          disabled={remainingSeconds > 0}
+          isBusy={resend.isPending}
+          onPress={() => resend.runSubmission(resendCode)}
+        />
+        {resendErrorMessage !== null && <ErrorMessage message={resendErrorMessage} />}
+        {remainingSeconds > 0 && !attempt.isRateLimited && (
+          <>
+            {wasResent && (
+              <NoticeBanner
+                isAnnounced
+                icon="checkmark-circle-outline"
+                text={copy.resendRequested}
+              />
+            )}
+            <ScaledText variant="caption" color="mutedText" isCentred>
+              {copy.resendCountdown(remainingSeconds)}
+            </ScaledText>
+          </>
+        )}
+        <ActionButton label={copy.changeNumber} onPress={clearSignInAttempt} />
+      </SurfacePanel>
     </ScreenLayout>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n/en';
-import { requestCode } from '../../store/actions/signIn';
-import type { SignInIntent } from '../../types/navigation';
+import type { SignInIntent } from '../../types/session';
+import { describePhoneNumberFault, parseUkMobile } from '../../utils/phoneNumber';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { ScaledText } from '../common/ScaledText';
@@ -24,11 +24,16 @@ export function PhoneNumberForm({
   phoneInput,
   onChangePhoneInput,
 }: PhoneNumberFormProps): ReactNode {
-  const runtime = useRuntime();
-  const { isPending, errorCode, runSubmission } = useSubmission();
+  const { requestCode } = useSession();
+  const { isPending, failure, runSubmission } = useSubmission();
+  const [refusedInput, setRefusedInput] = useState<string | null>(null);
 
   function submitNumber(): void {
-    void runSubmission(() => requestCode(runtime, phoneInput, intent));
+    const phoneE164 = parseUkMobile(phoneInput);
+    setRefusedInput(phoneE164 === null ? phoneInput : null);
+    if (phoneE164 !== null) {
+      void runSubmission(() => requestCode(phoneE164, intent));
+    }
   }
 
   return (
@@ -40,7 +45,10 @@ export function PhoneNumberForm({
         value={phoneInput}
         onChangeText={onChangePhoneInput}
         onSubmitEditing={submitNumber}
-        errorMessage={getSignInErrorMessage(errorCode)}
+        errorMessage={
+          refusedInput === null ? getSignInErrorMessage(failure) : strings.signIn.invalidNumber
+        }
+        errorDetail={refusedInput === null ? null : describePhoneNumberFault(refusedInput)}
         autoComplete="tel"
         inputMode="tel"
       />

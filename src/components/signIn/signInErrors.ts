@@ -1,9 +1,12 @@
 import { strings } from '../../i18n/en';
-import type { ErrorCode } from '../../services/http.client';
+import type { Failure } from '../../services/apiError';
 import { getErrorStatus } from '../common/StatusView';
 
-const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = strings.signIn.errors;
+const MESSAGES_BY_CODE: Partial<Record<Failure['code'], string>> = strings.signIn.errors;
 
-export function getSignInErrorMessage(errorCode: ErrorCode | null): string | null {
-  return errorCode && (MESSAGES_BY_CODE[errorCode] ?? getErrorStatus(errorCode).message);
+export function getSignInErrorMessage(failure: Failure | null): string | null {
+  if (failure?.code === 'rate_limited') {
+    return strings.signIn.tooManyAttempts(failure.retryAfterSeconds);
+  }
+  return failure && (MESSAGES_BY_CODE[failure.code] ?? getErrorStatus(failure.code).message);
 }

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGuideSession } from '../../hooks/useGuideSession';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useMemberGuideActions, useProgress } from '../../hooks/useMemberGuides';
+import { useOpenStep } from '../../hooks/useOpenStep';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { useTextScale } from '../../hooks/useTextScale';
+import { useUsageEvent } from '../../hooks/useUsageEvent';
 import { strings } from '../../i18n/en';
 import type { Guide } from '../../types/api';
+import { isProgressOutdated } from '../../utils/progress';
 import { ActionButton } from '../common/ActionButton';
 import { BackPill } from '../common/BackPill';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -14,19 +17,22 @@ import { StepContent } from './StepContent';
 
 interface GuideStepperProps {
   guide: Guide;
-  shouldRestart: boolean;
+  changeNotice: ReactNode;
 }
 
-export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): ReactNode {
+export function GuideStepper({ guide, changeNotice }: GuideStepperProps): ReactNode {
   const navigation = useAppNavigation();
   const { isStacked } = useTextScale();
-  const { stepIndex, ...session } = useGuideSession(guide, shouldRestart);
+  const { moveToStep, finishGuide } = useMemberGuideActions();
+  const [wasGuideUpdated] = useState(isProgressOutdated(guide, useProgress(guide.id)));
+  const stepIndex = useOpenStep(guide);
+  useUsageEvent('step_viewed', guide.id, stepIndex);
   const step = guide.steps[stepIndex - 1];
   const isLastStep = stepIndex === guide.stepCount;
 
   function moveBack(): void {
     if (stepIndex > 1) {
-      session.moveToStep(stepIndex - 1);
+      moveToStep(guide, stepIndex - 1);
     } else {
       navigation.popTo('GuideOverview', { slug: guide.slug });
     }
@@ -34,10 +40,10 @@ export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): React
 
   function moveForward(): void {
     if (isLastStep) {
-      session.finishGuide();
-      navigation.replace('Done', { guide });
+      finishGuide(guide);
+      navigation.replace('Done', { slug: guide.slug });
     } else {
-      session.moveToStep(stepIndex + 1);
+      moveToStep(guide, stepIndex + 1);
     }
   }
 
@@ -70,11 +76,12 @@ export function GuideStepper({ guide, shouldRestart }: GuideStepperProps): React
 
   return (
     <ScreenLayout topBar={topBar} footer={forwardButton} scrollResetKey={stepIndex}>
+      {changeNotice}
       {step && (
         <StepContent
           guide={guide}
           step={step}
-          showsUpdateNotice={session.wasGuideUpdated && stepIndex === 1}
+          showsUpdateNotice={wasGuideUpdated && stepIndex === 1}
         />
       )}
       {isStacked && exitButton}

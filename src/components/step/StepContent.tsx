@@ -76,12 +76,12 @@ export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps
 
   function openZoom(): void {
     setFocus({ stepId: step.id, target: 'image' });
-    navigation.navigate('Zoom', { step });
+    navigation.navigate('Zoom', { slug: guide.slug, stepIndex: step.index });
   }
 
   function openExplanation(): void {
     setFocus({ stepId: step.id, target: 'explainButton' });
-    navigation.navigate('Explanation', { step, guideVersion: guide.version });
+    navigation.navigate('Explanation', { slug: guide.slug, stepIndex: step.index });
   }
 
   const instruction = <ScaledText variant="instruction">{step.text}</ScaledText>;

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 
-import { useSetting } from '../../hooks/useSetting';
+import { useSettings } from '../../hooks/useSettings';
 import { useSpeech } from '../../hooks/useSpeech';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
@@ -26,7 +26,7 @@ export function StepToolbar({
   onExplain,
 }: StepToolbarProps): ReactNode {
   const speech = useSpeech(spokenText);
-  const [textBoost, setTextBoost] = useSetting('textBoost');
+  const { textBoost, changeAccountSettings } = useSettings();
   const { isStacked } = useTextScale();
   const { height } = useWindowDimensions();
   // The status goes on the side where it does not move the button that was just pressed.
@@ -49,7 +49,7 @@ export function StepToolbar({
           icon="text-outline"
           label={strings.step.textBoostLabel[textBoost]}
           accessibilityHint={strings.step.textBoostHint[textBoost]}
-          onPress={() => setTextBoost(NEXT_TEXT_BOOST[textBoost])}
+          onPress={() => changeAccountSettings({ textBoost: NEXT_TEXT_BOOST[textBoost] })}
           iconPosition={iconPosition}
         />
       </AdaptiveRow>

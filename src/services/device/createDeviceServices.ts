@@ -6,8 +6,8 @@ import { AccessibilityInfo, Share } from 'react-native';
 
 import { imageStorage } from './imageStorage';
 import { createNetworkMonitor } from './networkMonitor';
+import { secureStorage } from './secureStorage';
 import { createSpeechEngine } from './speechEngine';
-import { tokenStorage } from './tokenStorage';
 import type { DeviceServices } from './types';
 
 export function createDeviceServices(): DeviceServices {
@@ -15,7 +15,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     config: { apiOrigin: extra?.apiOrigin, linkOrigin: extra?.linkOrigin, appVersion: version },
     keyValueStorage: AsyncStorage,
-    tokenStorage,
+    secureStorage,
     imageStorage,
     speechEngine: createSpeechEngine(),
     networkMonitor: createNetworkMonitor(),

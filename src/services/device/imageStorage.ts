@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { runWithTimeout } from '../../utils/timeout';
+import { assertWebp } from '../../utils/webp';
 import type { ImageStorage } from './types';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
@@ -22,6 +23,7 @@ export const imageStorage: ImageStorage = {
     await runWithTimeout(DOWNLOAD_TIMEOUT_MS, (signal) =>
       File.downloadFileAsync(url, temporaryFile, { idempotent: true, signal }),
     );
+    assertWebp(await temporaryFile.bytes(), url);
     const directory = getImageDirectory();
     directory.create({ idempotent: true });
     await temporaryFile.move(new File(directory, fileName), { overwrite: true });

@@ -7,18 +7,14 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<readonly string[]>;
-}
+  }
 
-export interface TokenStorage {
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  deleteToken(): Promise<void>;
-}
+/** Records an error that the app did not expect but recovers from. */
+export type LogError = (message: string, error: unknown) => void;
 
 export interface ImageStorage {
   listFileNames(): Promise<string[]>;
-  /** Stores the whole file, or rejects and stores nothing. */
+  /** Stores a whole WebP file, or rejects and stores nothing. */
   downloadFile(url: string, fileName: string): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
   /** The result must not be persisted: an iOS app update moves the directory. */
@@ -48,8 +44,8 @@ export interface NetworkMonitor {
 export interface DeviceServices {
   config: { apiOrigin: string; linkOrigin: string; appVersion: string };
   httpAdapter?: AxiosAdapter;
-  keyValueStorage: KeyValueStorage;
-  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage & { getAllKeys(): Promise<readonly string[]> };
+  secureStorage: KeyValueStorage;
   imageStorage: ImageStorage;
   speechEngine: SpeechEngine;
   networkMonitor: NetworkMonitor;
@@ -58,6 +54,5 @@ export interface DeviceServices {
   shareText(message: string): Promise<unknown>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   setAccessibilityFocus(element: HostInstance): void;
-  /** Records a failure that the app recovers from. */
-  logError(message: string, error: unknown): void;
+  logError: LogError;
 }

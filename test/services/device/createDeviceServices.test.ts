@@ -11,7 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 
 test('the token stays readable while an iPhone is locked', async () => {
-  await createDeviceServices().tokenStorage.writeToken('secret');
+  await createDeviceServices().secureStorage.setItem('sessionToken', 'secret');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sessionToken', 'secret', {
     keychainAccessible: 'afterFirstUnlockThisDeviceOnly',

@@ -2,6 +2,21 @@ import { File } from 'expo-file-system';
 
 import { imageStorage } from '../../../src/services/device/imageStorage';
 
+function stubDownload(content) {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => destination.write(content));
+}
+
+beforeEach(() => stubDownload('RIFF0000WEBP'));
+
+test('an HTML response is not stored', async () => {
+  stubDownload('<html>Back soon</html>');
+
+  const download = imageStorage.downloadFile('https://api.test/html.webp', 'html.webp');
+
+  await expect(download).rejects.toThrow('not a WebP image');
+  expect(await imageStorage.listFileNames()).not.toContain('html.webp');
+});
+
 test('a downloaded file is listed', async () => {
   await imageStorage.downloadFile('https://api.test/complete.webp', 'complete.webp');
 

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberGuideActions } from '../../hooks/useMemberGuides';
+import { strings } from '../../i18n/en';
+import type { GuideSummary } from '../../types/api';
+import { ActionButton } from '../common/ActionButton';
+import { ConfirmationPrompt } from '../common/ConfirmationPrompt';
+
+interface ProgressControlsProps {
+  guide: GuideSummary;
+}
+
+/** Restarts or removes the progress in `guide`, after confirmation. */
+export function ProgressControls({ guide }: ProgressControlsProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { removeProgress } = useMemberGuideActions();
+  const [pendingAction, setPendingAction] = useState<'restart' | 'remove' | null>(null);
+
+  function confirmAction(): void {
+    setPendingAction(null);
+    removeProgress(guide.id);
+    if (pendingAction === 'restart') {
+      navigation.navigate('Step', { slug: guide.slug });
+    }
+  }
+
+  if (pendingAction !== null) {
+    return (
+      <ConfirmationPrompt
+        copy={strings.overview.progressPrompts[pendingAction]}
+        onConfirm={confirmAction}
+        onCancel={() => setPendingAction(null)}
+      />
+    );
+  }
+  return (
+    <>
+      <ActionButton
+        icon="refresh"
+        label={strings.overview.restart}
+        onPress={() => setPendingAction('restart')}
+      />
+      <ActionButton
+        icon="trash-outline"
+        label={strings.overview.removeProgress}
+        onPress={() => setPendingAction('remove')}
+      />
+    </>
+  );
+}
