@@ -41,7 +41,7 @@ const targetSchema = withLabelShorthand(
   ),
 );
 
-/** Names the artwork `gesture-<name>`, which `.gesture.<name>` in blocks/system.css positions. */
+/** Names the artwork `gesture-<name>`, which `.gesture.<name>` in styles/gestures.css positions. */
 const gestureSchema = v.pipe(
   v.string(),
   v.check(
