@@ -15,28 +15,36 @@ from tests.helpers import PHONE_E164
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
 
 
-def insert_existing_ids(case, guide):
-    """A generated id matches no record, so the request would end at the lookup."""
+def replace_generated_ids(case, guide):
+    """Replaces each id in `case` with that of an existing record, and returns how many it had."""
     existing_ids = {"guideId": guide.pk, "slug": guide.slug, "stepId": guide.steps.first().pk}
+    id_count = 0
     for values in (case.path_parameters, case.body):
         if isinstance(values, Mapping):
-            values.update({key: str(value) for key, value in existing_ids.items() if key in values})
+            for key in existing_ids.keys() & values.keys():
+                values[key] = str(existing_ids[key])
+                id_count += 1
+    return id_count
+
+
+def send_and_validate(case, origin):
+    # A new session for each request, because some operations revoke the token.
+    token, _ = create_session(PHONE_E164)
+    case.call_and_validate(
+        base_url=origin,
+        headers={"Authorization": f"Bearer {token}"},
+        checks=[not_a_server_error, content_type_conformance, response_schema_conformance],
+    )
 
 
 @pytest.mark.django_db(transaction=True)
-@pytest.mark.parametrize("uses_existing_ids", [False, True])
 @schema.parametrize()
 @hypothesis.seed(1)
 @hypothesis.settings(
     max_examples=30, deadline=None, database=None, suppress_health_check=hypothesis.HealthCheck
 )
-def test_response_conforms_to_schema(case, live_server, guide, uses_existing_ids):
-    token, _ = create_session(PHONE_E164)
-    if uses_existing_ids:
-        insert_existing_ids(case, guide)
-
-    case.call_and_validate(
-        base_url=live_server.url,
-        headers={"Authorization": f"Bearer {token}"},
-        checks=[not_a_server_error, content_type_conformance, response_schema_conformance],
-    )
+def test_response_conforms_to_schema(case, live_server, guide):
+    send_and_validate(case, live_server.url)
+    # A generated id matches no record, so the first request ends at the lookup.
+    if replace_generated_ids(case, guide) > 0:
+        send_and_validate(case, live_server.url)
