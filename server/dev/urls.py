@@ -17,7 +17,7 @@ def list_messages(request: HttpRequest) -> JsonResponse:
 
 def list_event_counts(request: HttpRequest) -> JsonResponse:
     counts = DailyCount.objects.order_by("pk").values(
-        "date", "name", "count", guideId=F("guide"), stepIndex=F("step_index")
+        "date", "name", "count", guideId=F("guide"), stepIndex=F("step__index")
     )
     return JsonResponse(list(counts), safe=False)
 

@@ -16,7 +16,7 @@ class DailyCount(models.Model):
     date = models.DateField()
     name = models.CharField(max_length=30, choices=EventName)
     guide = models.ForeignKey("catalogue.Guide", null=True, on_delete=models.CASCADE)
-    step_index = models.PositiveSmallIntegerField(null=True)
+    step = models.ForeignKey("catalogue.Step", null=True, on_delete=models.CASCADE)
     count = models.PositiveIntegerField(default=0)
 
     class Meta:
@@ -25,7 +25,7 @@ class DailyCount(models.Model):
         constraints = [
             models.UniqueConstraint(
                 name="daily_count_unique",
-                fields=["date", "name", "guide", "step_index"],
+                fields=["date", "name", "guide", "step"],
                 nulls_distinct=False,
             )
         ]

@@ -40,5 +40,10 @@ def test_unknown_guide_is_ignored():
     assert not DailyCount.objects.exists()
 
 
+def test_unknown_step_is_ignored(guide):
+    assert post_event(name="step_viewed", guideId=guide.pk, stepIndex=4).status_code == 204
+    assert not DailyCount.objects.exists()
+
+
 def test_unknown_name_is_rejected():
     assert list(post_event(name="free text").json()["fields"]) == ["name"]

@@ -1,8 +1,10 @@
 from datetime import timedelta
 
+import pytest
 from django.utils import timezone
 
-from member_guides.models import Feedback
+from catalogue.services import save_guide
+from member_guides.models import Feedback, Progress
 from tests.factories import GuideFactory, MemberFactory
 from usage_statistics.services import record_event
 
@@ -12,6 +14,21 @@ REPORT_URL = "/admin/usage_statistics/dailycount/"
 def record_events(guide, names, step_index=None):
     for name in names:
         record_event(name=name, at=timezone.now(), guide_id=guide.pk, step_index=step_index)
+
+
+def create_progress(guide, *, stats_enabled=True, **overrides):
+    values = {
+        "guide_version": 1,
+        "current_step": 1,
+        "state": "in_progress",
+        "updated_at": timezone.now(),
+    }
+    member = MemberFactory(stats_enabled=stats_enabled)
+    Progress.objects.create(member=member, guide=guide, **values | overrides)
+
+
+def get_step_reports(client, guide):
+    return client.get(f"{REPORT_URL}{guide.pk}/").context["reports"]
 
 
 def test_counts_starts_and_finishes(editor_client, guide):
@@ -26,9 +43,44 @@ def test_counts_events_of_each_step(editor_client, guide):
     names = ["step_viewed"] * 3 + ["explanation_opened"] * 2 + ["screen_mismatch_reported"]
     record_events(guide, names, step_index=2)
 
-    step = editor_client.get(REPORT_URL).context["reports"][0].steps[1]
+    step = get_step_reports(editor_client, guide)[1]
 
     assert (step.view_count, step.explanation_count, step.mismatch_count) == (3, 2, 1)
+
+
+def test_counts_unfinished_progress_by_step(editor_client, guide):
+    for current_step in (2, 2, 3):
+        create_progress(guide, current_step=current_step)
+
+    assert [step.stop_count for step in get_step_reports(editor_client, guide)] == [0, 2, 1]
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"stats_enabled": False},
+        {"state": "finished"},
+        {"guide_version": 2},
+        {"updated_at": "2020-01-01T00:00Z"},
+    ],
+)
+def test_stop_count_omits_ineligible_progress(editor_client, guide, overrides):
+    create_progress(guide)
+    create_progress(guide, **overrides)
+
+    [report] = editor_client.get(REPORT_URL).context["reports"]
+
+    assert report.stop_count == 1
+
+
+def test_event_counts_follow_reordered_step(editor_client, guide):
+    record_events(guide, ["step_viewed"], step_index=1)
+    first, second, third = guide.steps.all()
+    first.index, third.index = 3, 1
+
+    save_guide(guide, [third, second, first])
+
+    assert [step.view_count for step in get_step_reports(editor_client, guide)] == [0, 0, 1]
 
 
 def test_shows_helpful_share(editor_client, guide):
