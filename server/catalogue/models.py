@@ -18,6 +18,7 @@ from catalogue.icons import get_icon_choices
 BANKING_TOPIC_SLUG = "banking"
 MAX_STEP_COUNT = 50
 DEFAULT_GUIDE_SORT_ORDER = 100
+MAX_GUIDE_SLUG_LENGTH = 80
 MAX_GUIDE_VERSION = 1_000_000
 HIGHLIGHT_FIELDS = ("highlight_x", "highlight_y", "highlight_w", "highlight_h")
 # Floating-point addition can exceed 1 for a highlight that ends exactly at the image's edge.
@@ -110,7 +111,7 @@ class Guide(models.Model):
     """Texts may be blank in a draft. `catalogue.validation` has the rules for publishing."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
-    slug = models.SlugField(max_length=80, unique=True)
+    slug = models.SlugField(max_length=MAX_GUIDE_SLUG_LENGTH, unique=True)
     title = models.CharField(max_length=100)
     organisation = models.ForeignKey(Organisation, on_delete=models.PROTECT)
     platform = models.CharField(max_length=7, choices=Platform, default=Platform.ANY)
@@ -147,7 +148,7 @@ class Guide(models.Model):
         ordering = ["slug"]
 
     def __str__(self) -> str:
-        return self.title
+        return f"{self.organisation}: {self.title}"
 
 
 class ImageKind(models.TextChoices):

@@ -1,7 +1,6 @@
 """Reads of published content, for this app and those that depend on it."""
 
-from collections.abc import Mapping, Sequence
-from functools import lru_cache
+from collections.abc import Sequence
 from typing import TypedDict
 from uuid import UUID
 
@@ -50,17 +49,6 @@ def get_document_guides() -> QuerySet[Guide]:
             Max("steps__branch_guide__updated_at"),
         )
     )
-
-
-@lru_cache(maxsize=1)
-def load_guides_by_id(revision: UUID | None) -> Mapping[UUID, PublishedGuide]:
-    """`revision` is the cache key."""
-    return get_published_guides().in_bulk()
-
-
-def get_published_guides_by_id() -> Mapping[UUID, PublishedGuide]:
-    """The instances are shared between requests, and must not be changed."""
-    return load_guides_by_id(get_content_revision())
 
 
 def get_published_guide(guide_id: UUID) -> PublishedGuide:

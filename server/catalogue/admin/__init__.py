@@ -1,4 +1,4 @@
 from catalogue.admin.guides import GuideAdmin
-from catalogue.admin.organisations import OrganisationAdmin, TopicAdmin
+from catalogue.admin.organisations import OrganisationAdmin, TargetAppAdmin, TopicAdmin
 
-__all__ = ["GuideAdmin", "OrganisationAdmin", "TopicAdmin"]
+__all__ = ["GuideAdmin", "OrganisationAdmin", "TargetAppAdmin", "TopicAdmin"]

@@ -1,128 +1,68 @@
 from collections.abc import Sequence
-from typing import Any
+from uuid import UUID
 
-from django import forms
 from django.contrib import admin, messages
-from django.contrib.postgres.forms import SimpleArrayField
+from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import get_object_or_404, redirect, render
 from django.urls import URLPattern, path
+from django.utils.formats import date_format
 
+from catalogue.admin.base import ContentAdmin, edit_content_if_post, get_csrf_token
+from catalogue.admin.guide_filters import IllustrationFilter, VerificationFilter
+from catalogue.admin.guide_forms import DuplicateGuideForm, GuideForm
 from catalogue.admin.image_upload import upload_image
+from catalogue.admin.preview import render_preview
 from catalogue.admin.steps import StepFormSet, StepInline, format_error
 from catalogue.models import Guide, GuideStatus
-from catalogue.services import save_guide
+from catalogue.selectors import have_steps_changed
+from catalogue.services import duplicate_guide, save_guide
 from catalogue.validation import find_rule_violations
 
-LINE_LIST_FIELDS = (
-    "prerequisites",
-    "keywords",
-    "example_queries",
-    "counterexample_queries",
-    "source_references",
-)
-
-
-class LineListField(SimpleArrayField):
-    """A list of strings, edited as one line for each item."""
-
-    widget = forms.Textarea({"rows": 4, "class": "vLargeTextField"})
-
-    def __init__(self, base_field: forms.Field, **kwargs: Any) -> None:
-        super().__init__(base_field, delimiter="\n", **kwargs)
-
-    def clean(self, value: str | None) -> Sequence[str]:
-        return super().clean([line for line in (value or "").splitlines() if line.strip()])
-
-
-class GuideForm(forms.ModelForm[Guide]):
-    loaded_updated_at = forms.CharField(widget=forms.HiddenInput, required=False)
-
-    class Meta:
-        field_classes = dict.fromkeys(LINE_LIST_FIELDS, LineListField)
-        widgets = {
-            "summary": forms.TextInput({"class": "vLargeTextField"}),
-            "completion_text": forms.Textarea({"rows": 3, "class": "vLargeTextField"}),
-        }
-        labels = {
-            "slug": "Link name",
-            "platform": "Kind of phone",
-            "prerequisites": "What you need",
-            "verified_on": "Last checked on a phone",
-            "example_queries": "Example questions",
-            "source_references": "Sources",
-        }
-        help_texts = {
-            "slug": "The end of the guide’s shared link. It is fixed once the guide is published.",
-            "status": "Only published guides appear in the app. A draft can be saved unfinished.",
-            "summary": "One short sentence that says what the guide does for the person.",
-            "prerequisites": "One item on each line. Also say who the guide is not for.",
-            "completion_text": "Shown at the end: how to tell that it worked, and what to do next.",
-            "verified_on": "Fill in only after following every step on a real phone.",
-            "keywords": "One on each line. About twelve words that people would search for.",
-            "example_queries": "One on each line, as an older person would ask. Never shown.",
-            "source_references": "One on each line: where the labels came from. Never shown.",
-        }
-
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        super().__init__(*args, **kwargs)
-        if not self.instance._state.adding:
-            self.initial["loaded_updated_at"] = self.instance.updated_at.isoformat()
-
-    def clean(self) -> None:
-        """Refuses a stale form, which would undo another save and delete the steps it added."""
-        super().clean()
-        if "loaded_updated_at" in self.changed_data:
-            raise forms.ValidationError(
-                "This guide has been changed since you opened it, so nothing was saved. "
-                "Open it in a new tab, and copy your changes there."
-            )
+OVERVIEW_FIELDS = ("summary", "warning_text", "prerequisites", "prerequisite_guides", "minutes")
+SEARCH_FIELDS = ("keywords", "example_queries", "counterexample_queries", "source_references")
 
 
 @admin.register(Guide)
-class GuideAdmin(admin.ModelAdmin[Guide]):
+class GuideAdmin(ContentAdmin):
     form = GuideForm
+    change_form_template = "catalogue/admin/guide_form.html"
     inlines = [StepInline]
     actions = ["publish_guides", "withdraw_guides", "revert_guides_to_draft"]
-    list_display = ["title", "organisation", "status", "verified_on", "version", "updated_at"]
-    list_filter = ["status", "organisation__topic", "organisation"]
+    list_display = ["title", "organisation", "section", "status", "format_verified_on", "version"]
+    list_filter = [
+        "status",
+        VerificationFilter,
+        IllustrationFilter,
+        "organisation__topic",
+        "organisation",
+    ]
+    list_per_page = 200
+    ordering = ["organisation", "sort_order", "title"]
     search_fields = ["title", "organisation__name"]
+    autocomplete_fields = ["prerequisite_guides"]
     fieldsets = [
         (None, {"fields": ["title", "organisation", "slug", "status", "verified_on"]}),
         ("In the organisation’s list", {"fields": ["section", "sort_order", "icon"]}),
-        (
-            "Before starting",
-            {
-                "fields": [
-                    "summary",
-                    "warning_text",
-                    "prerequisites",
-                    "prerequisite_guides",
-                    "minutes",
-                    "platform",
-                    "target_app",
-                ]
-            },
-        ),
+        ("Before starting", {"fields": [*OVERVIEW_FIELDS, "platform", "target_app"]}),
         ("Help and ending", {"fields": ["help_text", "help_phone_number", "completion_text"]}),
-        (
-            "Search and sources",
-            {
-                "fields": [
-                    "keywords",
-                    "example_queries",
-                    "counterexample_queries",
-                    "source_references",
-                    "loaded_updated_at",
-                ],
-                "classes": ["collapse"],
-            },
-        ),
+        ("Search and sources", {"fields": SEARCH_FIELDS, "classes": ["collapse"]}),
     ]
 
     def get_urls(self) -> list[URLPattern]:
-        upload_view = self.admin_site.admin_view(upload_image)
-        return [path("upload-image/", upload_view, name="upload_image"), *super().get_urls()]
+        require_staff = self.admin_site.admin_view
+        return [
+            path("csrf-token/", require_staff(get_csrf_token), name="csrf_token"),
+            path("upload-image/", require_staff(upload_image), name="upload_image"),
+            path("<uuid:guide_id>/preview/", require_staff(render_preview), name="preview_guide"),
+            path(
+                "<uuid:guide_id>/duplicate/",
+                require_staff(self.duplicate_view),
+                name="duplicate_guide",
+            ),
+            *super().get_urls(),
+        ]
 
     def get_readonly_fields(self, request: HttpRequest, obj: Guide | None = None) -> list[str]:
         return ["slug"] if obj and obj.has_been_published else []
@@ -139,7 +79,36 @@ class GuideAdmin(admin.ModelAdmin[Guide]):
         self, request: HttpRequest, form: GuideForm, formset: StepFormSet, change: bool
     ) -> None:
         formset.save(commit=False)
-        save_guide(form.instance, [step_form.instance for step_form in formset.get_step_forms()])
+        guide = form.instance
+        steps = [step_form.instance for step_form in formset.get_step_forms()]
+        was_verified_earlier = guide.verified_on and "verified_on" not in form.changed_data
+        if was_verified_earlier and have_steps_changed(guide, steps):
+            guide.verified_on = None
+            messages.warning(request, "“Last checked” was cleared, because the steps changed.")
+        save_guide(guide, steps)
+
+    def duplicate_view(self, request: HttpRequest, guide_id: UUID) -> HttpResponse:
+        if not self.has_add_permission(request):
+            raise PermissionDenied
+        with edit_content_if_post(request):
+            source = get_object_or_404(Guide, pk=guide_id)
+            form = DuplicateGuideForm(source, request.POST or None)
+            if form.is_valid():
+                guide = duplicate_guide(source, **form.cleaned_data)
+                self.log_addition(request, guide, f"Duplicated “{source}”.")
+                messages.warning(
+                    request,
+                    f"This draft still has the words and pictures for {source.organisation}. "
+                    "Check each of them, and any telephone number, before you publish it.",
+                )
+                return redirect("admin:catalogue_guide_change", guide.pk)
+        context = {"title": f"Duplicate “{source}”", "source": source, "form": form}
+        context |= self.admin_site.each_context(request)
+        return render(request, "catalogue/admin/duplicate_form.html", context)
+
+    @admin.display(description="Last checked", ordering="verified_on")
+    def format_verified_on(self, guide: Guide) -> str:
+        return date_format(guide.verified_on) if guide.verified_on else "Never"
 
     @admin.action(description="Publish selected guides", permissions=["change"])
     def publish_guides(self, request: HttpRequest, guides: QuerySet[Guide]) -> None:

@@ -3,6 +3,7 @@
 So the editor drags the highlight over the processed image, and a form error loses no upload.
 """
 
+import logging
 from typing import Any
 
 from django import forms
@@ -14,6 +15,8 @@ from django.views.decorators.http import require_POST
 
 from catalogue.images import IMAGE_NAME_PATTERN, process_image, store_image
 
+logger = logging.getLogger(__name__)
+
 
 @require_POST
 def upload_image(request: HttpRequest) -> JsonResponse:
@@ -23,15 +26,20 @@ def upload_image(request: HttpRequest) -> JsonResponse:
         image = process_image(forms.FileField().clean(request.FILES.get("image")))
     except ValidationError as error:
         return JsonResponse({"detail": error.messages[0]}, status=400)
-    store_image(image.content)
+    try:
+        store_image(image.content)
+    except OSError:
+        logger.exception("Could not store image name=%s", image.name)
+        detail = "The server could not store the picture. Its disk may be full: tell the operator."
+        return JsonResponse({"detail": detail}, status=507)
     return JsonResponse({"name": image.name, "url": default_storage.url(image.name)})
 
 
 class ImageUploadWidget(forms.Widget):
-    template_name = "catalogue/image_upload_widget.html"
+    template_name = "catalogue/admin/image_upload_widget.html"
 
     class Media:
-        js = [forms.widgets.Script("catalogue/image_upload.js", type="module")]
+        js = [forms.widgets.Script("catalogue/admin/image_upload.js", type="module")]
 
     def get_context(self, name: str, value: object, attrs: dict[str, Any] | None) -> dict[str, Any]:
         image_url = default_storage.url(str(value)) if value else ""

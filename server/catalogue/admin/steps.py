@@ -3,10 +3,12 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
+from django.forms.utils import pretty_name
 from django.http import HttpRequest
 
+from catalogue.admin.guide_forms import GuideForm
 from catalogue.admin.image_upload import StoredImageField
-from catalogue.models import HIGHLIGHT_FIELDS, Guide, GuideStatus, Step
+from catalogue.models import HIGHLIGHT_FIELDS, MAX_STEP_COUNT, Guide, GuideStatus, Step
 from catalogue.validation import find_rule_violations
 
 
@@ -24,6 +26,9 @@ class StepForm(forms.ModelForm[Step]):
             *HIGHLIGHT_FIELDS,
             "password_warning",
             "link_url",
+            "branch_label",
+            "branch_step_index",
+            "branch_guide",
         ]
         widgets = {
             field: forms.Textarea({"rows": 3}) for field in ("text", "alt_text", "image_alt")
@@ -39,6 +44,9 @@ class StepForm(forms.ModelForm[Step]):
             "highlight_h": "Height (h)",
             "password_warning": "This screen asks for a password, PIN, code or card details",
             "link_url": "Website to open",
+            "branch_label": "Words on the button",
+            "branch_step_index": "Step that it opens",
+            "branch_guide": "Guide that it opens",
         }
         help_texts = {
             "text": "One action, with the button’s exact label in “quotation marks”. "
@@ -54,7 +62,7 @@ class StepForm(forms.ModelForm[Step]):
         """Rounds, because Python and PostgreSQL can disagree at the constraint's tolerance."""
         super().clean()
         for field in HIGHLIGHT_FIELDS:
-            if value := self.cleaned_data.get(field):
+            if field in self.changed_data and (value := self.cleaned_data.get(field)):
                 self.cleaned_data[field] = round(value, 4)
 
     def save(self, commit: bool = True) -> Step:
@@ -74,11 +82,27 @@ class StepFormSet(forms.BaseInlineFormSet[Step, Guide, Any]):
         ]
         return sorted(step_forms, key=lambda form: form.cleaned_data.get("ORDER") or 0)
 
+    def renumber_steps(self, step_forms: list[StepForm]) -> None:
+        """Sets each step's `index` and `branch_step_index` for the order of `step_forms`.
+
+        A form posts its branch's target as that step's 1-based position in `self.forms`.
+        Reordering does not change the position, and for a stored step it is the stored index.
+        """
+        indexes_by_position = {}
+        for index, form in enumerate(step_forms, start=1):
+            form.instance.index = index
+            indexes_by_position[self.forms.index(form) + 1] = index
+        for form in step_forms:
+            target_position = form.cleaned_data.get("branch_step_index")
+            if target_position in indexes_by_position:
+                form.instance.branch_step_index = indexes_by_position[target_position]
+            elif target_position is not None:
+                form.add_error("branch_step_index", "That step is removed. Choose another.")
+
     def clean(self) -> None:
         super().clean()
         step_forms = self.get_step_forms()
-        for index, form in enumerate(step_forms, start=1):
-            form.instance.index = index
+        self.renumber_steps(step_forms)
 
         messages = []
         is_publishing = self.instance.status == GuideStatus.PUBLISHED
@@ -106,7 +130,7 @@ def format_error(step_index: int | None, field: str, message: str) -> str:
     if field in StepForm.base_fields:
         location.append(str(StepForm.base_fields[field].label))
     elif field != NON_FIELD_ERRORS:
-        location.append(field.replace("_", " ").capitalize())
+        location.append(GuideForm.Meta.labels.get(field) or pretty_name(field))
     return ": ".join([*location, message])
 
 
@@ -115,13 +139,15 @@ class StepInline(admin.StackedInline[Step, Guide]):
     fk_name = "guide"
     form = StepForm
     formset = StepFormSet
-    template = "catalogue/step_inline.html"
+    template = "catalogue/admin/step_inline.html"
+    autocomplete_fields = ["branch_guide"]
     extra = 0
+    max_num = MAX_STEP_COUNT
 
     class Media:
         js = [
-            forms.widgets.Script("catalogue/step_list.js", type="module"),
-            forms.widgets.Script("catalogue/highlight_editor.js", type="module"),
+            forms.widgets.Script("catalogue/admin/step_list.js", type="module"),
+            forms.widgets.Script("catalogue/admin/highlight_editor.js", type="module"),
         ]
 
     def get_formset(

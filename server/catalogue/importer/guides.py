@@ -57,7 +57,7 @@ class GuideImporter:
             # `verified_on` described the content that this import replaces.
             guide.verified_on = None
             save_guide(guide, steps)
-            guide.prerequisite_guides.set(prerequisite_ids)
+            guide.prerequisite_guides.set(prerequisite_ids)  # type: ignore[arg-type]
         return is_changed
 
     def build_step(self, guide: Guide, index: int, entry: dict[str, Any]) -> Step:

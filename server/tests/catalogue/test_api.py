@@ -100,3 +100,9 @@ def test_step_edit_shows_on_next_request(api_client, guide):
     guide.steps.update(text="Edited.")
 
     assert api_client.get(f"/guides/{guide.slug}").json()["steps"][0]["text"] == "Edited."
+
+
+def test_guide_slug_ignores_case(api_client):
+    GuideFactory(slug="TfL-plan-journey")
+
+    assert api_client.get("/guides/tfl-plan-journey").json()["slug"] == "TfL-plan-journey"

@@ -1,10 +1,13 @@
+import errno
+import struct
 from datetime import timedelta
 from io import BytesIO
 
 import pytest
 from django.core.exceptions import ValidationError
+from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from catalogue.images import process_image, store_image
 from catalogue.tasks import delete_unused_images
@@ -21,10 +24,28 @@ def build_exif(tag, value):
     return exif
 
 
-def build_blank_png(size):
+def build_png(size=(8, 8), mode="1", color=0, **save_options):
     output = BytesIO()
-    Image.new("1", size).save(output, "PNG")
+    Image.new(mode, size, color).save(output, "PNG", **save_options)
     return output.getvalue()
+
+
+def build_display_p3_profile():
+    """Returns the sRGB profile with Display P3's primaries, which is all that differs."""
+    profile = bytearray(ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes())
+    primaries = {
+        b"rXYZ": (0.5151, 0.2412, -0.0011),
+        b"gXYZ": (0.2920, 0.6922, 0.0419),
+        b"bXYZ": (0.1571, 0.0666, 0.7841),
+    }
+    for tag, xyz in primaries.items():
+        [data_offset] = struct.unpack_from(">I", profile, profile.index(tag) + len(tag))
+        struct.pack_into(">3i", profile, data_offset + 8, *(round(value * 65536) for value in xyz))
+    return bytes(profile)
+
+
+def get_stored_color(content):
+    return Image.open(BytesIO(process_bytes(content).content)).getpixel((0, 0))
 
 
 @pytest.mark.parametrize("image_format", ["PNG", "JPEG", "WEBP"])
@@ -55,6 +76,45 @@ def test_resizes_large_image():
     assert (image.width, image.height) == (1200, 2400)
 
 
+def test_scrolling_screenshot_keeps_its_size():
+    image = process_bytes(build_png((1080, 9000)))
+
+    assert (image.width, image.height) == (1080, 9000)
+
+
+def test_converts_display_p3_to_srgb():
+    content = build_png(mode="RGBA", color=(54, 124, 66), icc_profile=build_display_p3_profile())
+
+    assert get_stored_color(content) == pytest.approx((0, 127, 59), abs=4)
+
+
+def test_scales_16_bit_greyscale():
+    assert get_stored_color(build_png(mode="I;16", color=0x8000)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize("mode", ["RGBA", "LA"])
+def test_transparent_pixels_become_white(mode):
+    assert get_stored_color(build_png(mode=mode)) == (255, 255, 255)
+
+
+def test_failed_write_leaves_no_file(monkeypatch, media_root):
+    def fail_after_first_chunk(content_file):
+        yield b"partial"
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(ContentFile, "chunks", fail_after_first_chunk)
+
+    with pytest.raises(OSError, match="No space"):
+        store_image(b"partial content")
+
+    assert list((media_root / "images").iterdir()) == []
+
+
+def test_refuses_to_keep_truncated_simple_webp():
+    with pytest.raises(ValidationError, match="truncated"):
+        process_image(BytesIO(build_image_bytes("WEBP")[:-20]), keep_simple_webp=True)
+
+
 def test_strips_bytes_appended_to_simple_webp():
     assert b"Private" not in process_bytes(build_image_bytes("WEBP") + b"Private").content
 
@@ -73,9 +133,10 @@ def test_keeps_simple_webp_unchanged_on_request():
         (lambda: build_image_bytes("WEBP")[:300], "truncated"),
         (lambda: build_image_bytes("WEBP", exif=b"not a TIFF header"), "corrupt"),
         (lambda: build_image_bytes("GIF"), "not a PNG, JPEG or WebP"),
+        (lambda: b"\0\0\0\x18ftypheic", "export it as JPEG"),
         (lambda: bytes(21 * 1024 * 1024), "20 MB"),
-        (lambda: build_blank_png((8000, 7000)), "50 megapixels"),
-        (lambda: build_blank_png((15000, 15000)), "50 megapixels"),
+        (lambda: build_png((8000, 7000)), "50 megapixels"),
+        (lambda: build_png((15000, 15000)), "50 megapixels"),
     ],
 )
 def test_refusal_names_cause(build_content, expected_message):

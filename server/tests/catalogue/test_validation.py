@@ -1,7 +1,8 @@
 import pytest
 
 from catalogue.admin.organisations import OrganisationForm
-from catalogue.validation import find_rule_violations, split_sentences
+from catalogue.sentences import split_sentences
+from catalogue.validation import find_rule_violations
 from tests.factories import GuideFactory, StepFactory, TopicFactory
 
 
@@ -51,6 +52,7 @@ def test_reports_guide_without_steps(guide):
     ("text", "expected_count"),
     [
         ("Open GOV.UK now.", 1),
+        ("Choose Dr. Shah at St. Mary’s. Then wait.", 2),
         ("Tap “Where to? Search” once.", 1),
         ("Tap “Go?” Then wait.", 2),
         ('Tap "Where to? Search" once.', 1),

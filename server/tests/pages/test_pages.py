@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.factories import GuideFactory
@@ -10,6 +12,57 @@ def test_guide_page_shows_independence_note(client, suffix):
     guide = GuideFactory(organisation__name="Barclays")
 
     assert "We are not Barclays." in client.get(f"/g/{guide.slug}{suffix}").text
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/g/Tfl-plan-journey.",
+        "/G/TFL-PLAN-JOURNEY",
+        "/g/tfl-plan-journey),",
+        "/g/tfl-plan-journey_",
+    ],
+)
+def test_guide_page_ignores_case_and_trailing_punctuation(client, path):
+    GuideFactory(slug="tfl-plan-journey")
+
+    assert client.get(path).context["canonical_url"] == "http://testserver/g/tfl-plan-journey"
+
+
+def test_guide_page_shows_warning_with_first_sentence_in_bold(client):
+    guide = GuideFactory(warning_text="Seeing Dr. Shah? Ring <first>.")
+
+    page = client.get(f"/g/{guide.slug}").text
+
+    assert "<strong>Seeing Dr. Shah?</strong> Ring &lt;first&gt;." in page
+
+
+def test_guide_page_links_to_help_phone_number(client):
+    guide = GuideFactory(help_text="Ring the bank.", help_phone_number="0345 734 5345")
+
+    assert 'href="tel:03457345345"' in client.get(f"/g/{guide.slug}").text
+
+
+def test_home_page_lists_only_published_guides(client):
+    GuideFactory(slug="published")
+    GuideFactory(slug="draft", status="draft")
+
+    assert re.findall(r'href="/g/(.*?)"', client.get("/").text) == ["published"]
+
+
+def test_home_page_orders_topics_by_sort_order(client):
+    GuideFactory(organisation__topic__name="Banking", organisation__topic__sort_order=2)
+    GuideFactory(organisation__topic__name="Travel", organisation__topic__sort_order=1)
+
+    assert re.findall(r"<h2>(.*?)</h2>", client.get("/").text) == ["Travel", "Banking"]
+
+
+@pytest.mark.parametrize("path", ["/privacy", "/operator", "/.well-known/assetlinks.json"])
+def test_page_makes_no_query_even_with_session_cookie(
+    editor_client, django_assert_num_queries, path
+):
+    with django_assert_num_queries(0):
+        assert editor_client.get(path).status_code == 200
 
 
 def test_guide_page_links_to_app(client, guide):

@@ -1,54 +1,10 @@
-from io import BytesIO
+from datetime import date, timedelta
 
 import pytest
+from django.utils import timezone
 
 from catalogue.models import Guide, GuideStatus
-from tests.factories import GuideFactory, OrganisationFactory, build_image_bytes
-
-ADD_URL = "/admin/catalogue/guide/add/"
-UPLOAD_URL = "/admin/catalogue/guide/upload-image/"
-
-
-@pytest.fixture
-def image_name(editor_client):
-    return editor_client.post(UPLOAD_URL, {"image": BytesIO(build_image_bytes())}).json()["name"]
-
-
-@pytest.fixture
-def submit_form(editor_client, image_name):
-    """Posts the guide form. `step_overrides` has one dict for each step, stored ones first."""
-
-    def post_form(step_overrides, guide=None, **guide_overrides):
-        step_ids = list(guide.steps.values_list("pk", flat=True)) if guide else []
-        data = {
-            "title": "Typed title",
-            "slug": "typed-slug",
-            "organisation": OrganisationFactory().pk,
-            "status": "published",
-            "summary": "A summary.",
-            "completion_text": "It worked.",
-            "loaded_updated_at": guide.updated_at.isoformat() if guide else "",
-            "minutes": 3,
-            "sort_order": 10,
-            "platform": "any",
-            "steps-TOTAL_FORMS": len(step_overrides),
-            "steps-INITIAL_FORMS": len(step_ids),
-        }
-        for form_index, overrides in enumerate(step_overrides):
-            values = {
-                "id": step_ids[form_index] if form_index < len(step_ids) else "",
-                "ORDER": form_index + 1,
-                "text": f"Text {form_index + 1}.",
-                "alt_text": "Typed alternative.",
-                "image": image_name,
-                "image_alt": "A screen.",
-                "image_kind": "screenshot",
-            } | overrides
-            data |= {f"steps-{form_index}-{name}": value for name, value in values.items()}
-        url = f"/admin/catalogue/guide/{guide.pk}/change/" if guide else ADD_URL
-        return editor_client.post(url, data | guide_overrides)
-
-    return post_form
+from tests.factories import GuideFactory
 
 
 def test_new_guide_is_served_with_uploaded_image(submit_form, api_client):
@@ -135,16 +91,6 @@ def test_slug_is_read_only_once_published(submit_form, status, expected_slug):
     assert Guide.objects.get(title="Typed title").slug == expected_slug
 
 
-def test_upload_refusal_names_cause(editor_client):
-    response = editor_client.post(UPLOAD_URL, {"image": BytesIO(b"text")})
-
-    assert response.json()["detail"].startswith("The file is not a PNG, JPEG or WebP image.")
-
-
-def test_upload_requires_sign_in(client, db):
-    assert client.post(UPLOAD_URL).url.startswith("/admin/login/")
-
-
 def test_stale_form_does_not_undo_another_save(submit_form, guide):
     submit_form([{}, {}, {}], guide, status="withdrawn")
 
@@ -154,15 +100,73 @@ def test_stale_form_does_not_undo_another_save(submit_form, guide):
     assert Guide.objects.get().status == GuideStatus.WITHDRAWN
 
 
-def test_upload_requires_change_permission(editor, editor_client):
-    editor.groups.clear()
-
-    assert (
-        editor_client.post(UPLOAD_URL, {"image": BytesIO(build_image_bytes())}).status_code == 403
-    )
-
-
 def test_typed_highlight_is_rounded(submit_form):
     submit_form([{"highlight_x": 0.7, "highlight_y": 0, "highlight_w": 0.300001, "highlight_h": 1}])
 
     assert Guide.objects.get().steps.get().highlight_w == 0.3
+
+
+def test_list_field_error_names_line(submit_form):
+    page = submit_form([{}], keywords="card\n" + "x" * 61).text
+
+    assert "Line 2: Has 61 characters; the limit is 60." in page
+
+
+def test_too_many_steps_is_form_error_that_keeps_them(submit_form):
+    page = submit_form([{}] * 76).text
+
+    assert "A guide needs 1 to 50 steps, but has 76." in page
+    assert "Text 76." in page
+
+
+def test_branch_follows_its_target_step_when_reordered(submit_form, guide):
+    branch = {"branch_label": "Skip", "branch_step_index": 3}
+
+    submit_form([branch, {"ORDER": 3}, {"ORDER": 2}], guide)
+
+    assert guide.steps.first().branch_step_index == 2
+
+
+@pytest.mark.parametrize(
+    ("target_overrides", "expected_message"),
+    [({"DELETE": "on"}, "That step is removed."), ({"ORDER": 0}, "Must be a later step")],
+)
+def test_branch_to_removed_or_earlier_step_is_refused(
+    submit_form, guide, target_overrides, expected_message
+):
+    branch = {"branch_label": "Skip", "branch_step_index": 3}
+
+    page = submit_form([branch, {}, target_overrides], guide).text
+
+    assert f"Step that it opens: {expected_message}" in page
+
+
+def test_future_verified_on_is_refused(submit_form):
+    page = submit_form([{}], verified_on=timezone.localdate() + timedelta(days=2)).text
+
+    assert "This date is in the future." in page
+
+
+@pytest.mark.parametrize(
+    ("step_overrides", "posted_date", "expected_date"),
+    [
+        ([{}, {}], date(2026, 1, 1), date(2026, 1, 1)),
+        ([{"text": "Reworded."}, {}], date(2026, 1, 1), None),
+        ([{"ORDER": 3}, {}], date(2026, 1, 1), None),
+        ([{"text": "Reworded."}, {}], date(2026, 2, 1), date(2026, 2, 1)),
+    ],
+)
+def test_step_change_clears_verified_on_unless_it_also_changed(
+    submit_form, step_overrides, posted_date, expected_date
+):
+    submit_form([{}, {}], verified_on=date(2026, 1, 1))
+
+    submit_form(step_overrides, Guide.objects.get(), title="Edited", verified_on=posted_date)
+
+    assert Guide.objects.get(title="Edited").verified_on == expected_date
+
+
+def test_form_shows_full_shared_link(editor_client, guide):
+    page = editor_client.get(f"/admin/catalogue/guide/{guide.pk}/change/").text
+
+    assert f"http://testserver/g/{guide.slug}" in page

@@ -1,9 +1,8 @@
+import { trackDrag } from './drag.js';
+
 const STYLE_PROPERTIES_BY_KEY = { x: 'left', y: 'top', w: 'width', h: 'height' };
-// A smaller drag is a click, which must not replace the highlight.
-const MIN_DRAG_FRACTION = 0.01;
 
 const stepList = document.getElementById('step-list');
-let activeDrag = null;
 
 function getHighlightInput(step, key) {
   return step.querySelector(`[name$="-highlight_${key}"]`);
@@ -27,45 +26,16 @@ function setHighlight(step, highlight) {
   drawHighlight(step);
 }
 
-function convertToFraction(offset, length) {
-  return Math.round(Math.min(Math.max(offset / length, 0), 1) * 1000) / 1000;
-}
-
-function getPointerPosition(event, frame) {
-  const { left, top, width, height } = frame.getBoundingClientRect();
-  return {
-    x: convertToFraction(event.clientX - left, width),
-    y: convertToFraction(event.clientY - top, height),
-  };
-}
-
 stepList.addEventListener('pointerdown', (event) => {
   const frame = event.target.closest('.image-frame');
   if (frame) {
-    frame.setPointerCapture(event.pointerId);
-    activeDrag = { frame, start: getPointerPosition(event, frame) };
+    trackDrag(event, frame, (rect) => setHighlight(frame.closest('.step'), rect));
   }
 });
 
-stepList.addEventListener('pointermove', (event) => {
-  if (!activeDrag) {
-    return;
-  }
-  const { frame, start } = activeDrag;
-  const end = getPointerPosition(event, frame);
-  const highlight = {
-    x: Math.min(start.x, end.x),
-    y: Math.min(start.y, end.y),
-    w: Math.abs(end.x - start.x),
-    h: Math.abs(end.y - start.y),
-  };
-  if (Math.min(highlight.w, highlight.h) >= MIN_DRAG_FRACTION) {
-    setHighlight(frame.closest('.step'), highlight);
-  }
-});
-
-stepList.addEventListener('lostpointercapture', () => {
-  activeDrag = null;
+// The highlight's position describes the previous image.
+stepList.addEventListener('imageuploaded', ({ target }) => {
+  setHighlight(target.closest('.step'), null);
 });
 
 stepList.addEventListener('click', ({ target }) => {

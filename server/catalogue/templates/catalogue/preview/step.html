@@ -1,0 +1,31 @@
+{% load catalogue_tags %}
+<div class="phone-content stack" tabindex="0">
+  <a class="pill" href="?page={{ page.previous_page_number }}">{% icon "chevron-back-outline" %}Back</a>
+  <div>
+    <p class="muted">{{ guide.title }}</p>
+    <div class="progress">
+      <h2>Step {{ step.index }} of {{ steps|length }}</h2>
+      {% for listed_step in steps %}<span{% if listed_step.index <= step.index %} class="is-reached"{% endif %}></span>{% endfor %}
+    </div>
+  </div>
+  {% if step.password_warning %}
+  <div class="notice warning">{% icon "lock-closed-outline" %}<p><strong>Never type passwords or card details into Tapalong</strong></p></div>
+  {% endif %}
+  <figure>
+    <div class="viewport">
+      {% if step.image %}{% include "catalogue/marked_image.html" with alt=step.image_alt %}{% else %}<p>No picture yet.</p>{% endif %}
+    </div>
+    <figcaption><strong>{% if step.image_kind == "illustration" %}Drawing{% else %}Picture{% endif %} of the screen</strong><br>Yours may differ</figcaption>
+  </figure>
+  <p class="instruction">{{ step.text|default:"No instruction yet." }}</p>
+  {% if step.link_url %}<a class="button" href="{{ step.link_url }}" target="_blank" rel="noreferrer">{% icon "open-outline" %}Open the website</a>{% endif %}
+  {% if step.branch_step_index %}
+  <a class="button" href="?page={{ step.branch_step_index|add:1 }}">{% icon "git-branch-outline" %}{{ step.branch_label }}</a>
+  {% elif step.branch_guide %}
+  <a class="button" href="{% url 'admin:preview_guide' step.branch_guide_id %}">{% icon "git-branch-outline" %}{{ step.branch_label }}</a>
+  {% if step.branch_guide.status != "published" %}<p class="muted">The app hides this button until “{{ step.branch_guide }}” is published.</p>{% endif %}
+  {% endif %}
+</div>
+<footer>
+  <a class="button primary" href="?page={{ page.next_page_number }}">{% if step == steps|last %}Finish{% else %}Continue{% endif %}{% icon "arrow-forward-outline" %}</a>
+</footer>
