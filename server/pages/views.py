@@ -1,37 +1,42 @@
 import json
-from functools import lru_cache
 from pathlib import Path
-from uuid import UUID
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
 
-from catalogue.documents import MAX_CACHED_GUIDE_COUNT
-from catalogue.models import Guide
-from catalogue.selectors import get_content_revision, get_published_guides
+from catalogue.selectors import find_guide_by_slug, get_published_guides
 from pages.operator import get_operator
+from pages.selectors import get_guides_by_topic
 
-# The app's privacy screen imports the same file.
+# The app's copy of the notice is generated from the same file.
 PRIVACY_SECTIONS = json.loads(Path(__file__).with_name("privacy_notice.json").read_bytes())
 
 
-@lru_cache(maxsize=MAX_CACHED_GUIDE_COUNT)
-def find_guide_with_topic(revision: UUID | None, slug: str) -> Guide | None:
-    """`revision` is part of the cache key."""
-    return get_published_guides().select_related("organisation__topic").filter(slug=slug).first()
+def get_install_context() -> dict[str, object]:
+    """Returns the variables of install_panel.html."""
+    return {
+        "app_store_url": settings.APP_STORE_URL,
+        "play_store_url": settings.PLAY_STORE_URL,
+        "operator": get_operator(),
+    }
+
+
+@require_safe
+def render_home_page(request: HttpRequest) -> HttpResponse:
+    context = get_install_context() | {"guides": get_guides_by_topic()}
+    return render(request, "pages/home.html", context)
 
 
 @require_safe
 def render_guide_page(request: HttpRequest, slug: str) -> HttpResponse:
-    guide = find_guide_with_topic(get_content_revision(), slug)
-    context = {"app_store_url": settings.APP_STORE_URL, "play_store_url": settings.PLAY_STORE_URL}
+    guide = find_guide_by_slug(get_published_guides(), slug)
     if guide is None:
-        return render(request, "pages/guide_unavailable.html", context, status=404)
-    context |= {
+        return render(request, "pages/guide_unavailable.html", status=404)
+    context = get_install_context() | {
         "guide": guide,
-        "canonical_url": request.build_absolute_uri(f"/g/{slug}"),
+        "canonical_url": request.build_absolute_uri(f"/g/{guide.slug}"),
         "preview_image_url": request.build_absolute_uri(guide.organisation.topic.picture.url),
     }
     return render(request, "pages/guide.html", context)

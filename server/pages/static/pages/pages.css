@@ -1,107 +1,181 @@
-:root {
-  color-scheme: light dark;
-  --background: #fbf6ea;
-  --surface: #fff;
-  --tint: #f4e8c8;
-  --text: #12213b;
-  --primary: #16294a;
-  --on-primary: #fff;
-  --control-border: #8f7534;
-  --divider: #e4d6b0;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0d1830;
-    --surface: #182947;
-    --tint: #24395f;
-    --text: #fbf6ea;
-    --primary: #f2be45;
-    --on-primary: #12213b;
-    --control-border: #8d9bb8;
-    --divider: #2d426a;
-  }
-}
+/* Font sizes follow the browser's setting, up to the size at which a long word fills the line. */
 
-* {
-  box-sizing: border-box;
-  margin: 0;
-}
 body {
-  background: var(--background);
-  color: var(--text);
-  font-family: 'Atkinson Hyperlegible Next', system-ui, sans-serif;
-  font-size: 1.3rem;
-  line-height: 1.45;
-  overflow-wrap: anywhere;
+  display: grid;
+  grid-template: auto 1fr auto / minmax(0, 1fr);
+  min-height: 100vh;
+  font-size: min(1.2rem, 10vw);
 }
 header,
 main,
 footer {
-  padding: 20px max(16px, 50% - 320px);
-}
-header {
-  border-radius: 0 0 28px 28px;
-  background: #16294a;
-  color: #fbf6ea;
-}
-main,
-.panel {
-  display: grid;
-  gap: 16px;
+  padding: 16px max(16px, 50% - 320px);
 }
 h1 {
-  font-size: 2rem;
-  line-height: 1.2;
+  font-size: min(1.875rem, 1rem + 3.5vw, 12vw);
 }
-h2 {
-  font-size: 1.4rem;
+header {
+  display: flex;
+  gap: 12px;
+  padding-top: 8px;
+  overflow: hidden;
+  border-radius: 0 0 28px 28px;
+  background: radial-gradient(circle at 92% 0, #ffffff0d 150px, #0000 151px), var(--color-header);
+  color: var(--color-cream);
 }
-ul {
-  padding-left: 1.2em;
+.header-text {
+  display: grid;
+  flex: 1;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 4px;
 }
-a {
-  color: inherit;
+.header-text p {
+  font-size: 0.9em;
 }
-footer a {
-  display: inline-block;
-  padding: 14px 0;
+.brand {
+  display: flex;
+  align-items: center;
+  justify-self: start;
+  gap: 8px;
+  min-height: 56px;
+  font-size: min(1.4rem, 10vw);
+  font-weight: 700;
+  text-decoration: none;
 }
-.brand,
+.organisation-name {
+  color: var(--color-gold);
+  font-weight: 700;
+}
+.header-phone {
+  position: relative;
+  flex: 0 0 clamp(104px, 24%, 150px);
+  margin: 16px 0 -40px;
+  overflow: hidden;
+  border: 4px solid var(--color-header-control);
+  border-radius: 20px;
+}
+.header-phone .marked-image {
+  position: absolute;
+}
+.header-phone .highlight-box {
+  border-radius: 2px;
+  box-shadow:
+    0 0 0 3px var(--color-gold),
+    0 0 0 4px var(--color-navy);
+}
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 28px;
+}
+.text-link {
+  display: flex;
+  align-items: center;
+  min-height: 56px;
+}
+
+.install-panel .text-link {
+  justify-self: center;
+  margin: -8px 0 -12px;
+  text-align: center;
+}
+.store-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 10px;
+}
+.store-links .button {
+  flex: 1 1 6em;
+}
+
+.status {
+  padding-top: 24px;
+  text-align: center;
+}
+.status .icon {
+  justify-self: center;
+  padding: 24px;
+  border-radius: 50%;
+  background: var(--color-tint);
+  font-size: 36px;
+}
+.status .button {
+  margin-top: 12px;
+}
+
+.topic {
+  margin-top: 20px;
+}
+.topic h2 {
+  padding-left: 12px;
+  border-left: 5px solid var(--color-gold);
+  font-size: 1.25em;
+}
+.topic-image {
+  width: 100%;
+  aspect-ratio: 10 / 3;
+  border-radius: 20px;
+  object-fit: cover;
+}
 .organisation {
+  overflow: hidden;
+  border: 1px solid var(--color-divider);
+  border-radius: 20px;
+  background: var(--color-surface);
+}
+.organisation > * {
   display: flex;
   align-items: center;
   gap: 12px;
+  min-height: 64px;
+  padding: 12px 16px;
+  outline-offset: -4px;
+  cursor: pointer;
 }
-.brand {
-  font-size: 1.8rem;
+.organisation > :active {
+  background: var(--color-tint);
+}
+.organisation summary::-webkit-details-marker {
+  display: none;
+}
+.organisation[open] summary .icon {
+  transform: rotate(180deg);
+}
+.organisation a {
+  border-top: 1px solid var(--color-divider);
   font-weight: 700;
-}
-.organisation img {
-  border-radius: 16px;
-}
-.panel,
-.notice,
-.button {
-  padding: 16px;
-  border-radius: 18px;
-}
-.panel {
-  border: 1px solid var(--divider);
-  background: var(--surface);
-}
-.notice {
-  background: var(--tint);
-}
-.button {
-  border: 2px solid var(--control-border);
-  background: var(--surface);
-  font-weight: 700;
-  text-align: center;
   text-decoration: none;
 }
-.button.primary {
-  border-color: var(--primary);
-  background: var(--primary);
-  color: var(--on-primary);
-  font-size: 1.45rem;
+.organisation a .row-text {
+  text-decoration: underline;
+}
+.organisation a .icon {
+  margin: 0 2px;
+  padding: 12px;
+  border-radius: 50%;
+  background: var(--color-tint);
+  font-size: 18px;
+}
+.row-text {
+  flex: 1;
+  min-width: 0;
+}
+.logo {
+  width: 52px;
+  height: 52px;
+  border-radius: 14px;
+  object-fit: contain;
+}
+
+/* An em in a media query is the browser's text size, so these also apply to large text. */
+@media (max-width: 22em) {
+  .header-phone {
+    display: none;
+  }
+}
+@media (max-width: 16em) {
+  .logo,
+  .organisation a .icon {
+    display: none;
+  }
 }

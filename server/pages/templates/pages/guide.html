@@ -13,22 +13,17 @@
 <meta property="og:image" content="{{ preview_image_url }}">
 {% endblock %}
 
-{% block content %}
-<div class="organisation">
-  <img src="{{ guide.organisation.logo.url }}" alt="" width="64" height="64">
-  {% with step_count=guide.step_count %}
-  <p><strong>{{ guide.organisation.name }}</strong><br>{{ step_count }} step{{ step_count|pluralize }} · About {{ guide.minutes }} minute{{ guide.minutes|pluralize }}</p>
-  {% endwith %}
-</div>
+{% block header_text %}
+<p class="organisation-name">{{ guide.organisation.name }}</p>
 <h1>{{ guide.title }}</h1>
-<p>{{ guide.summary }}</p>
-<a class="button primary" href="tapalong://g/{{ guide.slug }}">Open in the app</a>
-{% if guide.prerequisites %}
-<section class="panel">
-  <h2>What you need</h2>
-  <ul>{% for prerequisite in guide.prerequisites %}<li>{{ prerequisite }}</li>{% endfor %}</ul>
-</section>
-{% endif %}
-<p class="notice">{{ guide.organisation.independence_note }}</p>
-{% include "pages/store_links.html" %}
+<p>{{ guide.step_count }} step{{ guide.step_count|pluralize }} · About {{ guide.minutes }} minute{{ guide.minutes|pluralize }}</p>
+{% endblock %}
+
+{% block header_image %}
+<div class="header-phone">{% include "catalogue/marked_image.html" with step=guide.steps.first %}</div>
+{% endblock %}
+
+{% block content %}
+{% include "pages/install_panel.html" %}
+{% include "catalogue/guide_overview.html" %}
 {% endblock %}

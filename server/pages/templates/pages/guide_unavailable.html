@@ -1,10 +1,13 @@
 {% extends "pages/base.html" %}
+{% load catalogue_tags %}
 
 {% block title %}This guide is no longer available{% endblock %}
 
 {% block content %}
-<h1>This guide is no longer available</h1>
-<p>There may be a newer one. Have a look in the Tapalong app.</p>
-<a class="button primary" href="tapalong://">Open the app</a>
-{% include "pages/store_links.html" %}
+<div class="status stack">
+  {% icon "document-text-outline" %}
+  <h1>This guide is no longer available</h1>
+  <p>There may be a newer one.</p>
+  <a class="button primary" href="/">See all the guides</a>
+</div>
 {% endblock %}

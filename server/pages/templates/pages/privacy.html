@@ -2,8 +2,9 @@
 
 {% block title %}Privacy notice{% endblock %}
 
+{% block header_text %}<h1>Privacy notice</h1>{% endblock %}
+
 {% block content %}
-<h1>Privacy notice</h1>
 {% for section in sections %}
 <section class="panel">
   <h2>{{ section.heading }}</h2>
@@ -15,5 +16,3 @@
   <p>Tapalong is run by {{ operator.name }}. You can contact us at {{ operator.contact }}</p>
 </section>
 {% endblock %}
-
-{% block footer %}{% endblock %}
