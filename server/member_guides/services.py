@@ -70,9 +70,10 @@ def save_progress(
 
 
 def remove_progress(*, change: Change, guide_id: UUID) -> None:
+    guide = get_ever_published_guide(guide_id)
     with lock_member(change.member):
         if accept_progress_reset(change, guide_id):
-            Progress.objects.filter(member=change.member, guide_id=guide_id).delete()
+            Progress.objects.filter(member=change.member, guide=guide).delete()
 
 
 def accept_progress_reset(change: Change, guide_id: UUID) -> bool:
@@ -103,9 +104,10 @@ def add_saved_guide(*, change: Change, guide_id: UUID) -> None:
 
 
 def remove_saved_guide(*, change: Change, guide_id: UUID) -> None:
+    guide = get_ever_published_guide(guide_id)
     with lock_member(change.member):
         if accept_change(change, f"saved:{guide_id}"):
-            SavedGuide.objects.filter(member=change.member, guide_id=guide_id).delete()
+            SavedGuide.objects.filter(member=change.member, guide=guide).delete()
 
 
 def save_feedback(*, change: Change, guide_id: UUID, helpful: bool) -> None:

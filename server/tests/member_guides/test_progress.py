@@ -84,6 +84,12 @@ def test_list_keeps_title_of_withdrawn_guide(member_client, guide):
     assert member_client.get("/progress").json()[0]["guideTitle"] == guide.title
 
 
+def test_delete_rejects_never_published_guide(member_client):
+    response = member_client.delete(f"/progress/{GuideFactory(status=GuideStatus.DRAFT).pk}")
+
+    assert response.json()["code"] == "guide_not_found"
+
+
 def test_delete_is_idempotent(member_client, guide):
     put_progress(member_client, guide)
 

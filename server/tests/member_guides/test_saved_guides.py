@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from accounts.services.members import delete_member
-from catalogue.models import GuideStatus
+from catalogue.models import Guide, GuideStatus
 from member_guides.models import SavedGuide
 from tests.factories import GuideFactory, MemberFactory
 from tests.helpers import build_member_client
@@ -28,6 +28,19 @@ def test_delete_removes_saved_guide(member_client, guide):
 
 def test_save_rejects_unknown_guide(member_client):
     assert member_client.put(f"/saved/{uuid4()}").json()["code"] == "guide_not_found"
+
+
+def test_delete_rejects_unknown_guide(member_client):
+    assert member_client.delete(f"/saved/{uuid4()}").json()["code"] == "guide_not_found"
+
+
+def test_delete_accepts_withdrawn_guide(member_client, guide):
+    member_client.put(f"/saved/{guide.pk}")
+    Guide.objects.update(status=GuideStatus.WITHDRAWN)
+
+    member_client.delete(f"/saved/{guide.pk}")
+
+    assert get_saved_titles(member_client) == []
 
 
 def test_save_accepts_previously_published_guide(member_client):
