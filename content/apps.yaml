@@ -47,9 +47,6 @@ apps:
     name: WhatsApp
     androidPackage: com.whatsapp
     iosUrl: whatsapp://
-  - slug: zoom
-    name: Zoom
-    androidPackage: us.zoom.videomeetings
   - slug: gmail
     name: Gmail
     androidPackage: com.google.android.gm
@@ -59,9 +56,6 @@ apps:
   - slug: android-phone
     name: Phone
     androidPackage: com.google.android.dialer
-  - slug: android-contacts
-    name: Contacts
-    androidPackage: com.google.android.contacts
   - slug: android-messages
     name: Messages
     androidPackage: com.google.android.apps.messaging

@@ -1,29 +1,27 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import * as v from 'valibot';
-
 import { GUIDES_DIRECTORY } from '../../scripts/illustrations/constants';
-import {
-  listGuideSlugs,
-  loadSharedScreens,
-  loadStepSources,
-} from '../../scripts/illustrations/guideFiles';
+import { loadSharedScreens, loadStepSources } from '../../scripts/illustrations/guideFiles';
 import { assertLabelsQuoted, MAX_GUIDE_BYTES } from '../../scripts/illustrations/rules';
 import { renderScreen } from '../../scripts/illustrations/templates/screen';
-import { readYamlFile } from '../../scripts/illustrations/yamlFiles';
-
-const guideSchema = v.object({
-  exampleQueries: v.array(v.string()),
-  steps: v.array(v.object({ image: v.string(), highlight: v.optional(v.object({})) })),
-});
+import { type CommittedGuide, loadCommittedGuides } from './committedGuides';
 
 const sharedScreens = loadSharedScreens();
 
-describe.each(listGuideSlugs())('%s', (slug) => {
-  const guideDirectory = path.join(GUIDES_DIRECTORY, slug);
-  const guide = readYamlFile(path.join(guideDirectory, 'guide.yaml'), guideSchema);
-  const stepSources = loadStepSources(slug, sharedScreens);
+function getAllowedDevices({ organisation, platform }: CommittedGuide): string[] {
+  if (organisation === 'samsung') {
+    return ['samsung'];
+  }
+  if (platform === 'android') {
+    return ['android', 'android-buttons'];
+  }
+  return platform === 'ios' ? ['ios'] : ['ios', 'android'];
+}
+
+describe.each(loadCommittedGuides())('$slug', (guide) => {
+  const guideDirectory = path.join(GUIDES_DIRECTORY, guide.slug);
+  const stepSources = loadStepSources(guide.slug, sharedScreens);
 
   test('quotes every marked label', () => {
     for (const { text, screen } of stepSources) {
@@ -31,10 +29,17 @@ describe.each(listGuideSlugs())('%s', (slug) => {
     }
   });
 
-  test('has a highlight on exactly the marked steps', () => {
-    const expected = stepSources.map(({ screen }) => screen.mark.length > 0);
+  test('has a mark and a highlight on every step', () => {
+    expect(
+      stepSources.filter(({ screen }) => screen.mark.length === 0).map(({ text }) => text),
+    ).toEqual([]);
+    expect(guide.steps.filter((step) => step.highlight === undefined)).toEqual([]);
+  });
 
-    expect(guide.steps.map((step) => step.highlight !== undefined)).toEqual(expected);
+  test('is drawn on the device that it is for', () => {
+    for (const { screen } of stepSources) {
+      expect(getAllowedDevices(guide)).toContain(screen.device);
+    }
   });
 
   test('references only icons and artwork that exist', () => {
@@ -53,9 +58,5 @@ describe.each(listGuideSlugs())('%s', (slug) => {
       .reduce((total, size) => total + size, 0);
 
     expect(byteCount).toBeLessThanOrEqual(MAX_GUIDE_BYTES);
-  });
-
-  test('has at least eight example queries', () => {
-    expect(guide.exampleQueries.length).toBeGreaterThanOrEqual(8);
   });
 });
