@@ -36,11 +36,15 @@ exampleQueries:
   - I was told to save this number in my phone
   - Save a number on Android
   - Add a friend’s number to my Pixel
+  - Enter a number so I need not dial it each time
+  - My friend gave me her number on a scrap of paper
 counterexampleQueries:
   - all my contacts have disappeared
   - contact the council
   - add an emergency contact to the lock screen
   - add someone to a WhatsApp group
+  - Share a contact with someone
+  - Find someone’s postal address
 sourceReferences:
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
 steps:

@@ -35,11 +35,14 @@ exampleQueries:
   - A little box comes up at the top when someone phones
   - Answering calls on an Android
   - My Motorola rings and I can’t pick up
+  - What do I press when someone is phoning
+  - Slide to answer does not work for me
 counterexampleQueries:
   - answer a WhatsApp call
   - answer a text message
   - answer my video doorbell
   - find out whose number just rang me
+  - See who rang while I was out
 sourceReferences:
   - https://www.htc.com/uk/support/htc-u11-life/howto/answering-or-rejecting-a-call.html
   - https://navbharattimes24x7.in/google-phone-apps-new-interface-users-shocked

@@ -35,11 +35,15 @@ exampleQueries:
   - My ex will not stop phoning me
   - Can the phone refuse calls from one number
   - A charity keeps ringing for donations and I want it to stop
+  - Salesmen phone me all day long
+  - Put an end to calls about loft insulation
 counterexampleQueries:
   - block my bank card
   - stop nuisance calls on my landline
   - block someone on WhatsApp
   - my SIM is blocked and wants a PUK code
+  - See my list of blocked numbers
+  - Stop charity letters coming in the post
 sourceReferences:
   - https://manuallib.ru/manual/smartfon_motorola_edge_50_pro_2_7_mb/page/161
 steps:

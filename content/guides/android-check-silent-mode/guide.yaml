@@ -36,11 +36,15 @@ exampleQueries:
   - no ringtone at all
   - silent mode off
   - How do I unmute the ringer
+  - It lights up when people call but stays quiet
+  - Calls go straight to the answerphone without ringing
 counterexampleQueries:
   - Stop my phone ringing at night
   - Unmute myself on Zoom
   - Turn off my phone
   - Turn off aeroplane mode
+  - Stop all the pinging notifications
+  - Restart my phone
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

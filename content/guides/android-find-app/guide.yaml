@@ -34,11 +34,15 @@ exampleQueries:
   - locate an app
   - Where do new apps end up
   - I can’t see the cog anywhere
+  - The icon is no longer on the front screen
+  - Where do I find Settings
 counterexampleQueries:
   - Download a new app
   - Find a contact’s number
   - An app will not open
   - I have lost my bank card
+  - Put my apps in folders
+  - Add a widget
 sourceReferences:
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
   - https://github.com/SmartSassTech/SmartSassTech/blob/2c51c1c7fb75829d366d4b582f05acb8db983961/KnowledgeBase/articles/android-basics-guide.md

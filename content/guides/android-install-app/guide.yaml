@@ -35,6 +35,18 @@ exampleQueries:
   - How can I tell if an app is free before I get it
   - My surgery wants us all to download their app
   - Someone on the phone asked me to install an app
+  - How do I get apps
+  - Get WhatsApp put on my phone
+  - I was told I need an app that I do not have yet
+  - Add Zoom to my phone
+  - Get my bank’s app
+  - Use the Play shop
+  - Where do new apps come from
+  - Load a new program
+  - Get the BBC app on here
+  - Download the NHS App
+  - Download WhatsApp
+  - Apple’s app shop
 counterexampleQueries:
   - Uninstall a game
   - Get a refund for an app I bought
@@ -42,6 +54,9 @@ counterexampleQueries:
   - My phone has run out of storage
   - Have a smart meter installed
   - Go back to the app I was in
+  - Watch catch-up television
+  - Download an audiobook
+  - Borrow an e-book
 sourceReferences:
   - https://phonearena.com/news/google-play-store-search-gets-a-new-location-on-android-tablets-and-foldables_id163371
   - https://www.androidpolice.com/google-testing-search-tab-in-play-store/

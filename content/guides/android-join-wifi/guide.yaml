@@ -31,11 +31,17 @@ exampleQueries:
   - It asks for a network key
   - Link my mobile to the box in the hall
   - We have moved house and the phone needs the new internet
+  - Use the hotel’s wifi
+  - Get on the internet at my son’s house
+  - Log on to the free wifi in the café
 counterexampleQueries:
   - Pay my broadband bill
   - Connect my hearing aids by Bluetooth
   - Look something up on the internet
   - Join a Zoom meeting
+  - My internet is very slow
+  - Set up roaming for my holiday
+  - Set up Alexa
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-android.md
   - https://everydaytech.org/internet-networking/wifi-setup-troubleshooting/how-do-i-connect-to-wifi

@@ -37,6 +37,8 @@ exampleQueries:
   - access my voicemail
   - Hear voicemail on Android
   - Where is the answerphone on my Motorola
+  - Hear what the caller said after the beep
+  - Retrieve a recorded message
 counterexampleQueries:
   - turn voicemail off
   - play a WhatsApp voice note

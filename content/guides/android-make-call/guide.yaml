@@ -37,11 +37,16 @@ exampleQueries:
   - The letter gives a number to ring and I don’t know how on here
   - Dial a number on Android
   - How do I phone someone on my Pixel
+  - Ring up the garage
+  - How do I phone people
+  - Call someone in my contacts
 counterexampleQueries:
   - ring someone on WhatsApp
   - record a phone call
   - top up my calling credit
   - connect a Bluetooth speaker
+  - Set up speed dial
+  - Ask Siri a question
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

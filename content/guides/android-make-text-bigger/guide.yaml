@@ -32,11 +32,14 @@ exampleQueries:
   - Texts from my daughter are in tiny print
   - turn up the font
   - I have to peer at everything on the screen
+  - The print on the screen is too small
+  - Bigger print on my phone
 counterexampleQueries:
   - My screen is too dark
   - Send a text to my son
   - Book an eye test
   - Borrow large print books
+  - Change the language back to English
 sourceReferences:
   - https://github.com/freee/a11y-guidelines/blob/2effe845c3b2824a779cd74bafdd1e2b765abf29/en/source/explanations/magnification.rst
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/HEAD/_sources/content/google_pixel/AndroidAccessibility/AndroidAccessibility.md

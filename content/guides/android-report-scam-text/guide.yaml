@@ -46,6 +46,8 @@ exampleQueries:
   - Fraudsters keep texting me and I want them reported
   - A message that claims to be the NHS is asking me for money
   - I have had a weird text from the DWP or Amazon and suspect a hoax
+  - Forward a fake text
+  - Pass on a fraudulent text message
 counterexampleQueries:
   - stop scam phone calls
   - report my bank card stolen

@@ -36,6 +36,7 @@ exampleQueries:
   - My hospital letter says scan with your smartphone
   - Where is the QR scanner
   - Is it safe to scan the code on this sign
+  - The pub wants me to order from a square pattern on the table
 counterexampleQueries:
   - Make my own QR code
   - Scan my phone for viruses

@@ -38,11 +38,16 @@ exampleQueries:
   - surf the net
   - Look up who was in that film
   - do an internet search
+  - Google a question
+  - Find information online
+  - Open a web page
 counterexampleQueries:
   - My internet is not working
   - Search for an old email
   - Make my own website
   - Order my shopping online
+  - Accept or refuse cookies
+  - Sell things on eBay
 sourceReferences:
   - https://github.com/SmartSassTech/SmartSassTech/blob/2c51c1c7fb75829d366d4b582f05acb8db983961/KnowledgeBase/articles/browser-basics.md
   - http://www.hardwarezone.com/tech-news-chrome-finally-appears-android

@@ -36,11 +36,16 @@ exampleQueries:
   - How do I open a text and write back
   - Send a text on Android
   - How do I use Google Messages
+  - Text my daughter
+  - Type a short note to a friend’s mobile
 counterexampleQueries:
   - report a scam text
   - send money to someone
   - turn off predictive text
   - send a parcel
+  - Autocorrect changes the words I type
+  - Dictate instead of typing
+  - Buy stamps
 sourceReferences:
   - https://gofixer.co.za/what-is-google-messages-and-how-to-use-it/
   - https://www.htc.com/uk/support/htc-desire-21-pro/howto/sending-a-text-message.html

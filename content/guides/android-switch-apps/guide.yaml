@@ -31,11 +31,15 @@ exampleQueries:
   - hop from one app to the next
   - Bring back the app I had a moment ago
   - I swipe up and only ever get the home screen
+  - Look at a texted code without losing my page
+  - See which apps are open
+  - Change over to another app
 counterexampleQueries:
   - Switch to another bank
   - Delete an app
   - Show two apps side by side in split screen
   - Move money between two accounts
+  - Change my energy supplier
 sourceReferences:
   - https://www.sammobile.com/news/how-do-i-switch-between-open-apps-on-my-phone
   - https://ccstartup.com/blog/2026/03/21/does-anyone-even-use-3-button-navigation-anymore

@@ -34,11 +34,14 @@ exampleQueries:
   - How do I work the camera
   - My friend asked me to take her picture
   - photograph a receipt
+  - Work the camera
+  - Photograph my meter
 counterexampleQueries:
   - Delete old photos
   - Record a video
   - Copy my photos to the computer
   - Get back a photo I deleted
+  - Make a photo album
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://dev2.groovytek.com/tekfun/photo-taking-basics

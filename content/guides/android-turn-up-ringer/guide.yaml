@@ -32,6 +32,9 @@ exampleQueries:
   - The side buttons make videos louder but not the ring
   - I can’t hear it ringing in my coat pocket
   - Which slider is for the ring
+  - The ring is too faint
+  - Turn the bell up
+  - Increase the ring volume
 counterexampleQueries:
   - put my phone on silent
   - make my alarm louder

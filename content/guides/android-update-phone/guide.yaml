@@ -38,11 +38,14 @@ exampleQueries:
   - get the newest security patch
   - It wants to restart to finish an update
   - I pressed later and now I can’t find the update
+  - A message keeps asking me to install an update
 counterexampleQueries:
   - Update my address with the bank
   - Undo the last update
   - Update my computer
   - Renew my phone contract
+  - My phone will not charge
+  - Which phone should I buy
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://technextportal.com.br/news/como-saber-se-meu-celular-vai-receber-atualizacao-do-android-16

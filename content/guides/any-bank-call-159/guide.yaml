@@ -64,6 +64,11 @@ exampleQueries:
   - A woman rang about a refund and wanted my card number
   - I want to check with my bank before I pay a stranger
   - Someone has been in my bank account
+  - Check that a caller was really from my bank
+  - Was that truly the bank that phoned me
+  - Speak to the real bank safely
+  - Someone has taken money from my account
+  - I gave a caller my bank details
 counterexampleQueries:
   - What time does my bank open
   - Find my nearest bank branch
@@ -77,6 +82,10 @@ counterexampleQueries:
   - When is the next bank holiday
   - What time is the 159 bus
   - Report someone for benefit fraud
+  - Is my local branch closing
+  - Tell the bank that someone has died
+  - Tell the bank I am going abroad
+  - Register a power of attorney with the bank
 sourceReferences:
   - https://online.flippingbook.com/view/304164899/9
   - https://coneyhallvillagera.org/2025/06/29/stop-bank-scams-dial-159

@@ -35,9 +35,11 @@ exampleQueries:
   - Can I block my card until I find it
   - turn my bank card off
   - I may have left my bank card at my daughter’s
+  - Put a temporary stop on my card
 counterexampleQueries:
   - My phone screen has frozen
   - My PIN is blocked after three tries
+  - I have lost my supermarket loyalty card
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

@@ -44,11 +44,15 @@ exampleQueries:
   - Can I bank a cheque with my phone camera
   - I want to cash a cheque without queuing
   - I got a tax rebate cheque and want it in the bank
+  - I have been sent a cheque
+  - What should I do with this cheque
 counterexampleQueries:
   - Order a new cheque book
   - Pay cash into my account
   - Where can I change a jar of coins
   - Book a health check
+  - Check for Premium Bond prizes
+  - Pay in coins and notes at the Post Office
 sourceReferences:
   - https://www.barclays.co.uk/help/payments/cheques/pay-in-a-cheque-app-only/
   - https://barclays.co.uk/ways-to-bank/mobile-banking-services/mobile-cheque-imaging

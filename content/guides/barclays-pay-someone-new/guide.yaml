@@ -37,9 +37,11 @@ exampleQueries:
   - I want to chip in for a present and she sent her account details
   - Lend my brother some money through the bank
   - What do I do with an account number to pay a bill
+  - The window cleaner wants it paid into his account
 counterexampleQueries:
   - Send money abroad
   - Switch to a different bank
+  - Pay my gas and electricity
 sourceReferences:
   - https://www.barclays.co.uk/videos/barclays-app-how-to-make-a-payment/
   - https://support.truelayer.com/hc/en-us/articles/4908423283473-How-can-I-add-a-new-payee-in-Barclays-

@@ -42,6 +42,7 @@ counterexampleQueries:
   - My phone has been stolen
   - Someone has taken my Blue Badge
   - Report a burglary to the police
+  - My card is about to expire
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

@@ -34,9 +34,11 @@ exampleQueries:
   - Did the payment to the plumber go through
   - Who has paid money into my account
   - latest payments in and out
+  - Have I gone overdrawn
 counterexampleQueries:
   - How much credit is left on my phone
   - What is the best savings rate
+  - Register for internet banking
 sourceReferences:
   - https://www.barclays.co.uk/help/cards/debit-card/visa-debit-card-problem/
   - https://www.barclays.co.uk/help/payments/payment-information/unrecognised-transaction/faq/

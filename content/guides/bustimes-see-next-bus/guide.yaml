@@ -56,6 +56,12 @@ exampleQueries:
   - Is there a bus soon
   - What does expected mean on the bus times
   - When is the bus back from the shops
+  - What time is the last bus
+  - Are buses running on a bank holiday
+  - How often do the buses run
+  - When does the number 7 come
+  - First bus in the morning
+  - Is the bus late
 counterexampleQueries:
   - When is the next train
   - Get a pensioner’s bus pass
@@ -68,6 +74,8 @@ counterexampleQueries:
   - When is my parcel due
   - Book dial-a-ride
   - Report a broken bus shelter
+  - What time is the ferry
+  - What time does the film start
 sourceReferences:
   - https://bustimes.org/
   - https://github.com/jclgoodwin/bustimes.org/tree/faf8b2819/busstops/templates

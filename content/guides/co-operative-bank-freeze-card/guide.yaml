@@ -35,9 +35,11 @@ exampleQueries:
   - I don’t want to cancel my card, only pause it
   - Make my card safe while I search for it
   - I last had my card at the supermarket till
+  - Switch my card off until I find it
 counterexampleQueries:
   - My card was declined in the shop
   - Add my bank card to my phone’s wallet
+  - Change my contactless limit
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/card-support/lost-stolen-damaged/
 steps:

@@ -36,8 +36,11 @@ exampleQueries:
   - one-off payment to a company’s bank account
   - Help my grandchild out with some cash at university
   - Pay the decorator what I owe him
+  - Pay back a friend
 counterexampleQueries:
   - Top up my phone credit
+  - What are my own sort code and account number
+  - Get back a payment I sent
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/ways-to-bank/mobile-banking/how-to-make-a-payment-to-someone-new-in-the-app/
   - https://www.co-operativebank.co.uk/help-and-support/payments/money-transfer

@@ -34,8 +34,11 @@ exampleQueries:
   - I am worried that I am running short of money
   - How much is in my building society account
   - Tell me what I have in my current account
+  - Can I afford it this week
 counterexampleQueries:
   - I have forgotten my online banking password
+  - Print out a statement
+  - Add my wife to my account
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/ways-to-bank/home-banking/
   - https://www.co-operativebank.co.uk/help-and-support/your-words-in-action/pending-transactions/

@@ -68,6 +68,12 @@ counterexampleQueries:
   - Report rubbish dumped in the lane
   - I need help getting my bin to the kerb
   - What can I put in the recycling
+  - Get a bigger bin
+  - My bin lid is broken
+  - Hire a skip
+  - Have a fridge or mattress collected
+  - Book a slot at the recycling centre
+  - Get pest control for rats
 sourceReferences:
   - https://www.gov.uk/rubbish-collection-day
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

@@ -68,6 +68,7 @@ counterexampleQueries:
   - Apply for a disabled parking badge
   - Complain about a bus driver
   - Show my boarding pass
+  - I have lost my bus pass
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://www.gov.uk/apply-for-elderly-person-bus-pass

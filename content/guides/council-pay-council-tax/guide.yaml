@@ -70,6 +70,11 @@ counterexampleQueries:
   - Pay my council rent
   - A text says I am due a council tax refund
   - What are the interest rates
+  - Apply for a council flat
+  - Get planning permission
+  - Contact my councillor or MP
+  - Tell the council I am moving house
+  - Rent an allotment
 sourceReferences:
   - https://www.gov.uk/pay-council-tax
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

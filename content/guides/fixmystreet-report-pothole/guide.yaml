@@ -59,6 +59,9 @@ exampleQueries:
   - I want to report graffiti and a smashed bus shelter
   - A road sign has been knocked down and highways should know
   - The holes along our street are getting dangerous
+  - The road surface is breaking up outside my house
+  - A cyclist will come off in that hole
+  - The tarmac needs mending
 counterexampleQueries:
   - Report a missed bin collection
   - My kitchen sink is blocked
@@ -70,6 +73,7 @@ counterexampleQueries:
   - My driveway needs resurfacing
   - Are there roadworks on the motorway
   - My council flat needs a repair
+  - My neighbour’s hedge is too high
 sourceReferences:
   - https://www.fixmystreet.com/
   - https://github.com/mysociety/fixmystreet/tree/28d51a149f/templates/web/base

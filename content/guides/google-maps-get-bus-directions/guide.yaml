@@ -64,6 +64,16 @@ exampleQueries:
   - Will a bus take me to the museum
   - Can I reach the garden centre by bus
   - Which direction is the town hall from here
+  - Give me directions to the town hall
+  - Directions to the museum
+  - I need directions
+  - Show me the way to the shopping centre
+  - What is the best route to the park
+  - How do I get to the airport from here
+  - Quickest way from my house to the theatre
+  - Directions from home to the beach
+  - How do I get to this address
+  - How long will it take to get to the market by bus
 counterexampleQueries:
   - Apply for my bus pass
   - Book a coach to Scotland

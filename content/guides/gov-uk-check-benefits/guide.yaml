@@ -60,6 +60,10 @@ exampleQueries:
   - I am struggling to afford my council tax
   - Is there a way to see everything I could claim
   - We are choosing between eating and heating
+  - My pension does not go far enough
+  - Is there any more money to be had
+  - I am struggling to make ends meet
+  - Could I get a top-up to my pension
 counterexampleQueries:
   - My pension hasn’t been paid this week
   - How much is in my bank account

@@ -58,6 +58,8 @@ exampleQueries:
   - Nothing has come from Swansea about the car tax
   - What information does the DVLA hold on this car
   - Find the details of a vehicle from its registration
+  - MOT due date
+  - Has the tax run out on my car
 counterexampleQueries:
   - Book the car in for its MOT
   - Pay for my road tax
@@ -69,6 +71,12 @@ counterexampleQueries:
   - Pay a speeding fine
   - How much is my car worth
   - Pay the congestion charge
+  - Make a SORN for a car that is off the road
+  - Find a garage for a service
+  - Get breakdown cover
+  - Book a driving test
+  - Change the address on my licence
+  - Check the points on my licence
 sourceReferences:
   - https://www.gov.uk/check-mot-status
   - https://www.gov.uk/check-vehicle-tax

@@ -69,6 +69,9 @@ counterexampleQueries:
   - How much is the pension going up in April
   - Do I pay tax on my pension
   - Tell the pension people that my husband has died
+  - Put in a claim for my State Pension
+  - Get a pension forecast
+  - Defer my pension
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb

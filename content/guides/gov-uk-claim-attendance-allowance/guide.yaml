@@ -71,6 +71,10 @@ counterexampleQueries:
   - What is my personal tax allowance
   - Tell the DWP I am going into hospital
   - Claim Pension Age Disability Payment in Scotland
+  - Get meals delivered
+  - Have grab rails put in
+  - Get a pendant alarm
+  - Buy a mobility scooter
 sourceReferences:
   - https://www.gov.uk/attendance-allowance/how-to-claim
   - https://github.com/dwp/attendance-allowance/tree/baf6e1a/views

@@ -70,6 +70,9 @@ counterexampleQueries:
   - Set up an account with my council
   - Create an Apple account
   - Sign up to Facebook
+  - Order a birth certificate
+  - Make a will
+  - Claim a tax refund from HMRC
 sourceReferences:
   - https://home.account.gov.uk/
   - https://github.com/govuk-one-login/authentication-frontend/blob/8b190151/src/locales/en/translation.json

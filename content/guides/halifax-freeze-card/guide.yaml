@@ -38,6 +38,7 @@ exampleQueries:
 counterexampleQueries:
   - The bank has frozen my account
   - My pipes have frozen
+  - Pay my credit card bill
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/card-freezes.html
   - https://www.halifax.co.uk/aboutonline/download-apps/card-freezes/?WT.ac=common/promotion/r2pr/serv/ban/s/rl/HxCrdCntlB

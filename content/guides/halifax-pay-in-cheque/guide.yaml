@@ -51,6 +51,7 @@ counterexampleQueries:
   - Pay in a cheque in dollars
   - Cash a postal order
   - Scan a letter with my phone
+  - Where is the closest branch
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp

@@ -37,9 +37,11 @@ exampleQueries:
   - Settle up with my carer from my current account
   - tranfer mony
   - The vet’s bill says to pay by transfer with a reference
+  - Give my grandson some money through the bank
 counterexampleQueries:
   - Move money from my savings to my current account
   - Buy Bitcoin
+  - Find my IBAN
 sourceReferences:
   - https://www.halifax.co.uk/bankaccounts/help-guidance/online-banking-help/payment-types/pay-someone-new.html
 steps:

@@ -34,9 +34,11 @@ exampleQueries:
   - Where do I find my available funds
   - See what I bought with my card
   - I’d like to go through last month’s spending
+  - What have I got left to spend
 counterexampleQueries:
   - I keep losing my balance and falling
   - How much battery is left
+  - Dispute a charge
 sourceReferences:
   - https://halifax.co.uk/bankaccounts/help-guidance/guides/understanding-your-balance.html
 steps:

@@ -38,6 +38,7 @@ exampleQueries:
 counterexampleQueries:
   - I have lost my bus pass
   - I have lost my driving licence
+  - Use my card on holiday abroad
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
   - https://www.hsbc.co.uk/help/card-support/block-unblock/

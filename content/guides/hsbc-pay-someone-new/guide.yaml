@@ -36,8 +36,10 @@ exampleQueries:
   - How do I pay a tradesman
   - How do I reimburse a friend
   - The dog walker wants paying straight into her bank
+  - Pay a tradesman by BACS
 counterexampleQueries:
   - Send money with PayPal
+  - Delete an old payee
 sourceReferences:
   - https://hsbc.co.uk/help/banking-made-easy/making-payments
   - https://www.hsbc.co.uk/help/banking-made-easy/making-payments/

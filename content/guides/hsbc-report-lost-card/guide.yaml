@@ -40,6 +40,7 @@ counterexampleQueries:
   - My passport was stolen
   - My new card has not come in the post
   - Close my bank account
+  - Activate the card that came today
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
 steps:

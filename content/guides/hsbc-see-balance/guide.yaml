@@ -34,8 +34,11 @@ exampleQueries:
   - Has my benefit been paid this month
   - Check that nothing odd has left my account
   - bank ballance
+  - Has the money arrived in my account
 counterexampleQueries:
   - I want a bigger overdraft
+  - Go back to paper statements
+  - How many Clubcard points have I got
 sourceReferences:
   - https://www.hsbc.co.uk/ways-to-bank/mobile/balance-after-bills/
   - http://www.hsbc.co.uk/1/2/mobileapp

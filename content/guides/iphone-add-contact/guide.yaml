@@ -37,11 +37,13 @@ exampleQueries:
   - How can I list the chemist with my other numbers
   - Add a number to my iPhone
   - iPhone new contact
+  - Put somebody in my list of names
 counterexampleQueries:
   - delete a contact
   - add a new payee at the bank
   - pay by contactless
   - change my phone number at the surgery
+  - I have the same contact twice
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://everydaytech.org/devices-hardware/device-settings-management/how-to-add-a-contact-iphone

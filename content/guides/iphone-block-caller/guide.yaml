@@ -66,6 +66,7 @@ counterexampleQueries:
   - block junk emails
   - block someone on Facebook
   - report a blocked drain
+  - Unblock my friend
 sourceReferences:
   - https://support.vodafone.co.uk/Account/Security-privacy/1720842652/How-do-I-block-a-number.htm
   - https://ui-transitions.com/how-to-block-numbers-on-iphone/

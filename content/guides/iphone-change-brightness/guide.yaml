@@ -33,11 +33,14 @@ exampleQueries:
   - The glare from the screen hurts my eyes
   - All my photos and messages look dark today
   - It is like looking at the phone through sunglasses
+  - Outdoors in sunlight the display looks black
 counterexampleQueries:
   - Turn on the torch
   - The screen turns off too quickly
   - Brighten a photo I have taken
   - My television picture is too dark
+  - The screen has gone black and white
+  - Fit a screen protector
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://english.prasashan.com/why-does-my-iphone-screen-keep-dimming-by-itself/

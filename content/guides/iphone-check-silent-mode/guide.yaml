@@ -37,11 +37,13 @@ exampleQueries:
   - I think I have put it on silent
   - How do I take my phone off silent
   - My phone seems to be muted
+  - It only shakes in my pocket
 counterexampleQueries:
   - Put my phone on silent
   - I keep getting silent calls from strangers
   - It rings but not loudly enough
   - Stop the keyboard clicking
+  - Silence my phone for the theatre
 sourceReferences:
   - https://arekore.app/en/tips/ios/iphone-silent-mode-guide/
   - https://insiderexpect.com/2024/08/12/do-not-disturb-vs-silent-mode-on-iphone-the-difference-and-when-to-opt-for-each-setting/

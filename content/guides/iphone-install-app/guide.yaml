@@ -68,6 +68,9 @@ counterexampleQueries:
   - Download a photo from an email
   - An app keeps crashing
   - Download my bank statement
+  - Play music on my phone
+  - Install a printer
+  - Listen to a podcast or the radio
 sourceReferences:
   - https://github.com/elocitytechnologies/elocityapp/blob/HEAD/docs/UserGuide/GettingStarted/Download.md
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/ab3a67ea83d452cf80949d12ec79076220160f78/_sources/content/iPhone/tutorial1-downloading-apps-iphone.md

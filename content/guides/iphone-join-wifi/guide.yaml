@@ -64,6 +64,9 @@ counterexampleQueries:
   - The light on my router is flashing red
   - Buy more mobile data
   - Share my phone’s internet with my laptop
+  - Switch the wifi off
+  - Connect the smart TV to the internet
+  - Make a hotspot
 sourceReferences:
   - https://support.apple.com/en-om/HT204070
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-iphone.md

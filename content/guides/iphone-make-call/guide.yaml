@@ -38,11 +38,15 @@ exampleQueries:
   - Show me how to dial
   - Make a call on my iPhone
   - Where is the iPhone dial pad
+  - Call a number from a letter
+  - Phone my son
 counterexampleQueries:
   - make a video call
   - withhold my number when I ring
   - I have no signal and calls keep dropping
   - what is my own mobile number
+  - Clear my call history
+  - Cancel my phone contract
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en

@@ -46,6 +46,7 @@ exampleQueries:
   - What should I do with a suspicious text
   - What is the number for reporting fraud texts
   - How do I report spam messages
+  - Who do I tell about a bogus text
 counterexampleQueries:
   - report a scam email
   - get back money that I paid to a scammer

@@ -35,6 +35,7 @@ exampleQueries:
   - The parish newsletter has a chequered square to scan
   - The cafe has no paper menus, only a code
   - The waiting room has a code to scan
+  - Read the speckled square on a leaflet
 counterexampleQueries:
   - Scan a document to send by email
   - Get the results of my hospital scan

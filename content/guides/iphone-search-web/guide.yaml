@@ -38,11 +38,15 @@ exampleQueries:
   - I’d like to find out about a plant on the web
   - How do I find a web page
   - Which of the search results should I press
+  - Visit a website
+  - Browse the net
+  - Surf the web
 counterexampleQueries:
   - Connect to the wifi
   - Search my phone for an app
   - Stop adverts popping up
   - Save a page as a bookmark
+  - Close all my tabs
 sourceReferences:
   - https://github.com/Fathy24/iphone-rag-chatbot/blob/6382f0abb17684df51ff097ce2f12b52ee622463/data/iphone_user_guide.pdf
   - https://appleinsider.com/articles/21/11/03/samsung-apes-mobile-safaris-most-derided-new-feature

@@ -37,11 +37,15 @@ exampleQueries:
   - Send my husband a note on his phone
   - Send an iMessage
   - Texting on my iPhone
+  - Text somebody back
 counterexampleQueries:
   - make the text bigger
   - send a WhatsApp message
   - take back a text that I sent by mistake
   - send a message to my GP surgery
+  - Add an emoji
+  - Send flowers
+  - The keyboard has disappeared
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal

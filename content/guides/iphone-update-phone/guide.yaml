@@ -39,11 +39,14 @@ exampleQueries:
   - Do I need to plug it in to update
   - What is the safe way to update my mobile
   - New software is available
+  - Get the newest software
 counterexampleQueries:
   - Upgrade to a new handset
   - Update WhatsApp
   - Update my card details
   - Install a new app
+  - Wipe my old phone before I sell it
+  - Get my phone repaired
 sourceReferences:
   - https://www.findarticles.com/ios-26-release-when-you-can-download-it
   - https://www.technobezz.com/how-to-update-iphone-16

@@ -45,11 +45,13 @@ exampleQueries:
   - There is a cheque made out to me that I haven’t cashed
   - The gas company sent me a cheque
   - My son wrote me a cheque
+  - Put a cheque in without going to town
 counterexampleQueries:
   - How do I write a cheque
   - My cheque has bounced
   - Get my rent deposit back
   - What time does the bank open
+  - Change old banknotes
 sourceReferences:
   - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html

@@ -34,9 +34,11 @@ exampleQueries:
   - I like to keep an eye on my spending
   - balance enquiry
   - Will there be enough in there for my direct debits
+  - What have I spent lately
 counterexampleQueries:
   - Check my Oyster card balance
   - Change my address with the bank
+  - Send a meter reading
 sourceReferences:
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/cancel-direct-debit.html?WT.ac=hub/guides/cancel-dd
   - http://www.lloydsbank.com/online-banking/mobile-banking/mobile-app.asp

@@ -58,6 +58,11 @@ exampleQueries:
   - I used to ring up for train times
   - How do I get to Newcastle on the train
   - cost of a day return
+  - Which platform does it leave from
+  - Is the train on time
+  - How much is a return to London
+  - Departures from my station
+  - When does the train get in
 counterexampleQueries:
   - Renew my Senior Railcard
   - Get a refund for a cancelled train
@@ -70,6 +75,11 @@ counterexampleQueries:
   - Pay for station parking
   - Book the Eurostar
   - Show my train ticket on my phone
+  - Buy my rail tickets online
+  - Change my train booking
+  - Rent a car
+  - Book a cruise or a holiday
+  - Is there traffic on the motorway
 sourceReferences:
   - https://www.nationalrail.co.uk/journey-planner/
 steps:

@@ -39,6 +39,7 @@ exampleQueries:
   - Can I pay the garage from my banking app
 counterexampleQueries:
   - How can someone pay me
+  - Order foreign currency
 sourceReferences:
   - https://www.nationwide.co.uk/support/payments-and-transfers/payment-to-someone-elses-account
   - https://nationwide.co.uk/help/payments/send-money-to-another-account

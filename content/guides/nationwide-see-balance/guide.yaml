@@ -36,6 +36,8 @@ exampleQueries:
   - Where has all my money gone
 counterexampleQueries:
   - How much State Pension will I get
+  - Open a savings account
+  - Withdraw cash
 sourceReferences:
   - https://www.nationwide.co.uk/support/payments-and-transfers/pending-transactions
   - https://www.nationwide.co.uk/current-accounts/help/current-account-statements

@@ -61,6 +61,13 @@ exampleQueries:
   - I feel tired and queasy and am off my food
   - I am worried these sore spots could be shingles
   - My cold is getting worse and I don’t feel right
+  - I feel dizzy and sick
+  - Should I be seen about this cough
+  - I have a high temperature
+  - Is this serious enough for the doctor
+  - My stomach has been upset for days
+  - I need medical advice
+  - My leg is swollen and sore
 counterexampleQueries:
   - My dog is being sick
   - My phone has a virus
@@ -72,6 +79,9 @@ counterexampleQueries:
   - Ring the police when it is not an emergency
   - What is the temperature outside
   - Travel insurance with a medical condition
+  - Help to give up smoking
+  - How can I lose weight
+  - Find a counsellor
 sourceReferences:
   - https://github.com/NHS-DUEC/111-prototype-kit/tree/9b58ce8/app
   - https://111.nhs.uk/

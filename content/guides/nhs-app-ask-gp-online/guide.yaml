@@ -64,6 +64,10 @@ exampleQueries:
   - What do I do when the app has no booking option
   - Write to my doctor for some advice
   - I’d like to run something past the GP
+  - Write to my doctor
+  - Request a fit note from the surgery
+  - Put a question to the GP
+  - Message the practice
 counterexampleQueries:
   - Has the doctor answered my form yet
   - Cancel my appointment with the GP

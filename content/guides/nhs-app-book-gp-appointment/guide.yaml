@@ -66,6 +66,9 @@ exampleQueries:
   - All the appointments are gone by the time reception answers
   - I have to arrange for the nurse to take my stitches out
   - I have been invited to make an appointment for the shingles vaccine
+  - Get a slot at the surgery without phoning
+  - I can’t get through to reception in the morning
+  - Arrange to see the GP
 counterexampleQueries:
   - book a dentist appointment
   - I need an eye test at the optician
@@ -78,6 +81,10 @@ counterexampleQueries:
   - I need an appointment at the bank
   - How do I see a private consultant
   - I need a lift to the surgery
+  - Book a physiotherapist
+  - Book a table at a restaurant
+  - Sign on with another practice after moving
+  - Give blood
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages

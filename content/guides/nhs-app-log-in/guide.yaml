@@ -62,6 +62,7 @@ exampleQueries:
   - Since the update the NHS App wants me to log in again
   - I am having trouble logging in to the doctor’s app
   - The NHS App asks whether to trust this device when I sign in
+  - The NHS App sent me a security code
 counterexampleQueries:
   - I have forgotten my NHS password
   - I have never had an NHS account

@@ -65,6 +65,11 @@ exampleQueries:
   - My metformin needs reordering for next month
   - I order my levothyroxine every eight weeks
   - I like to have a spare asthma puffer in
+  - I need a new inhaler
+  - I have a week of tablets left
+  - Get my next lot of pills
+  - My medicine is running low
+  - Request my usual medication
 counterexampleQueries:
   - I have no tablets left for tonight
   - I am nearly out of insulin

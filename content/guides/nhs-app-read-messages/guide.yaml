@@ -63,6 +63,9 @@ exampleQueries:
   - I keep being reminded about an unread NHS message
   - I may have missed a message from the health centre
   - I would like to look through my correspondence from the doctor
+  - Has the surgery written to me
+  - Open a letter from my GP
+  - The doctor has sent me something to read
 counterexampleQueries:
   - Send a message to my doctor
   - Read a text from my son

@@ -62,6 +62,7 @@ exampleQueries:
   - Look up my endoscopy date
   - When is my next oncology visit
   - Did I miss a hospital appointment
+  - Check on my referral
 counterexampleQueries:
   - Book an appointment with my GP
   - What are the hospital visiting hours

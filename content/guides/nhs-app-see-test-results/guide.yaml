@@ -64,6 +64,10 @@ exampleQueries:
   - They sent a swab off to the lab
   - I want to know the reading from my diabetes test
   - My GP sent me for an MRI and I want to see what they found
+  - How did my diabetes test come out
+  - What was my PSA level
+  - Is my urine sample back
+  - Were my thyroid readings normal
 counterexampleQueries:
   - Book a blood test
   - football results
@@ -75,6 +79,9 @@ counterexampleQueries:
   - Book a hearing test
   - election results
   - How do I take my own blood pressure
+  - Exam results
+  - See my whole medical record
+  - Did he pass his driving test
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

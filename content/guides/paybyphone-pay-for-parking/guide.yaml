@@ -76,6 +76,10 @@ counterexampleQueries:
   - Pay the Dartford Crossing
   - Book airport parking
   - Get a refund for parking
+  - I was given a parking ticket by a warden
+  - Find a charger for an electric car
+  - Find cheap petrol
+  - I forget where I parked
 sourceReferences:
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010471757-Creating-and-Extending-a-Parking-Session-on-the-iOS-App
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010472877-Creating-and-Extending-a-Parking-Session-on-the-Android-App

@@ -35,11 +35,14 @@ exampleQueries:
   - How do I put the phone down after they have rung me
   - How do I answer my Samsung
   - My Galaxy will not let me take calls
+  - It stops ringing before I manage to take the call
+  - Take a call on my mobile
 counterexampleQueries:
   - listen to my answerphone messages
   - stop a number from ringing me
   - make the phone answer by itself
   - my landline is not taking calls
+  - Set up call forwarding
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

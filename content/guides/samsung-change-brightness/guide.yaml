@@ -34,11 +34,14 @@ exampleQueries:
   - adjust the screen light
   - I want the screen as bright as it will go
   - I can barely make anything out in daylight
+  - Turn the light on the screen down
 counterexampleQueries:
   - The screen is cracked
   - The writing is too small
   - The street light outside is not working
   - My battery runs down quickly
+  - Keep the screen on for longer
+  - Use the flashlight
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

@@ -37,11 +37,14 @@ exampleQueries:
   - It only buzzes and doesn’t make a noise
   - Why does my phone make no sound when someone calls
   - It just vibrates when people ring me
+  - Put the sound back on
+  - I silenced it at church and can’t undo it
 counterexampleQueries:
   - Change my ringtone
   - The other person can’t hear me
   - Mute a WhatsApp group
   - My landline does not ring
+  - Switch the phone off completely
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

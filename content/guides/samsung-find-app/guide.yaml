@@ -34,11 +34,13 @@ exampleQueries:
   - My apps are hidden
   - An app has gone into a folder and I can’t see it
   - The weather button has gone missing
+  - Where is the NHS App on my phone
 counterexampleQueries:
   - Delete an app
   - Find a dentist
   - Update my apps
   - Find an old text message
+  - Open the calculator and do a sum
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

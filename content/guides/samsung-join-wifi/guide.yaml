@@ -31,11 +31,15 @@ exampleQueries:
   - My tablet is online but my phone is not
   - Put my new mobile on the home broadband
   - TalkTalk have replaced our router
+  - Where do I type the network password
+  - Hook up to the new hub
 counterexampleQueries:
   - Switch to a cheaper broadband deal
   - Connect my printer to the wifi
   - I have no signal for phone calls
   - I have forgotten my email password
+  - Turn on mobile data
+  - Pair my headphones
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

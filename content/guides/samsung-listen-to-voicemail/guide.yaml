@@ -37,6 +37,7 @@ exampleQueries:
   - I don’t know how to get at the answerphone
   - Samsung voicemail
   - Hear answerphone messages on my Galaxy
+  - Pick up my voice messages
 counterexampleQueries:
   - I have forgotten my voicemail PIN
   - send a voice message

@@ -31,11 +31,13 @@ exampleQueries:
   - big writing please
   - The words in the menus are too small for me
   - Since my eye operation I need larger words on the screen
+  - Increase the size of the letters
 counterexampleQueries:
   - Have my messages read out loud
   - Enlarge a photo for printing
   - Make the subtitles bigger on the television
   - Make the sound louder
+  - Change the date and time
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

@@ -35,6 +35,7 @@ exampleQueries:
   - How do I read the thing that looks like a little crossword
   - They told me to hold my phone over the square
   - use a Q R code
+  - Open the link in a square barcode
 counterexampleQueries:
   - My security code has not arrived
   - Find my sort code

@@ -38,11 +38,15 @@ exampleQueries:
   - I have never searched for anything
   - The radio said to search online for it
   - I want to research my family history on Google
+  - Type in a www address
+  - How do I use Google
+  - Find out about something on the internet
 counterexampleQueries:
   - Clear my search history
   - I have forgotten my Google password
   - Get directions on Google Maps
   - Search for my lost phone
+  - Fill in a form on a website
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
 steps:

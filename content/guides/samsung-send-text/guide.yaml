@@ -37,11 +37,15 @@ exampleQueries:
   - I can’t find where to begin a new message
   - Text someone from my Samsung
   - Write a message on my Galaxy
+  - Answer a text that I received
+  - Let my son know by text that I am home
 counterexampleQueries:
   - send an email
   - delete old text messages
   - my security code text has not arrived
   - pay for parking by text
+  - Copy and paste some words
+  - Post a letter
 sourceReferences:
   - https://gofixer.co.za/what-is-google-messages-and-how-to-use-it/
   - https://www.htc.com/uk/support/htc-desire-21-pro/howto/sending-a-text-message.html

@@ -31,6 +31,9 @@ exampleQueries:
   - The bank texted a code and I daren’t leave the page to read it
   - Keep this open while I look at something else
   - I need to dip into another app and carry on here afterwards
+  - Go from one app to the other without closing it
+  - Flip between two things
+  - Get back to where I was before
 counterexampleQueries:
   - Move my apps to a new phone
   - Download a new app

@@ -32,6 +32,9 @@ exampleQueries:
   - It rings but only very gently
   - Can I have a louder ring for calls
   - The ring is not loud enough to wake me
+  - I am a bit deaf and miss it ringing
+  - More noise when someone telephones
+  - I can’t hear it from the next room
 counterexampleQueries:
   - the caller’s voice is too quiet during a call
   - turn up the sound on a video

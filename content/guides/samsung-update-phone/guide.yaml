@@ -38,11 +38,14 @@ exampleQueries:
   - The NHS App says my version is no longer supported
   - bring my phone up to date
   - download the new system
+  - There is a red 1 on Settings
 counterexampleQueries:
   - Update my phone number at the surgery
   - Stop automatic updates
   - Get an update on my prescription
   - Back up my photos
+  - My phone is running slowly
+  - Update my will
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

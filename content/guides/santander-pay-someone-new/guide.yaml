@@ -38,6 +38,7 @@ exampleQueries:
   - I promised my nephew some Christmas money
 counterexampleQueries:
   - Transfer my photos to a new phone
+  - Put money in my ISA
 sourceReferences:
   - https://santander.co.uk/mobiledemo/making-a-payment-and-adding-a-new-payee
   - https://www.santander.co.uk/personal/support/ways-to-bank/payments-and-transfers

@@ -36,6 +36,7 @@ exampleQueries:
   - I want to check my account before I go shopping
 counterexampleQueries:
   - How much data have I got left
+  - What do I owe on my mortgage
 sourceReferences:
   - https://www.santander.co.uk/personal/support/payment-support/unrecognised-transactions
 steps:

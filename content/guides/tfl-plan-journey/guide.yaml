@@ -59,6 +59,9 @@ exampleQueries:
   - How do I get from Victoria coach station to Marylebone
   - Way to Wembley by Tube
   - I tire easily and want a gentle route to the Tower of London
+  - A step-free route across London
+  - Stations with lifts and no stairs
+  - Get across London with a walking stick
 counterexampleQueries:
   - Top up an Oyster card
   - Pay the ULEZ charge

@@ -36,6 +36,7 @@ exampleQueries:
   - Did the interest go into my savings
 counterexampleQueries:
   - Apply for a loan
+  - Close my account at the bank
 sourceReferences:
   - https://www.tsb.co.uk/help/mobile-banking-app/faqs/
 steps:

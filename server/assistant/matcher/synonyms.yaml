@@ -26,7 +26,10 @@ pin: [pin number, pin code, four digit, 4 digit, four numbers, 4 numbers]
 cash machine: [cashpoint, cash point, atm, hole in the wall]
 forget:
   [forgot, forgotten, cant remember, cannot remember, dont remember, cant recall, slipped my mind]
-natwest: [nat west, national westminster]
+set up: [setup]
+cheque: [chq]
+money: [pounds, quid, funds]
+bank: [building society]
 
 # Health
 doctor: [gp, gps, dr, doc, surgery, health centre, medical centre]
@@ -45,11 +48,15 @@ unwell:
     off colour,
     out of sorts,
   ]
-symptom: [cough, rash, headache, swollen, swelling, lump, diarrhoea, vomit, wheezy, infection]
+symptom: [cough, rash, headache, swollen, swelling, lump, diarrhoea, vomit, wheezy, infection, dizzy, fever, earache, itchy]
 nhs number: [nhs no]
 cancel: [call off, cant make, cannot make, cant attend, cannot attend]
 pain: [ache, hurt, sore]
 x ray: [xray]
+jab: [vaccine, vaccination, vaccinated, booster, immunisation, inoculation]
+chemist: [pharmacy]
+dentist: [dental]
+tooth: [teeth]
 log in: [login, logon, log on, log into, sign in, sign into, sign on]
 
 # Council and government
@@ -84,19 +91,37 @@ walk: [on foot, by foot]
 tube: [underground, subway, metro]
 railcard: [rail card, railway card, train card]
 train: [railway, rail]
+bus: [buses, buss]
 expire: [expiry, out of date, lapse]
 
 # Phones
 phone: [mobile, telephone, smartphone, handset]
-iphone: [i phone, apple phone, ipad]
-android: [samsung, galaxy, pixel, motorola, doro, nokia, huawei]
+apple: [apple id, icloud]
+microsoft: [hotmail, outlook, msn]
+email: [e mail]
+text: [sms, txt, text message]
+voicemail: [voice mail, answerphone, answer phone, answering machine, answer machine]
+facetime: [face time]
+contact: [address book, phone book, phonebook]
+website: [web site, web page, webpage, web address]
+qr: [q r]
+silent: [mute]
+vibrate: [buzz]
+bright: [brighter, brighten]
+dark: [darker, dim, dimmer, dull, gloomy]
+genuine: [real, legit, legitimate]
+approve: [authorise, authorize]
+delete: [erase, get rid of, uninstall, remove]
+turn off: [switch off]
+turn on: [switch on]
+look up: [looking up]
 whatsapp: [whats app, watsapp, wats app, whatsap, wotsapp]
 wifi: [wi fi, wireless, broadband]
 bigger: [larger, enlarge, magnify]
 small: [tiny]
-writing: [print, font, typeface]
+font: [typeface]
 glasses: [specs, spectacles]
-photo: [photograph, picture, pic, snap, selfie]
+photo: [photograph, picture, pic, snap, snapshot, selfie, foto]
 scam: [scammer, con, fraud, fake, bogus, dodgy, phishing, spam, suspicious, fishy]
 nuisance: [pester, harass, unwanted, cold call, cold caller, sick of]
 loud: [louder, volume]
@@ -114,4 +139,11 @@ family:
     brother,
     niece,
     nephew,
+    husband,
+    wife,
+    mother,
+    mum,
+    father,
+    dad,
+    cousin,
   ]

@@ -7,6 +7,7 @@ from pathlib import Path
 import snowballstemmer
 from ruamel.yaml import YAML
 
+from assistant.matcher.brands import BRANDS
 from assistant.words import split_words
 
 DATA_DIRECTORY = Path(__file__).parent
@@ -26,18 +27,24 @@ def stem_words(words: Sequence[str]) -> tuple[str, ...]:
 def load_synonyms() -> dict[tuple[str, ...], str]:
     """Maps each stemmed phrase, including the key itself, to the term that replaces it."""
     phrases_by_key = YAML(typ="base").load(DATA_DIRECTORY / "synonyms.yaml")
-    return {
-        stem_words(split_words(phrase)): key
-        for key, phrases in phrases_by_key.items()
-        for phrase in [key, *phrases]
+    # "Barclays" becomes "bank", so that a brand is no evidence for the tasks that it has.
+    terms_by_phrase = {
+        name: brand.kind
+        for brand in BRANDS
+        if brand.kind in {"bank", "phone"}
+        for name in brand.names
     }
+    for key, phrases in phrases_by_key.items():
+        terms_by_phrase |= dict.fromkeys([key, *phrases], key)
+    return {stem_words(split_words(phrase)): term for phrase, term in terms_by_phrase.items()}
 
 
 SYNONYMS = load_synonyms()
 MAX_PHRASE_LENGTH = max(map(len, SYNONYMS))
 
 
-def extract_terms(words: Sequence[str]) -> list[str]:
+def parse_terms(text: str) -> list[str]:
+    words = split_words(text)
     stems = stem_words(words)
     terms = []
     index = 0
@@ -51,7 +58,3 @@ def extract_terms(words: Sequence[str]) -> list[str]:
             terms.append(stems[index])
         index += 1
     return terms
-
-
-def parse_terms(text: str) -> list[str]:
-    return extract_terms(split_words(text))
