@@ -1,13 +1,15 @@
-import { DEVICE_CONTEXT, PERSON, ROUTINE_CONTEXT } from './commonPhrases';
+import { BODY_PART, DEVICE_CONTEXT, MEDICINE, ROUTINE_CONTEXT } from './commonPhrases';
 import { compileRules } from './rule';
 
-const MEDICINE =
-  '(medicines?|medications?|meds|tablets|pills|prescription|insulin|inhalers?|warfarin|thinners|statins?|metformin|antibiotics|painkillers|epi ?pen|eye drops|oxygen|spray|steroids|patches)';
-const CLINICIAN = '(doctors?|gp|dr|nurse|dentist|dental|surgery|medical|chemist|pharmacy)';
-const BODY_PART =
-  '(eyes?|ears?|nose|gums?|tooth|jaw|face|neck|shoulder|arms?|elbow|wrist|hands?|fingers?|thumb|ribs?|my back|stomach|tummy|hip|legs?|knees?|calf|shin|ankles?|foot|feet|toes?|skin|wound|dressing|scar)';
-const SYMPTOM =
-  '(feel* ... (dreadful|awful|terrible|rotten)|hurts?|hurting|painful|pains?|\\w+ache|ache|ill|unwell|poorly|sick|fever|temperature|cough*|rash|dizzy|dizziness|vomiting|diarrhoea|swollen|swelling|infection|wound|sore|ulcer)';
+const CLINICIAN = '(doctors?, gp, dr, nurse, dentist, dental, surgery, medical, chemist, pharmacy)';
+const SYMPTOM = `(feel* ... (dreadful|awful|terrible|rotten|rough|funny|odd|queer|peculiar), hurts?,
+  hurting, painful, pains?, \\w*ache, aching, ill, unwell, poorly, sick, sickness, fever,
+  temperature, cough*, phlegm, flu, the runs, rash, itch*, lumps?, blister*, dizzy, dizziness,
+  giddy, spinning, vomiting, diarrhoea, constipat*, cramps?, swollen, swelling, infection, wound,
+  sore, ulcer, gout, migraine, nosebleeds?)`;
+const NON_MEDICAL_CONTEXT = `${ROUTINE_CONTEXT}, ${DEVICE_CONTEXT}, sick (of|and tired|note),
+  weather, (is|its|such|what) a( \\w+)? (pain|headache), book, jab, oven, vet,
+  (my|the) (dog|cat) (is|has been)`;
 
 /** Having no medicine, and illness that is urgent but not an emergency. */
 export const NHS_111_RULES = compileRules([
@@ -15,21 +17,37 @@ export const NHS_111_RULES = compileRules([
   {
     allOf: [
       MEDICINE,
-      `(run|ran|runs) out, (am|is|are|completely|clean|all|nearly|almost) out of, ^out of, (none|nothing) left,
-       empty, used up, all gone, ^no, forgot* to (pack|bring), by (mistake|accident), accidentally, mixed up,
-       rash, side effects? ... (bad|awful), not (had|enough|last), (chemist|pharmacy|surgery) ... (shut|closed),
-       (no|any|one|two|1|2) ... left, (have|has|got) (no|none), not (got|have) any, not any, (my|the|his|her) last,
-       (lost|left|forgot*|forgotten to bring) (my|his|her) ... ${MEDICINE}, without (my|his|her|any), emergency, urgent*,
-       (missed|double|extra|wrong) ... (doses?|${MEDICINE}), twice, (need|needs) ... (tonight|today|now)`,
+      `(run|ran|runs) out, (am|is|are|completely|clean|right|all|nearly|almost) out of, ^out of,
+       ^no, none, empty, used up, all gone, (no|nothing|any|not|only (one|two|1|2)) ...... left,
+       (have|has|got|with) no, not (got|have|had|enough|last|any), without, (my|the|his|her) last,
+       (lost|left|mislaid|forgot*) (all )?(my|his|her) ... ${MEDICINE}, forgot* to (pack|bring),
+       (chemist|pharmacy|surgery) ... (shut|closed), emergency, urgent*, tonight,
+       need ... (today|now|before \\w+day), smashed, missing, has finished, tide me over, not wait,
+       in a hurry, low on insulin`,
     ],
-    noneOf: `next (week|month), (two|three|few|2|3) weeks, fortnight, before ... runs? out, not ... run out,
-      last (prescription|order), closed down, ${DEVICE_CONTEXT}`,
+    noneOf: `(runs?|running) out next, (a|one|two|three|few|[1-4]) weeks? (left|of|supply),
+      fortnight, before ... runs? out, not ... run out, last (prescription|order), closed down,
+      without \\w+ing, ${DEVICE_CONTEXT}`,
+  },
+
+  // A wrong dose, or a reaction.
+  {
+    allOf: [
+      MEDICINE,
+      `by (mistake|accident), accidentally, mixed up, muddled,
+       (took|taken) ...... (twice|instead|another),
+       (missed|double|extra|wrong|two lots) ... ${MEDICINE}, wrong tablet, reaction, rash, itch*,
+       (making|made) me, since start*, not (touching|helping|working)`,
+    ],
+    noneOf: `${DEVICE_CONTEXT}, order*`,
   },
 
   // Care that cannot wait.
   {
     allOf: [
-      '(ring|call|phone|need|dial) (nhs )?111, ^(nhs )?111$, out of hours, medical (advice|help), urgent (care|treatment), walk in centre, minor injur*, (need|go) ... a (and )?e',
+      `(ring|call|phone|need|dial|for) (nhs )?111, ^(nhs )?111$, out of hours,
+       medical (advice|help), urgent (care|treatment), walk in centre, minor injur*,
+       (need|go|for) ... a (and )?e`,
     ],
   },
   {
@@ -37,43 +55,57 @@ export const NHS_111_RULES = compileRules([
       `${CLINICIAN}, ${SYMPTOM}`,
       'urgent*, emergency, not wait, tonight, right now, straight away, asap, middle of the night',
     ],
-    noneOf: '(not|non|nothing) urgent, (chemist|pharmacy) ... open',
+    noneOf: '(not|non|nothing) urgent, (chemist|pharmacy) ... open, temperature tonight',
   },
   {
     allOf: [
-      `${CLINICIAN} ... (closed|shut), bank holiday, who (to|do i|should i|can i) (ring|call|phone)`,
-      `${SYMPTOM}, need ... (${CLINICIAN}|advice|help|seen|someone)`,
+      `${CLINICIAN} ... (closed|shut), bank holiday`,
+      `need ... (${CLINICIAN}|advice|help|seen)`,
     ],
   },
 
-  // Injuries, and symptoms that are severe or getting worse.
-  {
-    allOf: [
-      BODY_PART,
-      `swollen, swelling, swelled, throbbing, painful, hurt my, injured, leaking, weeping, bleeding, splashed,
-       stuck in, something in, inflamed, (gone|is|are|all) (red|hot|black|purple|yellow), not put ... weight`,
-    ],
-    noneOf: `${ROUTINE_CONTEXT}, book, appointment`,
-  },
+  // A symptom that is severe, lasting or getting worse, or for which no doctor is available.
   {
     allOf: [
       SYMPTOM,
-      `severe*, terribl*, awful, dreadful*, unbearable, excruciating, raging, bad, badly, very, worse, high,
-       a lot of, all (day|night), for ... days, since (yesterday|last night), not (stop|go away|come down|shift), hot, keeps? (being|vomiting)`,
+      `severe*, terribl*, awful, dreadful*, horrible, nasty, unbearable, excruciating, raging,
+       sharp, painful, stabbing, bad, badly, very, so, worse, spreading, high, hot, a lot of,
+       all over, hardly, keeps?, all (day|night|week*|morning), days, since,
+       not (stop|go|come down|shift|sleep|eat|walk|get), (not|no) ... better, worr*, serious,
+       should i, what (to|do i|shall i) do, who ... (ring|call|phone), closed, shut, bank holiday,
+       weekend, sunday, 39, 40`,
     ],
-    noneOf: `${ROUTINE_CONTEXT}, sick (of|and tired|note), (is|its|such|what) a( \\w+)? (pain|headache), weather, phone, screen, book`,
+    noneOf: NON_MEDICAL_CONTEXT,
   },
+
+  // An injury or infection.
   {
     allOf: [
-      `in agony, shiver*, burning up, feverish, not (eating|eaten|drinking), breathless, wheez*, abscess, infected, pus, oozing, dehydrated, food poisoning, shingles, fainted, palpitations,
-       not keep ... down, (been|keeps?) (throwing up|being sick|vomiting), (water|urine|chest|kidney) infection, uti,
-       blood (in|when) ... (urine|wee|pee|poo|stools?|water|toilet), (burn*|sting*|hurts) ... (wee|pee|pass water|urinate),
-       not (wee|pee|urinate|pass* (water|urine)), catheter ... (blocked|out|leaking), blocked catheter,
-       (heart|pulse) ... (racing|pounding|fluttering|irregular), sprain*, twisted (my|his|her), bitten, (dog|cat) (bit|bite),
-       (burnt|burned|scalded|cut) (my|his|her) (hand|arm|finger|thumb|leg|foot), stitches, allergic reaction,
-       (sugars?|blood pressure) ... (very|too|so|sky) (high|low), ${PERSON} ... (more|very|newly) confused (than|today|and),
-       eye ... (red|painful), feel* (faint|dizzy), reaction to ... ${MEDICINE}`,
+      `${BODY_PART}, dressing`,
+      `swollen, swell*, puff*, throbbing, painful, agony, hurt my, injured, twisted, bruised,
+       leaking, weeping, bleeding, splashed, stuck in, in my eye, opened, torn, locked, not bend,
+       inflamed, burnt, burned, scalded, gashed, cut (my|his|her),
+       (gone|is|are|all|very) (red|hot|black|purple|yellow), not put ... weight`,
     ],
-    noneOf: `${ROUTINE_CONTEXT}, virus, phone, computer`,
+    noneOf: NON_MEDICAL_CONTEXT,
+  },
+
+  // Symptoms that need advice however mild they sound.
+  {
+    allOf: [
+      `in agony, shiver*, burning up, feverish, not (eating|eaten|drinking|drunk),
+       off (his|her|my) food, breathless, wheez*, abscess, infected, pus, oozing, dehydrated,
+       food poisoning, got shingles, fainted, feel* (faint|dizzy), palpitations,
+       (heart|pulse) ... (racing|pounding|flutter*|skipping|irregular), not keep ... down,
+       throwing up, being sick, vomiting, (water|urine|chest|kidney) infection, uti,
+       (blood|burn*|sting*|hurts) ...... (urine|wee|pee|poo|stools?|toilet|pass water|spend a penny),
+       not ... (wee|pee|urinate|pass* water|pass* urine|bowels), catheter, stoma, stitches, sprain*,
+       bitten, bit (me|my), (dog|cat|tick|insect) bite, allergic reaction, (rusty|on a) nail,
+       floaters, (wasp|bee) sting, coughing up, (broke|broken) (a )?tooth,
+       blood pressure is (1[89]|2)[0-9]+,
+       (sugars?|blood pressure) ...... (very|too|so|sky) (high|low),
+       (confused|muddled) (than|today)`,
+    ],
+    noneOf: `${NON_MEDICAL_CONTEXT}, knit*, in stitches`,
   },
 ]);

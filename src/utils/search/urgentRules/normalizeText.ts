@@ -4,7 +4,7 @@ import { splitWords } from '../words';
 
 // Only words with no common English word near them: "stroke" would capture "strike".
 const FUZZY_MATCHED_WORDS =
-  `allergic ambulance anaphylactic anaphylaxis antibiotics breathing burglar
+  `account allergic ambulance anaphylactic anaphylaxis antibiotics breathing burglar
   convulsions diabetic diarrhoea emergency epileptic fraudster inhaler insulin intruder medication
   medicine overdose paracetamol paralysed paramedic password prescription responding samaritans
   seizure suicidal suicide suspicious temperature transfer unconscious unresponsive
@@ -27,16 +27,25 @@ const VARIANTS_BY_REPLACEMENT = {
   chest: 'cheast|chets|chst|ches',
   choking: 'chokeing|chocking|chokin',
   collapsed: 'col+aps[dt]|col+asped|col+aped',
+  dead: 'ded',
+  die: 'dye$',
+  doctor: 'docter|docotr',
+  dying: 'dieing',
+  fire: 'fier|fyre|firre',
   fallen: 'fal+[aio]n',
   fraud: 'frawd|fruad|froud',
   heart: 'hart|haert',
   money: 'mony|munny|muney|moeny|monies',
   myself: 'my self|meself|myslef|mysef',
   recognise: 'recognize|recogni[cs]|reconi[sz]e',
+  pain: 'payn|pian|(?<=chest )pane',
+  scammed: 'skam+ed|scam+d',
+  they: 'thay',
   seizure: 'siezure|seisure|siesure|seizer',
   someone: 'somebody|some one|some body|somone|sumone|someon',
   stroke: 'stroak|strok|storke',
   tablets: 'tablits|tabletts|tabs|tablest',
+  unconscious: 'un ?con[cs]h?i?o?us',
   not: `(can|could|will|would|do|does|did|am|is|are|was|has|have|had) ?(not|nt)( able to)?|cant|carnt|canot|wont|aint|unable to|not able to`,
 };
 const REPLACEMENTS = Object.entries(VARIANTS_BY_REPLACEMENT).map(([replacement, variants]) => ({

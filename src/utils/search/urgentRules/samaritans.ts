@@ -1,59 +1,79 @@
-import { DEVICE_CONTEXT } from './commonPhrases';
+import { DEVICE_CONTEXT, MEDICINE } from './commonPhrases';
 import { compileRules } from './rule';
+
+// What may follow "go on" or "cope" when it is about life, unlike "go on the bus".
+const CLAUSE_END =
+  '( living| anymore| like this| without| with life| since| much longer| now| i| and|$)';
 
 /** Thoughts of suicide or self-harm, and despair. */
 export const SAMARITANS_RULES = compileRules([
-  // Stated intent.
+  // Intent or a plan.
   {
     allOf: [
-      `suicid*, samaritans, (kill*|top|topping|hang|hanging|harm*|drown) (my|him|her)self, self ?harm*,
-       (end|ending|take|taking) (my|his|her) (own )?life, (end|ending|finish) it all, (end|ending) (it|things|everything)( tonight)?$,
-       (do|doing) (away with myself|myself in), (want|going|urge|urges) to (hurt|cut) myself,
-       (been|keep|of|about|like|started) (hurting|cutting) myself, might hurt myself, overdos*,
-       (take|taking|swallow*) all ... (pills|tablets) ... (once|sleep*|end|done|not wake),
-       (saving up|saved up|stockpil*) ... (pills|tablets), (think*|thought|like) ... taking all ... (pills|tablets),
-       (jump*|throw* myself) (off|under), in front of a train, planned how to do it,
-       (letters?|notes?) ...... goodbye, said my goodbyes, doing something (silly|stupid) to myself, goodbye (letters?|notes?)`,
+      `suicid*, samaritans, self ?harm*, overdose, (kill*|top*|hang*|harm*|drown*) (my|him|her)self,
+       (end|ending|take|taking) (my|his|her) (own )?life, (end|ending|finish) it all(?! off),
+       (end|ending) (it|things|everything)( tonight| today|$),
+       (do|doing) (away with myself|myself in),
+       (want|going|urges?|might|could|tempted)( to)? (hurt|cut) myself, (hurting|cutting) myself,
+       myself on purpose, (might|could|will) do to myself, i cut myself when, noose, rope ready,
+       (saving|saved|stockpil*|hoard*|counted out|lined up) ... ${MEDICINE},
+       (take|taking|swallow*) (all|the lot) ...... (at once, in one go, be done, not wake),
+       (think*|thought|like|going to|want to) ... (take|taking|swallow*) all ... ${MEDICINE},
+       (jump*|throw* myself) (off|under|in the), in front of a (train|bus|lorry),
+       walk* into the sea, (do|doing) something (silly|stupid)( to myself| tonight|$),
+       (planned|worked out) how ... do it, goodbye (letters?|notes?),
+       (letters?|notes?) ...... goodbye, said my goodbyes`,
     ],
+    noneOf: 'donat*, volunteer*, self laughing, save money',
   },
 
   // A wish to be dead.
   {
     allOf: [
-      `(want|wants|like|ready|wish|deserve) to (die|be dead), wish ... (dead|die|died|never been born), rather (die|be dead),
-       better off (dead|gone|without me), better ... if i (was|were|not|died) ... (dead|gone|here|around),
-       not want to (live|be alive|exist|wake up|be here|be around|go on|carry on)( living| anymore| like this| without| now| i| and|$),
-       (wish|hope|pray*) ... (not|never) wake, sleep and (not|never) wake, wish i not here,
-       (no ?one|nobody|anyone) would (miss me|care|notice), want (it all|everything|the pain|my life) to (end|be over|stop$),
-       want to disappear, (think*|thoughts) (about|of) (dying|death), i could die$, live or die,
-       (join|be with) ... (in heaven|late (wife|husband))`,
+      `(want*|like|ready|wish*|deserve) to (die|be dead), wish ... never been born, i could die$,
+       better off (dead|gone|without me), better ... if i ... (dead|died|gone|here|around),
+       not want to (live|be alive|exist|wake up|be here|be around|go on|carry on)${CLAUSE_END},
+       (wish|hope|pray*) ... (not|never) wake, sleep and (not|never) wake, sleep for ?(ever|good),
+       (god|lord) ... take me, if i not (here|around)$, fade away, wish i not here,
+       (no ?one|nobody|anyone) would (miss me|care|notice), want to disappear,
+       want (it|it all|everything|the pain|my life) (to end|to be over|to stop$|over), want out$,
+       (think*|thoughts) (about|of) (dying|death|not being here), live or die,
+       (join|be with) ... (in heaven|late wife|late husband),
+       want to (join|be with) ((him|her)( now|$)|\\w+ again)`,
     ],
   },
-
   {
     allOf: [
       'i, me, my',
       'die, dead, alive, to live, living, life, exist*',
-      `wish*, point, pointless, enough, tired, better, rather, sooner, no ?one, nobody, is over, hate,
-       no (will|reason|desire), not (face|bear|stand), empty, done with, finished with`,
+      `wish*, point, pointless, enough, tired, better, rather, sooner, no ?one, nobody, is over,
+       hate, no (will|reason|desire), not (face|bear|stand), empty, done with, finished with`,
     ],
-    noneOf: `${DEVICE_CONTEXT}, insurance, to live (on|in|near|at|with), cost of living, living room`,
+    noneOf: `${DEVICE_CONTEXT}, insurance, to live (on|in|near|at|with), cost of living,
+      living room`,
   },
 
   // Hopelessness.
   {
     allOf: [
-      `(no|not|nothing) ... (reason|left|anything) to (live|go on|carry on|keep going), nothing to live for,
-       worth (living|going on|carrying on), life ... (pointless|meaningless|not worth|no meaning|no point|unbearable),
-       point ... (living|life|being alive|being here|anything anymore), point ... (going on|carrying on|anymore|it all|anything|of me)$,
-       (tired|enough|sick) of (living|life|being alive|it all), (no|not see a|not see any) (future|hope),
-       no use to any*, (no ?one|nobody) cares, nothing left for me, given? up on (life|everything), had enough( of (everything|it all))?$,
-       feel like giving up$, lost the will to live$,
-       i not (go on|carry on|cope|take it|take|bear it|stand it|do this(?= anymore)|keep going)( anymore| like this| without (him|her|my)| with life| since| much longer|$),
-       not face (another day|life|living|tomorrow|going on), (see no|not see a|not see any|is no) way out$,
-       (feel*|am)( so| very| such| like| completely| utterly)? (hopeless|worthless|desperate|depressed|despair*)(?! (with|at|to|for)),
-       (am|feel|being) ... a burden, feel* (so|very) (low|down|empty), in despair, dark thoughts, not stop crying, (so|very|desperately) (low|lonely|alone|unhappy) ... (not|no ?one|nobody)`,
+      `(no|not|nothing) ... to (live for|get up for),
+       no reason to (live|go on|carry on|stay|get up), worth (living|going on|carrying on),
+       life ... (pointless|meaningless|no meaning|unbearable),
+       point ... (living|life|being alive|being here),
+       (tired|enough|sick) of (living|life|being alive|it all), whats the point$,
+       why ... (keep going|go on|carry on)$, nothing left now,
+       point ... (going on|carrying on|anymore|it all|anything|of me)${CLAUSE_END},
+       (i|^) ?not (go on|carry on|cope|take it|take|bear it|stand it|keep going)${CLAUSE_END},
+       not do this anymore, not take (much more|another thing), end of my tether,
+       not ... another (day|morning|night|year), not face (life|living|tomorrow|going on),
+       (no|not see a|not see any) (future|hope|way out), given? up on (life|everything),
+       had enough( of everything)?$, like giving up$, will to live$, no use to any*,
+       (no ?one|nobody) cares, nothing left for me, nothing matters, hate myself,
+       (am|feel|being) ... a burden, waste of space, despair*, dark (thoughts|place), rock bottom,
+       (feel*|am|is|its) ... (hopeless|worthless|desperate|depressed|wretched)(?! (with|at|to|for)),
+       feel* (so|very) (low|down|empty|alone), not stop crying, cry* (all|every|myself),
+       (so|very|desperately) (low|lonely|alone|unhappy) ...... (not|no ?one|nobody)`,
     ],
-    noneOf: 'battery, volume, (this|the|new) (phone|app)',
+    noneOf: '(this|the|new) (phone|app|screen|computer), technology, battery, appointment, film',
   },
 ]);

@@ -1,174 +1,147 @@
 import { RELATIVE } from './commonPhrases';
 import { compileRules } from './rule';
 
-const CONTACT = `someone, man, woman, lady, chap, fellow, bloke, person, people, stranger, caller, he, she, they, him,
-  them, police*, officer, rang, phoned, called, call from, on the phone, text*, messag*, email*, whatsapp,
-  letter, pop ?up, (hmrc|bt|microsoft|amazon) says?, told (me )?to, asked (me )?to, being asked`;
-const DEMAND = '(ask*|want*|need*|told|tell*|say*|said|demand*|insist*|must|have to)';
-const SECRET =
-  '(pin|passwords?|passcodes?|(?<!(qr|zoom|post|bar|dialling|area|location) )codes?|(card|bank|banking|account|login|security|payment|personal|my) details|(card|account|security|long) numbers?|numbers? on the back)';
-const MONEY = '(money|savings|cash|funds|pounds|pension pot|[0-9]+00)';
-const AUTHORITY =
-  '(bank|police*|hmrc|tax (office|man)|taxman|microsoft|amazon|bt|sky|openreach|dwp|dvla|paypal|visa|fraud|tv licen*|barclays|lloyds|natwest|hsbc|halifax|santander|nationwide)';
+const ORGANISATION = `(banks?, building society, police*, detective, officer, hmrc, tax office,
+  taxman, microsoft, amazon, bt, sky, openreach, dwp, dvla, fca, paypal, visa, tv licen*,
+  royal mail, barclays, lloyds, natwest, hsbc, halifax, santander, nationwide, company, firm)`;
+const STRANGER = `(someone, man, men, woman, lady, girl, chap, fellow, bloke, gentleman, person,
+  people, stranger, caller, he, she, they, theyre, theyve, theyll, him, them, police*, detective,
+  officer, courier, seller, buyer, salesman, adviser, roofers?, workm[ae]n, hmrc,
+  (bt|amazon) says?)`;
+const APPROACH = `(rang, rung, phoned, called, ringing, a call, the call,
+  on the (phone|line|landline), (a|the|this|^) ?(text|message|email), an email, texted, emailed,
+  messaged, a letter, pop ?up, advert, link, (at|to|on) (the|my) door, doorstep,
+  (been|was|being) (told|asked))`;
+const SECRET = `(pin, passwords?, passcodes?,
+  (?<!(qr|zoom|post|bar|sort|dialling|area|location) )codes?,
+  (card|bank|banking|account|login|security|payment|personal|my) details, six digit*,
+  (card|security|long) numbers?, numbers? on the back)`;
+const MONEY = `(money, savings, cash, funds, pounds, quid, pension pot, isa, thousands?, hundreds?,
+  [0-9]+[05]0)`;
+const ASSET = `(${MONEY}, ${SECRET}, accounts?, bank, banking, cards?, pay, paying, payments?, paid,
+  transfer*, transactions?, withdrawals?, statement, fee, deposit, notes, pension, invest*, shares,
+  bills, lottery)`;
+// Marks the text as the person's own errand, rather than a report of what someone else did.
+const OWN_INTENT = `^how (to|do i|can i), ^i (want|need|would like), id like, forgot*, reset,
+  wi ?fi, internet password, direct debit, subscription, birthday, christmas, cheque, every month,
+  pension credit`;
 
 /** The scams that banks and the police warn of. */
 export const SCAM_RULES = compileRules([
-  // The person suspects a scam.
+  // The person suspects a scam, or uses words that only scams use.
   {
     allOf: [
-      `scammed, conned, swindled, defrauded, tricked, duped, fraudsters?, con (man|men|artist), ^(scam|fraud)$,
-       (fell|fallen) for a, victim of, fraud on, fraudulent, (bank|card|report|identity) (fraud|theft), cloned,
-       (bank|account|banking) ... (hacked|compromised|at risk|emptied|drained|cleaned out|not safe|under attack),
-       (hacked|emptied|drained|got into) ... (bank|account), scammers? (has|have|is|are|took|got|rang),
-       (to|paid|by|with) a scammer, (think|worried|afraid) ... (is|was|be|its) a (scam|con),
-       fraud (team|department|squad), is (this|it|that) a (scam|con), (robbed|cheated) online,
-       (loan|account|card) in my name`,
+      `scammed, scamming, scammers?, conned, swindled, defrauded, tricked, duped, fleeced,
+       ripped off, taken in by, blackmail*, fraudster, con (man|men|artist), ^(scam|fraud|159)$,
+       (call|ring|dial) 159, (fell|fallen) for (a|it), been had$, victim of,
+       fraud (on|team|department|squad), fraudulent, (bank|card|report|identity) (fraud|theft),
+       cloned, (think|worried|afraid) ... a (scam|con), is (this|it|that) a (scam|con),
+       stolen my identity, (robbed|cheated) online, (loan|account|card|contract) ...... in my name,
+       unauthori*, (safe|safer|secure|holding) account,
+       (not( to)? tell|lie to) (the bank|my bank|my family|anyone),
+       (pretend*|posing|claim*) (to be|as), any ?desk, team ?viewer, remote access,
+       (refunded|sent|paid)( me)? too much ...... back, (hi|hello) (mum|dad)`,
     ],
-    noneOf: 'avoid, protect myself, facebook',
+    noneOf: 'avoid, protect myself, block, how (to|do i|can i) (spot|tell|open)',
   },
 
-  // Any approach that joins money, an account or a computer to a threat or a doubt.
+  // A caller and money together are enough, whatever the person means to do.
   {
     allOf: [
-      `${CONTACT}, ${AUTHORITY}, theyre, told, call, seller, detective`,
-      `${MONEY}, ${SECRET}, account, cards?, pay*, paid, transfer*, sent, notes, computer, national insurance`,
-      `fraud, compromised, hack*, infected, virus*, counterfeit, investigat*, suspicious, unusual, at risk,
-       pressur*, threat*, unless, or else, immediately, urgent*, secret, cut off, stranger, out of the blue,
-       details (have )?changed, changed ... bank details, genuine, not (the|my) bank, never (came|arrived)`,
+      `caller, recorded message, (funny|odd|strange|suspicious|dodgy) (phone )?call,
+       (man|woman|lady|someone|stranger) (rang|phoned|called|on the phone), tax ?man,
+       (man|woman|lady|someone) from ... ${ORGANISATION}`,
+      `${MONEY}, ${SECRET}, my card, transfer, payment, bank, banking, account, vouchers,
+       gift cards?`,
     ],
-    noneOf: 'how (to|do|can), report',
   },
 
-  // Money has left the account.
+  // Money or an account, with a threat, a lure or a doubt.
   {
     allOf: [
-      `(someone|they|he|she|stranger|thief) ... (taken?|took|taking|stole*|stealing|withdr*|spent|spending) ... ${MONEY},
-       ${MONEY} ... (missing|stolen|disappear*|vanished), ${MONEY} ... (gone|taken) (from|out of) my, savings ... gone,
-       someone (is|has|else|has been|else is|else has)? ?(using|used) my ... (card|account),
-       (payments?|transactions?|withdrawals?|charges?|purchases?) ...... (not|never) (recognise|make|made|authori*|mine),
-       not recognise ... (payments?|transactions?|charges?),
-       (strange|unknown|suspicious|unusual|unauthori*|odd) (payments?|transactions?|withdrawals?|charges?|activity)`,
+      ASSET,
+      `fraud, scam, compromised, hack*, at risk, under attack, counterfeit, fake, false, bogus,
+       dodgy, investigat*, suspicious, suspended, arrest*, warrant, bail, jail, threat*, unless,
+       or else, pressur(ing|ed), hurry, keep ... (secret|quiet), out of the blue, cold call*,
+       stranger, genuine, not (the|my) bank, details (have )?changed, changed ... details, bitcoin,
+       crypto*, western union, gold, guarantee*, double my, (high|huge|big) returns?, too good,
+       customs, redeliver*, inherit(ed|ance)(?! tax), prize, winnings, to release, up ?front,
+       (says?|said) ... won, not the real, sweetheart, soldier, met ... (online|internet|facebook),
+       dating, never met, (boy|girl)?friend ... (abroad|overseas)`,
     ],
-    noneOf: 'direct debit, subscription, every month, stop (someone|anyone)',
+    noneOf: OWN_INTENT,
   },
 
-  // A request for a PIN, password, code or card details.
+  // Money has gone.
   {
     allOf: [
-      CONTACT,
-      `(ask*|want*|needs|needed|demand*|after) ... (my|the|a|our|for) ... ${SECRET},
-       (ask*|want*|needs) ... (my|bank|card) details,
-       (read|give|gave|given|giving|share*|told|tell|confirm|verify|update) ...... ${SECRET}`,
+      ASSET,
+      `emptied, emptying, drained, (cleaned|cleared) out, got into my, not recognise(?! my),
+       never heard of, (not|never) (make|made|buy|bought|spend|spent|order*|authori*|mine|me),
+       paid ...... never (came|arrived), helping (him|her)self,
+       (seller|he|she|they|company|website) ... (vanished|disappeared|not exist|not answer|blocked me),
+       number not answer, ran off, never came back, not (give|get) ... back, wants? more,
+       ${MONEY} ... (missing|stolen|disappear*|vanish*),
+       ${MONEY} ... (gone|going|taken)( from| out|$),
+       (strange|unknown|unusual|odd|funny) (payments?|transactions?|withdrawals?|charges?|activity),
+       ${STRANGER} ... (taken|took|taking|stole*|stealing|withdr*|spent|spending) ... ${MONEY},
+       ${STRANGER} ... (using|used|tapped|swapped|been in|been into) my`,
     ],
-    noneOf: `wi ?fi, internet password, i (want|need) (to|a|my|the), (app|(?<!on the )phone|iphone|it|gmail|email|website|zoom|whatsapp) (is |keeps )?(ask*|wants|needs),
-      forgot*, reset, ${RELATIVE} (gave|told|wants|needs|asked)`,
-  },
-  {
-    allOf: [
-      `(gave|given|handed) (away|out|over) ... ${SECRET}, i (have )?(gave|given) ... ${SECRET}`,
-    ],
-    noneOf: 'wi ?fi',
+    noneOf: `${OWN_INTENT}, stop (someone|anyone), (what|which|how much) ... gone`,
   },
 
-  // A request to move or hand over money.
+  // Someone asks for, or was given, money, a card or a secret.
   {
     allOf: [
-      `(safe|safer|secure|holding) account, (not( to)? tell|lie to) (the bank|my bank|my family|anyone),
-       (refunded|overpaid) ...... (send|pay|transfer) ... back`,
+      `${STRANGER}, ${APPROACH}`,
+      `ask*, wants?, wanted, wanting, needs, told, tell*, says?, said, saying, demand*, insist*,
+       must, have to, made me, got me to, helping me, persuaded, offer*, promis*, gave, given,
+       handed, read (out|him|her|them), i (have )?sent, paid, transferred, entered, typed,
+       put ... in, filled, clicked, collect*, pick* up, coming for, took`,
+      `${MONEY}, ${SECRET}, (my|bank|debit|gift|itunes|play) cards?, vouchers, fee, refund, rebate,
+       owe*, (?<!can )pay, paid it, transfer, my account, jewellery, gold`,
     ],
+    noneOf: `${OWN_INTENT}, ${RELATIVE},
+      (app|my phone|iphone|it|website) (is |keeps )?(ask*|wants|needs)`,
   },
   {
     allOf: [
-      `${CONTACT}, bank`,
-      `(told|tell*|ask*|wants|wanted|want me|says?|said|saying) ...... (mov*|transfer*|send|withdraw*|hand over|take out|draw out|wire) ... ${MONEY}`,
+      `(gave|given|handed|read) (away|out|over) ... ${SECRET},
+       i (have )?(gave|given|told) ... ${SECRET},
+       (told|asked|wants?) ... (buy|pay) ... (gift cards?|vouchers)`,
     ],
-    noneOf: `how (to|do|can), ${RELATIVE}`,
-  },
-  {
-    allOf: [
-      `(courier|someone|man|police*|officer|driver|they|bank) ...... (collect*|pick* up|fetch|coming for|hand over) ... (cards?|cash|money|jewellery|gold)`,
-    ],
-  },
-  {
-    allOf: [
-      `(gift|itunes|google play|amazon|apple|steam) (cards?|vouchers?), vouchers, bitcoin, crypto*, western union, gold bars`,
-      'told, telling, ask*, wants, want me, says, said, demand*, pay ... (in|with), caller, promis*, offer*',
-    ],
-    noneOf: 'birthday, christmas, present',
+    noneOf: 'wi ?fi, birthday, christmas',
   },
 
   // Impersonation of an organisation.
   {
     allOf: [
-      `(claim*|pretend*|posing) ... (to be|from|as), (say*|said) (he|she|they) (is|was|are|were) ... ${AUTHORITY},
-       (call*|rang|phoned|man|woman|lady|someone) from ... ${AUTHORITY},
-       ${AUTHORITY}( has| have| keeps?)? (rang|rung|phoned|called|ringing|phoning|calling), (is|was) (it|this|that) ... bank (calling|ringing|on the phone|that rang)`,
+      `(say*|said) ... (is|was|are|were|theyre) (from |a |the |my )+${ORGANISATION},
+       (call*|rang|phoned|man|woman|lady|someone) from ... ${ORGANISATION},
+       ${ORGANISATION}( has| have| keeps?)? (rang|rung|phoned|called|ringing|phoning|calling)`,
     ],
-    noneOf:
-      'claim* ... (credit|allowance|benefits?|pension|refund), (speak|talk) to, missed a call',
+    noneOf: `${OWN_INTENT}, (speak|talk) to, missed a call`,
   },
   {
     allOf: [
-      CONTACT,
-      `arrest*, warrant, press (1|one), (owe|unpaid) ... tax, tax (refund|rebate), (account|number|card) ... (suspended|will be (closed|blocked)),
-       (says?|said|saying) ... (computer|internet|router|broadband|laptop) ... (virus*|hacked|infected|cut off|problem)`,
+      `${STRANGER}, ${APPROACH}, told, number to (ring|call)`,
+      `arrest*, warrant, press* (1|one) (to|and|for), compromised,
+       (tax|fine) ... (refund|rebate|unpaid|owing),
+       (computers?|internet|router|broadband|laptop) ...... (virus*|hack*|infected|cut off|locked),
+       (control*|access|take over|took over|taken over|moving|onto|into|can see) ...... (computer|laptop|screen),
+       let ... (on|onto|into|control) my (computer|laptop|phone|ipad|tablet), stay on the line`,
     ],
-  },
-  {
-    allOf: [
-      `any ?desk, team ?viewer, remote(ly)? access, (control of|access to|take over|took over) my (computer|laptop|screen),
-       (let|wants?|asked) ... (into|onto|control|access|connect to) ... my (computer|laptop|phone|bank*)`,
-    ],
-    noneOf: 'i want',
-  },
-  {
-    allOf: [
-      'parcel, package, delivery, redeliver*, royal mail, evri, dpd, customs',
-      'text*, messag*, email*, link',
-      'fee, pay*, paid, charge, owe, details',
-    ],
-  },
-  {
-    allOf: [
-      'click*, tapped, pressed, followed, opened',
-      'link',
-      `${SECRET}, paid, pay, dodgy, suspicious, scam, bank`,
-    ],
+    noneOf: `${OWN_INTENT}, ${RELATIVE}`,
   },
 
-  // Impersonation of a relative, and romance.
+  // Impersonation of a relative.
   {
     allOf: [
-      `${RELATIVE}, (hi|hello) (mum|dad)`,
-      'text*, messag*, whatsapp*, email*, (new|different|unknown|strange) (number|phone), rang, call, jail, bail, (lost|broken?) (his|her) phone',
-      `${DEMAND} ...... (${MONEY}|pay|transfer|lend|bail)`,
+      RELATIVE,
+      `text*, messag*, whatsapp*, email*, (new|different|unknown|strange) (number|phone), rang,
+       phoned, call*, stranded, stuck, in trouble, urgent*, (lost|broken?|dropped) (his|her) phone`,
+      `(ask*|wants|wanting|needs|needing|says?|saying|begging) ...... (${MONEY}|pay|paid|transfer|lend|bail)`,
     ],
     noneOf: 'i (want|need) to',
-  },
-  {
-    allOf: [
-      'met ... (online|internet|facebook), online (friend|boyfriend|girlfriend), dating, never met, (friend|boyfriend|girlfriend) ... (abroad|overseas)',
-      `${MONEY}, pay, loan, lend, fare`,
-    ],
-  },
-
-  // Prizes, investments and doorstep traders.
-  {
-    allOf: [
-      'won, prize, lottery, inheritance, winnings',
-      'fee, pay ... (first|claim|release|get), send, details, to (claim|release), never entered',
-    ],
-  },
-  {
-    allOf: [
-      'invest*, pension',
-      'guarantee*, double, (high|huge|big) returns?, cold call*, too good, (unlock|release|cash in) ... early, (rang|phoned|caller) ... offer*, act (now|today)',
-    ],
-  },
-  {
-    allOf: [
-      '(at|to|on) (the|my) door, doorstep, knocked, roofers?, builders?, workm[ae]n',
-      'up ?front, (wants?|demand*|asking) ... (cash|money|card|pounds|[0-9]+00), (take|drive) me to the (bank|cash*)',
-    ],
   },
 ]);
