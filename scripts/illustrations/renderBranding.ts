@@ -13,6 +13,7 @@ import { readYamlFile } from './yamlFiles';
 
 const APP_ICON_SIZE = 1024;
 const APP_ICON_BACKGROUND = '#16294A';
+const NOTIFICATION_ICON_SIZE = 96;
 const LOGO_SIZE = 192;
 
 const topicsSchema = v.object({
@@ -59,6 +60,11 @@ async function renderAppIcons(): Promise<void> {
   // Android's safe zone is a circle with 66/108 of the icon's width: 625 px.
   await sharp(await renderBrandMark(500)).toFile(path.join(ASSETS_DIRECTORY, 'adaptive-icon.png'));
   await sharp(await renderBrandMark(960)).toFile(path.join(ASSETS_DIRECTORY, 'splash-icon.png'));
+  // Android uses only this icon's alpha channel. `linear` sets the colour channels to white.
+  await sharp(await renderBrandMark(940))
+    .resize(NOTIFICATION_ICON_SIZE)
+    .linear(0, 255)
+    .toFile(path.join(ASSETS_DIRECTORY, 'notification-icon.png'));
 }
 
 /** Returns a transparent PNG of `APP_ICON_SIZE` with the brand mark centred at `diameter`. */
