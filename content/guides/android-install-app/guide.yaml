@@ -47,6 +47,10 @@ exampleQueries:
   - Download the NHS App
   - Download WhatsApp
   - Apple’s app shop
+  - WhatsApp is not on my phone and I would like it
+  - Put the Zoom app onto my phone
+  - Add an app
+  - I haven’t got the app
 counterexampleQueries:
   - Uninstall a game
   - Get a refund for an app I bought

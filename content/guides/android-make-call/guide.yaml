@@ -40,6 +40,7 @@ exampleQueries:
   - Ring up the garage
   - How do I phone people
   - Call someone in my contacts
+  - Telephone the shop
 counterexampleQueries:
   - ring someone on WhatsApp
   - record a phone call

@@ -40,6 +40,7 @@ counterexampleQueries:
   - Book an eye test
   - Borrow large print books
   - Change the language back to English
+  - Print a document
 sourceReferences:
   - https://github.com/freee/a11y-guidelines/blob/2effe845c3b2824a779cd74bafdd1e2b765abf29/en/source/explanations/magnification.rst
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/HEAD/_sources/content/google_pixel/AndroidAccessibility/AndroidAccessibility.md

@@ -41,6 +41,7 @@ exampleQueries:
   - Google a question
   - Find information online
   - Open a web page
+  - I want to look something up
 counterexampleQueries:
   - My internet is not working
   - Search for an old email

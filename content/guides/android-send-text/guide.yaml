@@ -38,6 +38,7 @@ exampleQueries:
   - How do I use Google Messages
   - Text my daughter
   - Type a short note to a friend’s mobile
+  - I have never texted anyone before
 counterexampleQueries:
   - report a scam text
   - send money to someone

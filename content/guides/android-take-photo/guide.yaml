@@ -42,6 +42,7 @@ counterexampleQueries:
   - Copy my photos to the computer
   - Get back a photo I deleted
   - Make a photo album
+  - Use a photo as my background
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://dev2.groovytek.com/tekfun/photo-taking-basics

@@ -46,6 +46,7 @@ counterexampleQueries:
   - Renew my phone contract
   - My phone will not charge
   - Which phone should I buy
+  - Make an iCloud backup
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://technextportal.com.br/news/como-saber-se-meu-celular-vai-receber-atualizacao-do-android-16

@@ -74,6 +74,7 @@ counterexampleQueries:
   - Have a fridge or mattress collected
   - Book a slot at the recycling centre
   - Get pest control for rats
+  - Have needles or clinical waste collected
 sourceReferences:
   - https://www.gov.uk/rubbish-collection-day
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

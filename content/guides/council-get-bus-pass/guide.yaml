@@ -57,6 +57,7 @@ exampleQueries:
   - I never got round to claiming my free travel
   - I would like an OAP pass for getting about on the bus
   - I have moved to a new area and need a bus pass from this council
+  - At my age I should not be paying bus fares
 counterexampleQueries:
   - What time is the next bus
   - Renew my railcard

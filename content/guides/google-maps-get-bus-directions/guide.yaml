@@ -85,6 +85,8 @@ counterexampleQueries:
   - Search Google for a recipe
   - Hire a minibus
   - How much is the bus fare
+  - Order an Uber
+  - Plan a route for driving
 sourceReferences:
   - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
   - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations

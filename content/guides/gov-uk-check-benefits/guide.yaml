@@ -64,6 +64,7 @@ exampleQueries:
   - Is there any more money to be had
   - I am struggling to make ends meet
   - Could I get a top-up to my pension
+  - Use a benefits calculator
 counterexampleQueries:
   - My pension hasn’t been paid this week
   - How much is in my bank account

@@ -75,6 +75,7 @@ counterexampleQueries:
   - Have grab rails put in
   - Get a pendant alarm
   - Buy a mobility scooter
+  - Who pays the care home fees
 sourceReferences:
   - https://www.gov.uk/attendance-allowance/how-to-claim
   - https://github.com/dwp/attendance-allowance/tree/baf6e1a/views

@@ -58,6 +58,8 @@ exampleQueries:
   - Get a single sign in for government websites
   - It wants my email and mobile for a government account
   - start a gov account
+  - I have been told that I need a One Login
+  - Get a One Login
 counterexampleQueries:
   - I have forgotten my One Login password
   - Create an NHS login

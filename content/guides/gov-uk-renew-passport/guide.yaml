@@ -70,6 +70,8 @@ counterexampleQueries:
   - Renew my bus pass
   - Book a flight
   - Buy travel insurance
+  - I can’t find my passport
+  - Renew my health card for travel
 sourceReferences:
   - https://www.gov.uk/renew-adult-passport
   - https://github.com/UKHomeOffice/passports-prototype-v3/tree/d7908b1/app

@@ -52,6 +52,7 @@ counterexampleQueries:
   - Cash a postal order
   - Scan a letter with my phone
   - Where is the closest branch
+  - Close an account at the bank
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp

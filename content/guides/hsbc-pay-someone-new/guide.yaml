@@ -40,6 +40,7 @@ exampleQueries:
 counterexampleQueries:
   - Send money with PayPal
   - Delete an old payee
+  - Where do I find my sort code
 sourceReferences:
   - https://hsbc.co.uk/help/banking-made-easy/making-payments
   - https://www.hsbc.co.uk/help/banking-made-easy/making-payments/

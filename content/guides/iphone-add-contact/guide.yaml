@@ -44,6 +44,7 @@ counterexampleQueries:
   - pay by contactless
   - change my phone number at the surgery
   - I have the same contact twice
+  - Think of a name for a pet
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://everydaytech.org/devices-hardware/device-settings-management/how-to-add-a-contact-iphone

@@ -44,6 +44,7 @@ counterexampleQueries:
   - It rings but not loudly enough
   - Stop the keyboard clicking
   - Silence my phone for the theatre
+  - Turn the phone right off at night
 sourceReferences:
   - https://arekore.app/en/tips/ios/iphone-silent-mode-guide/
   - https://insiderexpect.com/2024/08/12/do-not-disturb-vs-silent-mode-on-iphone-the-difference-and-when-to-opt-for-each-setting/

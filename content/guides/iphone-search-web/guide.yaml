@@ -41,6 +41,7 @@ exampleQueries:
   - Visit a website
   - Browse the net
   - Surf the web
+  - Look a word up on Google
 counterexampleQueries:
   - Connect to the wifi
   - Search my phone for an app

@@ -52,6 +52,7 @@ counterexampleQueries:
   - Get my rent deposit back
   - What time does the bank open
   - Change old banknotes
+  - Shut the account of someone who has died
 sourceReferences:
   - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html

@@ -63,6 +63,8 @@ exampleQueries:
   - How much is a return to London
   - Departures from my station
   - When does the train get in
+  - Is there an early service from my station
+  - Look up the rail timetable
 counterexampleQueries:
   - Renew my Senior Railcard
   - Get a refund for a cancelled train

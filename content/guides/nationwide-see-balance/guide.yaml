@@ -34,6 +34,7 @@ exampleQueries:
   - list of my card payments
   - How do I look at my bank online
   - Where has all my money gone
+  - Has the pension gone into my account
 counterexampleQueries:
   - How much State Pension will I get
   - Open a savings account

@@ -42,6 +42,7 @@ counterexampleQueries:
   - Report a stolen car
   - Cancel a card payment I made by mistake
   - Replace my SIM card
+  - When will the bank send my next card
 sourceReferences:
   - https://personal.natwest.com/support-centre/help-with-your-card/card-functionality/how-do-i-report-a-lost-stolen-or-damaged-debit-card-and-order-a-replacement.html
 steps:

@@ -34,6 +34,7 @@ exampleQueries:
   - Is there any money in my account
   - Has the cheque I wrote been cashed
   - Find out if I have been paid
+  - Has my pension been paid in
 counterexampleQueries:
   - How much is on my gift card
   - What is the balance on my gas meter

@@ -64,6 +64,8 @@ exampleQueries:
   - The time they gave me at the doctor’s doesn’t suit any more
   - I am going to miss my appointment and ought to let them know
   - I would like to cancel my review and rebook for later
+  - Let the doctor know that I shall not be there
+  - I no longer need my slot at the surgery
 counterexampleQueries:
   - Cancel my hospital appointment
   - I can’t get to the dentist on Friday

@@ -73,6 +73,7 @@ counterexampleQueries:
   - What is my blood group
   - My NHS pension reference
   - Find my Council Tax account number
+  - Get private health insurance
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/NHSDigital/nhsuk-prototype-kit-app/tree/e510eec/app/views

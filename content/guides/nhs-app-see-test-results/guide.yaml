@@ -82,6 +82,7 @@ counterexampleQueries:
   - Exam results
   - See my whole medical record
   - Did he pass his driving test
+  - Become a blood donor
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

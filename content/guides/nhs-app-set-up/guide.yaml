@@ -63,6 +63,7 @@ exampleQueries:
   - verify my identity for NHS login
   - Setting up the medical app from scratch
   - Is it hard to get an NHS login
+  - Sign up to use my doctor’s services on my phone
 counterexampleQueries:
   - I have forgotten my NHS password
   - The NHS App has logged me out

@@ -65,6 +65,8 @@ exampleQueries:
   - How do I start a parking session
   - The machine at the seafront only says to download something
   - I need to pay for a bay on the High Street
+  - I have no coins for the parking meter
+  - Buy a car park ticket with my phone
 counterexampleQueries:
   - Pay a parking fine from the council
   - Appeal a parking charge notice

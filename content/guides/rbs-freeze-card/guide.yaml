@@ -38,6 +38,7 @@ exampleQueries:
 counterexampleQueries:
   - I have lost my phone
   - I have lost my house keys
+  - My Nectar or Boots card has gone
 sourceReferences:
   - https://www.rbs.co.uk/banking-with-royal-bank-of-scotland/how-to/report-lost-and-stolen-cards.html
 steps:

@@ -39,6 +39,7 @@ exampleQueries:
   - Where is the speaker button on a Galaxy call
   - Give my sister a ring
   - Ring out on this mobile
+  - Make an outgoing call
 counterexampleQueries:
   - set up a conference call
   - how much does it cost to ring abroad

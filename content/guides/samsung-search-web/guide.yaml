@@ -41,6 +41,7 @@ exampleQueries:
   - Type in a www address
   - How do I use Google
   - Find out about something on the internet
+  - Can I google it on this phone
 counterexampleQueries:
   - Clear my search history
   - I have forgotten my Google password

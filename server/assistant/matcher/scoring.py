@@ -19,6 +19,7 @@ SPECIFICITY_EXPONENT = 0.3
 PAIR_WEIGHT = 0.5
 COVERAGE_EXPONENT = 0.7
 PENALTY_WEIGHT = 1.2
+MIN_COUNTEREXAMPLE_SIMILARITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -32,44 +33,49 @@ def extract_features(terms: Sequence[str]) -> set[Feature]:
     return {frozenset([term]) for term in terms} | set(map(frozenset, itertools.pairwise(terms)))
 
 
-def count_features(texts: Iterable[str]) -> Counter[Feature]:
-    return Counter(feature for text in texts for feature in extract_features(parse_terms(text)))
+def count_features(term_lists: Iterable[Sequence[str]]) -> Counter[Feature]:
+    return Counter(feature for terms in term_lists for feature in extract_features(terms))
 
 
-def compute_weight(feature: Feature, task_count: int, total_count: int) -> float:
-    """Nears 1 for a term that is in many of one task's texts and in few of the others'."""
-    frequency = task_count / (task_count + HALF_WEIGHT_TEXT_COUNT)
-    specificity = math.pow(task_count / total_count, SPECIFICITY_EXPONENT)
-    return frequency * specificity * (PAIR_WEIGHT if len(feature) > 1 else 1)
+def compute_max_similarity(terms: set[str], term_lists: Iterable[Sequence[str]]) -> float:
+    """Returns the greatest Jaccard index of the non-empty `terms` with one of `term_lists`."""
+    similarities = (
+        len(terms.intersection(other)) / len(terms.union(other)) for other in term_lists
+    )
+    return max(similarities, default=0)
 
 
-def list_excluded_term_sets(texts: TaskTexts) -> list[set[str]]:
-    """Returns the terms of each counterexample, unless one of the examples has them all too."""
-    example_sets = [set(parse_terms(text)) for text in texts.key_phrases | texts.examples]
-    counterexample_sets = [set(parse_terms(text)) for text in texts.counterexamples]
-    return [terms for terms in counterexample_sets if not any(map(terms.issubset, example_sets))]
+class TaskProfile:
+    """One task's texts, as terms and feature counts."""
+
+    def __init__(self, texts: TaskTexts) -> None:
+        key_phrases = [parse_terms(text) for text in texts.key_phrases]
+        examples = [parse_terms(text) for text in texts.examples]
+        self.examples = key_phrases + examples
+        self.counterexamples = [parse_terms(text) for text in texts.counterexamples]
+        self.feature_counts = count_features(key_phrases * KEY_PHRASE_WEIGHT + examples)
+
+    def matches_counterexample(self, terms: set[str]) -> bool:
+        similarity = compute_max_similarity(terms, self.counterexamples)
+        if similarity < MIN_COUNTEREXAMPLE_SIMILARITY:
+            return False
+        return similarity > compute_max_similarity(terms, self.examples)
 
 
 class TaskScorer:
     def __init__(self, texts_by_title: Mapping[str, TaskTexts]) -> None:
+        self.profiles = {title: TaskProfile(texts) for title, texts in texts_by_title.items()}
         self.example_counts: Counter[Feature] = Counter()
         self.counterexample_counts: Counter[Feature] = Counter()
-        counts_by_title = {}
-        for title, texts in texts_by_title.items():
-            counts = count_features([*texts.key_phrases] * KEY_PHRASE_WEIGHT + [*texts.examples])
-            counts_by_title[title] = counts
-            self.example_counts.update(counts)
-            self.counterexample_counts.update(count_features(texts.counterexamples))
-        self.weights_by_title = {
-            title: {
-                feature: compute_weight(feature, count, self.example_counts[feature])
-                for feature, count in counts.items()
-            }
-            for title, counts in counts_by_title.items()
-        }
-        self.excluded_term_sets_by_title = {
-            title: list_excluded_term_sets(texts) for title, texts in texts_by_title.items()
-        }
+        for profile in self.profiles.values():
+            self.example_counts.update(profile.feature_counts)
+            self.counterexample_counts.update(count_features(profile.counterexamples))
+
+    def compute_weight(self, feature: Feature, task_count: int) -> float:
+        """Nears 1 for a term that is in many of one task's texts and in few of the others'."""
+        frequency = task_count / (task_count + HALF_WEIGHT_TEXT_COUNT)
+        specificity = math.pow(task_count / self.example_counts[feature], SPECIFICITY_EXPONENT)
+        return frequency * specificity * (PAIR_WEIGHT if len(feature) > 1 else 1)
 
     def compute_counterexample_ratio(self, feature: Feature) -> float:
         """Nears 1 for a feature that is in many counterexamples and in no task's examples."""
@@ -79,17 +85,21 @@ class TaskScorer:
     def compute_scores(self, query: str) -> dict[str, float]:
         term_list = parse_terms(query)
         terms, features = set(term_list), extract_features(term_list)
-        scores = dict.fromkeys(self.weights_by_title, 0.0)
+        scores = dict.fromkeys(self.profiles, 0.0)
         if not terms:
             return scores
         ratio_sum = sum(map(self.compute_counterexample_ratio, features))
-        # A long query meets more counterexample features by chance, hence the square root.
+        # The square root allows for a long query having more counterexample features by chance.
         penalty = math.exp(PENALTY_WEIGHT * ratio_sum / math.sqrt(len(terms)))
 
-        for title, weights in self.weights_by_title.items():
-            if any(map(terms.issuperset, self.excluded_term_sets_by_title[title])):
+        for title, profile in self.profiles.items():
+            counts = profile.feature_counts
+            matched_features = features & counts.keys()
+            if not matched_features or profile.matches_counterexample(terms):
                 continue
-            evidence = sum(weights.get(feature, 0) for feature in features)
-            coverage = sum(frozenset([term]) in weights for term in terms) / len(terms)
+            evidence = sum(
+                self.compute_weight(feature, counts[feature]) for feature in matched_features
+            )
+            coverage = sum(len(feature) == 1 for feature in matched_features) / len(terms)
             scores[title] = evidence * math.pow(coverage, COVERAGE_EXPONENT) / penalty
         return scores
