@@ -56,6 +56,12 @@ test('the link page loads the app’s typeface', async ({ page }) => {
   expect(statuses).toEqual(['loaded']);
 });
 
+test('a logo is scaled without distortion', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.locator('.logo').first()).toHaveCSS('object-fit', 'contain');
+});
+
 test('an unknown address leads to a guide through the home page', async ({ page }) => {
   await page.goto('/unknown');
 

@@ -1,4 +1,4 @@
-"""Reads of published content, for this app and those that depend on it."""
+"""Reads of the catalogue, for this app and those that depend on it."""
 
 from collections.abc import Sequence
 from typing import TypedDict
@@ -56,6 +56,11 @@ def get_published_guide(guide_id: UUID) -> PublishedGuide:
     if guide is None:
         raise GuideNotFoundError("id", str(guide_id))
     return guide
+
+
+def get_published_prerequisite_guides(guide: Guide) -> QuerySet[Guide]:
+    published_guides = guide.prerequisite_guides.filter(status=GuideStatus.PUBLISHED)
+    return published_guides.order_by("sort_order", "slug")
 
 
 def find_guide_by_slug(guides: QuerySet[Guide], slug: str) -> Guide | None:

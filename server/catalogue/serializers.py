@@ -15,6 +15,7 @@ from catalogue.models import (
     TargetApp,
     Topic,
 )
+from catalogue.selectors import get_published_prerequisite_guides
 
 
 class TopicSerializer(serializers.Serializer[Topic]):
@@ -113,8 +114,7 @@ class GuideSerializer(GuideSummarySerializer):
     steps = StepSerializer(many=True)
 
     def get_prerequisite_guide_ids(self, guide: Guide) -> list[UUID]:
-        published_guides = guide.prerequisite_guides.filter(status=GuideStatus.PUBLISHED)
-        return list(published_guides.values_list("pk", flat=True))
+        return list(get_published_prerequisite_guides(guide).values_list("pk", flat=True))
 
     @extend_schema_field(TargetAppSerializer(allow_null=True))
     def get_target_app(self, guide: Guide) -> dict[str, Any] | None:

@@ -14,6 +14,12 @@ SECURE_HSTS_SECONDS = 0
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
 
+# The default hasher is slow by design, and each of the admin's browser tests logs in.
+PASSWORD_HASHERS = [
+    "django.contrib.auth.hashers.MD5PasswordHasher",
+    "django.contrib.auth.hashers.PBKDF2PasswordHasher",
+]
+
 SMS_GATEWAY_CLASS = "dev.sms.RecordingSmsGateway"
 SMS_HOURLY_LIMIT_PER_ADDRESS = None
 CELERY_TASK_ALWAYS_EAGER = True

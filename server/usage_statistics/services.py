@@ -15,13 +15,14 @@ def record_event(
 ) -> None:
     """Drops an event for an unknown guide or step, and counts an implausible `at` as today."""
     published_guides = Guide.objects.filter(status=GuideStatus.PUBLISHED)
-    if guide_id is not None and not published_guides.filter(pk=guide_id).exists():
-        return
     step = None
     if step_index is not None:
-        step = Step.objects.filter(guide=guide_id, index=step_index).first()
+        published_steps = Step.objects.filter(guide__status=GuideStatus.PUBLISHED)
+        step = published_steps.filter(guide=guide_id, index=step_index).first()
         if step is None:
             return
+    elif guide_id is not None and not published_guides.filter(pk=guide_id).exists():
+        return
 
     now = timezone.now()
     date = at.date() if now - MAX_EVENT_AGE <= at <= now else now.date()

@@ -8,7 +8,8 @@ from django.core.paginator import Paginator
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, render
 
-from catalogue.models import Guide, GuideStatus, Step
+from catalogue.models import Guide, Step
+from catalogue.selectors import get_published_prerequisite_guides
 
 # In CSS pixels. preview.css gives the viewport this size.
 VIEWPORT_WIDTH = 352
@@ -44,7 +45,7 @@ def render_preview(request: HttpRequest, guide_id: UUID) -> HttpResponse:
     [step] = page
     context = {
         "guide": guide,
-        "prerequisite_guides": guide.prerequisite_guides.filter(status=GuideStatus.PUBLISHED),
+        "prerequisite_guides": get_published_prerequisite_guides(guide),
         "steps": steps,
         "page": page,
         "step": step,

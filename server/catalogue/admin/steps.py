@@ -75,6 +75,10 @@ class StepForm(forms.ModelForm[Step]):
 class StepFormSet(forms.BaseInlineFormSet[Step, Guide, Any]):
     ordering_widget = forms.HiddenInput
 
+    def add_fields(self, form: StepForm, index: int | None) -> None:
+        super().add_fields(form, index)
+        form.fields["id"].error_messages["invalid_choice"] = "Another save has removed this step."
+
     def get_step_forms(self) -> list[StepForm]:
         """Like `ordered_forms`, but also available when a form is invalid."""
         step_forms = [
@@ -129,7 +133,7 @@ def format_error(step_index: int | None, field: str, message: str) -> str:
     location = [f"Step {step_index}"] if step_index else []
     if field in StepForm.base_fields:
         location.append(str(StepForm.base_fields[field].label))
-    elif field != NON_FIELD_ERRORS:
+    elif field not in {NON_FIELD_ERRORS, "id"}:
         location.append(GuideForm.Meta.labels.get(field) or pretty_name(field))
     return ": ".join([*location, message])
 

@@ -1,6 +1,7 @@
 """Loads YAML with every scalar as text, so that "0800" and "no" are not reinterpreted."""
 
 import re
+import unicodedata
 
 from ruamel.yaml import YAML
 from ruamel.yaml.constructor import BaseConstructor
@@ -22,13 +23,21 @@ def find_ambiguity(value: str, following_source: str) -> str | None:
     return None
 
 
+def normalize_text(value: str) -> str:
+    """Composes accents, and replaces no-break spaces so that pasted text can wrap.
+
+    A no-break space between digits is kept, because a telephone number must not wrap.
+    """
+    return re.sub(r"(?<!\d)\xa0|\xa0(?!\d)", " ", unicodedata.normalize("NFC", value))
+
+
 class StrictConstructor(BaseConstructor):
     def construct_scalar(self, node: ScalarNode) -> str:
         value: str = super().construct_scalar(node)
         following_source = node.end_mark.buffer[node.end_mark.pointer :]
         if node.style is None and (ambiguity := find_ambiguity(value, following_source)):
             raise YAMLError(f"line {node.end_mark.line + 1}: {ambiguity}")
-        return value
+        return normalize_text(value)
 
 
 def load_yaml(content: bytes) -> object:

@@ -78,6 +78,12 @@ def test_guide_page_escapes_title(client):
     assert "<b>" not in page
 
 
+def test_guide_page_escapes_help_text(client):
+    guide = GuideFactory(help_text="<b>Ring</b>")
+
+    assert "&lt;b&gt;Ring&lt;/b&gt;" in client.get(f"/g/{guide.slug}").text
+
+
 def test_guide_page_has_no_script_or_cookie(client, guide):
     response = client.get(f"/g/{guide.slug}")
 

@@ -15,6 +15,7 @@ h1,
 h2,
 h3 {
   line-height: 1.2;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.15em;
@@ -55,6 +56,7 @@ a {
   padding: 14px 16px;
   border-radius: 16px;
   background: var(--color-tint);
+  font-size: 0.92em;
 }
 .notice p {
   flex: 1 1 9em;
@@ -64,6 +66,7 @@ a {
   border: 2px solid;
   background: var(--color-warning);
   color: var(--color-on-warning);
+  font-size: 1em;
 }
 .button {
   display: flex;

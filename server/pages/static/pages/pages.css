@@ -77,6 +77,7 @@ footer {
 .install-panel .text-link {
   justify-self: center;
   margin: -8px 0 -12px;
+  padding: 12px 0;
   text-align: center;
 }
 .store-links {

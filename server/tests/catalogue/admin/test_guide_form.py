@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -98,6 +99,12 @@ def test_stale_form_does_not_undo_another_save(submit_form, guide):
 
     assert "has been changed since you opened it" in response.text
     assert Guide.objects.get().status == GuideStatus.WITHDRAWN
+
+
+def test_stale_form_names_step_that_another_save_removed(submit_form, guide):
+    page = submit_form([{}, {"id": uuid4()}, {}], guide).text
+
+    assert "Step 2: Another save has removed this step." in page
 
 
 def test_typed_highlight_is_rounded(submit_form):

@@ -58,6 +58,15 @@ def test_accepts_unambiguous_hash_character(content_directory, source, expected_
     assert Step.objects.first().text == expected_text
 
 
+@pytest.mark.parametrize("title", ["Find a cafe\u0301", "Find\xa0a\xa0café"])
+def test_normalizes_pasted_text(content_directory, title):
+    write_guide(content_directory, build_guide_yaml().replace("Find a café", title))
+
+    call_command("import_catalogue", content_directory)
+
+    assert Guide.objects.get().title == "Find a café"
+
+
 def test_prints_progress(content_directory, capsys):
     call_command("import_catalogue", content_directory)
 

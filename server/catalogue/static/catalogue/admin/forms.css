@@ -12,6 +12,9 @@ textarea {
   border-radius: 10px;
   background-color: var(--color-surface);
 }
+::placeholder {
+  color: var(--color-muted-text);
+}
 input[type='file'] {
   /* Hides “No file chosen”: the scripts clear the input after reading it. */
   width: 9rem;
@@ -73,6 +76,16 @@ ul.errorlist li {
 .select2.select2-container .select2-selection .select2-selection__arrow {
   top: 7px;
 }
+.select2.select2-container .select2-selection .select2-selection__choice {
+  margin-top: 2px;
+  padding: 4px 10px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--color-tint);
+}
+.select2 input.select2-search__field {
+  min-height: 0;
+}
 .module.collapse summary {
   padding: 12px 16px;
   border: 0;
@@ -96,12 +109,17 @@ ul.errorlist li {
   max-width: 40rem;
   padding: 20px;
 }
+.duplicate-form p {
+  margin: 0;
+  padding: 0;
+}
 
 .submit-bar {
   position: sticky;
   bottom: 0;
   padding: 12px 16px;
-  border: 1px solid var(--color-divider);
+  border: 1px solid var(--color-control-border);
+  border-bottom: 0;
   border-radius: 16px 16px 0 0;
   background: var(--color-surface);
   box-shadow: 0 -4px 16px #12213b1f;
@@ -118,6 +136,7 @@ ul.errorlist li {
   height: 2.75rem;
   border-radius: 12px;
   font-weight: 700;
+  text-transform: none;
   align-content: center;
 }
 #login-link {

@@ -94,6 +94,7 @@ textarea,
 .module caption,
 #changelist-filter h2 {
   padding: 12px 16px;
+  border: 0;
   background: var(--color-tint);
   color: var(--color-text);
   font-size: 1.0625rem;
@@ -113,6 +114,15 @@ thead th {
   font-size: 0.875rem;
   text-transform: none;
 }
+.dashboard #content {
+  width: auto;
+  max-width: 1040px;
+}
+@media (min-width: 1025px) {
+  .dashboard #content.colMS {
+    padding-right: 340px;
+  }
+}
 #content-related {
   background: none;
 }
@@ -121,6 +131,7 @@ thead th {
 }
 
 .button,
+form .button,
 a.button,
 input[type='submit'],
 .submit-row input,
@@ -180,6 +191,21 @@ ul.messagelist li {
   padding: 0 12px;
   border-radius: 10px;
   font-size: 0.9375rem;
+}
+#changelist .actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px;
+}
+#changelist .actions select {
+  vertical-align: middle;
+}
+#changelist thead th .text a {
+  padding: 8px 16px;
+}
+#changelist thead th.action-checkbox-column .text span {
+  padding: 8px 16px;
 }
 #changelist-filter li {
   font-size: 0.9375rem;

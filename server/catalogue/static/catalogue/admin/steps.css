@@ -88,7 +88,7 @@
 .field-row > .errorlist {
   width: 100%;
 }
-.field-row :is(.button, .select2) {
+.field-row .related-widget-wrapper {
   margin: 2px 0;
 }
 .highlight-fields input {

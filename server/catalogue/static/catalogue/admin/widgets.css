@@ -25,7 +25,7 @@
   display: flex;
   gap: 24px;
   padding: 24px;
-  border: 0;
+  border: 1px solid var(--color-control-border);
   border-radius: 20px;
   background: var(--color-surface);
   color: var(--color-text);
