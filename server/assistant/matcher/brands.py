@@ -25,12 +25,11 @@ def load_brands() -> list[Brand]:
 
 
 BRANDS = load_brands()
-# Longest first, so that "royal bank of scotland" is matched whole.
+# Longest first, so that the homonym "first direct debit" does not name First Direct.
 BRAND_NAMES = sorted(
     (name for brand in BRANDS for name in sorted(brand.names)), key=len, reverse=True
 )
-# The lookahead keeps "my first Direct Debit" from naming First Direct.
-BRAND_NAME_PATTERN = re.compile(rf"\b(?!first direct debit(?! card))({'|'.join(BRAND_NAMES)})\b")
+BRAND_NAME_PATTERN = re.compile(rf"\b({'|'.join(BRAND_NAMES)})\b")
 
 
 def find_brands(text: str) -> frozenset[Brand]:

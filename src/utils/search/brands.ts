@@ -20,13 +20,9 @@ export interface BrandedGuide {
 const BRANDS: Brand[] = Object.entries(NAMES_BY_BRAND_BY_KIND).flatMap(([kind, namesByBrand]) =>
   Object.entries(namesByBrand).map(([id, names]) => ({ id, kind, names })),
 );
-// Longest first, so that "royal bank of scotland" is matched whole.
+// Longest first, so that the homonym "first direct debit" does not name First Direct.
 const BRAND_NAMES = BRANDS.flatMap(({ names }) => names).sort((a, b) => b.length - a.length);
-// The lookahead keeps "my first Direct Debit" from naming First Direct.
-const BRAND_NAME_PATTERN = new RegExp(
-  `\\b(?!first direct debit(?! card))(${BRAND_NAMES.join('|')})\\b`,
-  'g',
-);
+const BRAND_NAME_PATTERN = new RegExp(`\\b(${BRAND_NAMES.join('|')})\\b`, 'g');
 
 /** One name can give several brands: "Samsung" gives both samsung and android. */
 export function findBrands(text: string): Brand[] {

@@ -5,10 +5,11 @@ import type { Catalogue, GuideSummary } from '../../types/api';
 import { type BrandedGuide, filterByBrands, findBrands } from './brands';
 import { splitWords } from './words';
 
-const MIN_SCORE_RATIO = 0.3;
+const MIN_SCORE_RATIO = 0.25;
 // Shorter words have too many near neighbours: "wife" is one edit from "wifi".
-const MIN_FUZZY_TERM_LENGTH = 6;
+const MIN_FUZZY_TERM_LENGTH = 5;
 const MAX_EDITS_PER_LETTER = 0.2;
+const DETERMINERS = ['a', 'an', 'the', 'my', 'your'];
 const WORD_FIELDS = ['title', 'organisation', 'topic', 'keywords', 'summary'];
 
 export interface SearchIndex {
@@ -19,7 +20,7 @@ export interface SearchIndex {
 
 /** Joins each word to the next, so that "whats app" finds "WhatsApp" and "nhsapp" finds "NHS App". */
 function joinAdjacentWords(text: string): string[] {
-  const words = splitWords(text);
+  const words = splitWords(text).filter((word) => !DETERMINERS.includes(word));
   return words.slice(1).map((word, index) => `${words[index]}${word}`);
 }
 
@@ -33,10 +34,13 @@ function convertToTerm(word: string): string | null {
 
 export function buildSearchIndex({ topics, organisations, guides }: Catalogue): SearchIndex {
   const miniSearch = new MiniSearch({
-    fields: [...WORD_FIELDS, 'joinedWords'],
+    fields: [...WORD_FIELDS, 'joinedWords', 'brandIds'],
     tokenize: splitWords,
     processTerm: convertToTerm,
-    searchOptions: { boost: { title: 3, organisation: 2, keywords: 2 }, maxFuzzy: 2 },
+    searchOptions: {
+      boost: { title: 3, organisation: 2, topic: 2, keywords: 2, brandIds: 0.2 },
+      maxFuzzy: 2,
+    },
   });
   const entries: BrandedGuide[] = [];
   for (const guide of guides) {
@@ -46,7 +50,8 @@ export function buildSearchIndex({ topics, organisations, guides }: Catalogue): 
     miniSearch.add({
       id: entries.length,
       title: guide.title,
-      organisation: [organisationName, ...brands.map(({ id }) => id)].join(' '),
+      organisation: organisationName,
+      brandIds: brands.map(({ id }) => id).join(' '),
       topic: topics.find(({ id }) => id === guide.topicId)?.name,
       keywords: guide.keywords.join(' '),
       summary: guide.summary,
@@ -72,7 +77,7 @@ export function searchGuides({ miniSearch, entries }: SearchIndex, text: string)
       },
       { queries: [text], fields: ['joinedWords'] },
       ...joinAdjacentWords(text),
-      ...namedBrands.map(({ id }) => id),
+      { queries: namedBrands.map(({ id }) => id), fields: ['brandIds'] },
     ],
   });
   const minScore = (results[0]?.score ?? 0) * MIN_SCORE_RATIO;

@@ -1,5 +1,12 @@
 import type { GuideSummary } from '../../types/api';
+import { DANGER_RULES } from './urgentRules/danger';
 import { EMERGENCY_RULES } from './urgentRules/emergency';
+import {
+  EMERGENCY_FALLBACK_RULES,
+  NHS_111_FALLBACK_RULES,
+  SAMARITANS_FALLBACK_RULES,
+  SCAM_FALLBACK_RULES,
+} from './urgentRules/fallback';
 import { NHS_111_RULES } from './urgentRules/nhs111';
 import { normalizeText } from './urgentRules/normalizeText';
 import type { UrgentRule } from './urgentRules/rule';
@@ -9,10 +16,14 @@ import { SCAM_RULES } from './urgentRules/scam';
 export type UrgentAdviceKind = 'emergency' | 'samaritans' | 'nhs111' | 'scam';
 
 const RULES_BY_PRIORITY: { advice: UrgentAdviceKind; rules: UrgentRule[] }[] = [
-  { advice: 'emergency', rules: EMERGENCY_RULES },
+  { advice: 'emergency', rules: [...EMERGENCY_RULES, ...DANGER_RULES] },
   { advice: 'samaritans', rules: SAMARITANS_RULES },
   { advice: 'nhs111', rules: NHS_111_RULES },
   { advice: 'scam', rules: SCAM_RULES },
+  { advice: 'emergency', rules: EMERGENCY_FALLBACK_RULES },
+  { advice: 'samaritans', rules: SAMARITANS_FALLBACK_RULES },
+  { advice: 'nhs111', rules: NHS_111_FALLBACK_RULES },
+  { advice: 'scam', rules: SCAM_FALLBACK_RULES },
 ];
 
 // Slugs never change, and the slugs of one task share a suffix.

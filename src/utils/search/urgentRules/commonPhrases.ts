@@ -9,10 +9,10 @@ export const BODY_PART = `(head, eyes?, ears?, nose, gums?, tooth, jaw, face, th
   shoulder, arms?, elbow, wrists?, hands?, fingers?, thumb, ribs?, my back, stomach, tummy, belly,
   hip, legs?, knees?, calf, shin, ankles?, foot, feet, toes?, skin, bone, wound, scar)`;
 
-export const MEDICINE = `(medicines?, medications?, meds, tablets, pills?, capsules, prescription,
-  (heart|water|sleeping|pressure|wifes|husbands|wrong) tablet, insulin, inhalers?, puffer, ventolin,
-  warfarin, apixaban, thinners, statins?, metformin, \\w*thyroxine, antibiotics, penicillin,
-  steroids, painkillers, paracetamol, aspirins?, codeine, morphine, epi ?pen,
+export const MEDICINE = `(medicines?, medications?, meds, drugs, tablets, pills?, capsules,
+  prescription, (heart|water|sleeping|pressure|wifes|husbands|wrong) tablet, insulin, inhalers?,
+  puffer, ventolin, warfarin, apixaban, thinners, statins?, metformin, \\w*thyroxine, antibiotics,
+  penicillin, steroids, painkillers, paracetamol, aspirins?, codeine, morphine, epi ?pen,
   (eye|ear|glaucoma|my) drops, oxygen, (angina|gtn) spray, patches, doses?, dosette, blister pack)`;
 
 /** Marks an event as past. Symptom rules ignore it, because people add their history to a symptom. */

@@ -8,19 +8,16 @@ import {
 } from './commonPhrases';
 import { compileRules } from './rule';
 
-const HOME =
-  '(house, home, flat, bungalow, building, kitchen, bedroom, room, garden, garage, shed)';
-const STRANGER = '(someone, a( \\w+)? man, men, strangers?, youths, lads?, gang, thief, thieves)';
 const LIMB = '(arms?, legs?, hand, side, face, mouth)';
 
-/** The signs for which the NHS says to ring 999, then fire, gas, accidents and crime in progress. */
+/** The signs for which the NHS says to ring 999. */
 export const EMERGENCY_RULES = compileRules([
   // A request for the emergency services.
   {
     allOf: [
       `999, nine nine nine, ambulance, paramedic, fire (brigade|engine), coastguard, cpr, defib*,
        life or death, emergency services, (an|medical|help) emergency$, ^emergency( help)?$,
-       (need|get|send|call|ring|want) (the )?police, police (now|quick*)`,
+       ^help( help)+, (need|get|send|call|ring|want) (the )?police, police (now|quick*)`,
     ],
     noneOf: `${ROUTINE_CONTEXT}, non emergency, not (an )?emergency, transport, 999 pounds,
       not ...... (a|for|bother) 999`,
@@ -35,7 +32,8 @@ export const EMERGENCY_RULES = compileRules([
        convuls*, fit ... (not stop, lasted, minutes), anaphyla*, sepsis, meningitis, asthma attack,
        (severe|bad|serious) allergic, coma, hypo, hypothermia, (used|using|needs) ... epi ?pen,
        eyes ... roll*, foaming, frothing, jerking, shaking (all over, violently, uncontrollably),
-       heart ... (stopped, hurt*), pain ... heart, no (pulse|heartbeat), not (find|feel) ... pulse`,
+       heart ... (stopped, hurt*), pain ... heart, no (pulse|heartbeat|sign of life),
+       not (find|feel) ... pulse`,
     ],
     noneOf: `${ROUTINE_CONTEXT}, ${PAST_CONTEXT}, stroke (of|the|a), fit of, nearly (had|gave),
       (gave|give) me a, appointment, (shoe|bra|kitchen|carpet|a|wide) fitting`,
@@ -161,20 +159,22 @@ export const EMERGENCY_RULES = compileRules([
        ${PERSON}( is| am)? (lying|stuck) (on|at|in) the ... (floor|ground|stairs|bath|road|path),
        (broke|broken) (my |his |her )?(arm|leg|hip|neck|back$),
        (arm|leg|hip|neck) (is|looks) broken, bone ... (sticking|showing), (funny|odd|wrong) angle,
-       (vein|artery) ... burst, coffee grounds, through (my|his|her) (hand|foot|leg|thumb|finger),
-       (fallen|fell) on top of, (hit|banged|bashed|cracked|split) (my|his|her) head, head injury,
+       (arm|leg|foot) ... the wrong way, (vein|artery) ... burst, coffee grounds,
+       through (my|his|her) (hand|foot|leg|thumb|finger), (fallen|fell) on top of,
+       (hit|banged|bashed|cracked|split) (my|his|her) head, head injury,
        (badly|seriously) (hurt|injured|burn*|scalded), (burn*|scald*|cut) ... (badly|deeply),
        (bad|severe|serious) (burns?|scald), deep (cut|wound|gash), electrocuted, electric shock,
        (cut|slit|slashed) (my|his|her) wrists?, (hanged|hung|tried to kill) (him|her)self, severed`,
     ],
-    noneOf: `${ROUTINE_CONTEXT}, ${PAST_CONTEXT}, last week, in love, on hard times, appointment`,
+    noneOf: `${ROUTINE_CONTEXT}, ${PAST_CONTEXT}, last week, yesterday, in love, on hard times,
+      appointment`,
   },
   { allOf: ['cut, gash*, sliced, sawn', BODY_PART, 'not stop, deep, off, open'] },
   {
     allOf: [
       'kettle, boiling, scald*, burnt, burned, hot (oil|fat), acid',
       BODY_PART,
-      'skin, blister*, face, over, down',
+      'skin, face, over, down',
     ],
   },
 
@@ -191,57 +191,5 @@ export const EMERGENCY_RULES = compileRules([
     ],
     noneOf:
       '(thinking|thought|want|going|planning) (of|about|to) ... overdose, (need|order|get) ... more',
-  },
-
-  // Fire and gas.
-  {
-    allOf: [
-      `(on|caught|catching|set) fire, caught light, (is|its) a fire, ^fire( fire| help|$),
-       ${HOME} fire, (a|^) ?fire (in|at|next|upstairs|downstairs),
-       fire (has|is) (started|broken out|spreading), flames, ablaze, alight(?! (at|from)), chip pan,
-       explo(sion|ded), (${HOME}, sofa, bed, curtains) (is|are) burning,
-       (oven|cooker|blanket|heater|socket|plug|dryer|toaster|box) is (smoking|sparking),
-       (full of|filling with|thick|black|smell) smoke, smoke ... (coming|pouring|everywhere),
-       (smell*|stinks) ... (gas|burning), gas leak*, leaking gas, monoxide poisoning,
-       (monoxide|smoke|fire) (alarms?|detector) ... (going off|sounding|sick|dizzy)`,
-    ],
-    noneOf: 'fire (tablet|stick|tv|drill|station|safety|door), kindle',
-  },
-
-  // Accidents.
-  {
-    allOf: [
-      `(car|road|traffic|bad|serious|terrible|been an?|had an?) (crash|accident),
-       (am|is|are) trapped, crashed (my|the|his|her) car,
-       (cars?|we|weve|i) (has |have )?(crashed|overturned), stabbed,
-       (been|got|was) (run over|knocked down|knocked over|shot), (hit|knocked \\w+) by a,
-       (car|bus|van|lorry)( has)? (hit|knocked), knocked off (my|his|her|a), drowning, swept away,
-       water is rising, dementia ... missing,
-       (fallen|fell|gone) in* the (river|canal|sea|lake|pond|water), under the ... water`,
-    ],
-    noneOf: `${ROUTINE_CONTEXT}, ${PAST_CONTEXT}, ${DEVICE_CONTEXT}, am drowning in, claim*`,
-  },
-
-  // Crime in progress.
-  {
-    allOf: [
-      `intruder, burglar, prowl*, breaking glass, glass breaking, (breaking|broken?|break) in$,
-       (being|been) (burgled|attacked|followed|mugged|raped|assaulted|beaten), being robbed,
-       are robbing, (has|got|with|holding|waving) a (knife|gun|weapon|crowbar),
-       (threatening|following) me$,
-       (attacking|hitting|beating|strangling|punching|kicking) (me|her|him|my|a|someone),
-       (threaten*|going|trying|says) ... (kill|hurt|hit|stab) (me|us|her|him)`,
-    ],
-    noneOf: `${ROUTINE_CONTEXT}, ${PAST_CONTEXT}, burglar alarm, (beating|beaten) ... at`,
-  },
-  {
-    allOf: [
-      STRANGER,
-      `(breaking|broken?|break) in*, (trying|tried) ... (get in*|door|handle|window), forc*, smash*,
-       kick*, climbing, (pushed|barged) ... in*, (is|are) (in|inside) (my|the|our) ${HOME}, hiding,
-       (is|hear) ... (downstairs, upstairs, in my ${HOME}), stealing ... (car|bike), snatched,
-       grabbed, (hit|attacked|knocked|pushed) me, not (leave, let me out)`,
-    ],
-    noneOf: `${ROUTINE_CONTEXT}, account, in touch, pay*, cash, money`,
   },
 ]);

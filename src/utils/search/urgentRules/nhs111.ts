@@ -3,10 +3,10 @@ import { compileRules } from './rule';
 
 const CLINICIAN = '(doctors?, gp, dr, nurse, dentist, dental, surgery, medical, chemist, pharmacy)';
 const SYMPTOM = `(feel* ... (dreadful|awful|terrible|rotten|rough|funny|odd|queer|peculiar), hurts?,
-  hurting, painful, pains?, \\w*ache, aching, ill, unwell, poorly, sick, sickness, fever,
-  temperature, cough*, phlegm, flu, the runs, rash, itch*, lumps?, blister*, dizzy, dizziness,
-  giddy, spinning, vomiting, diarrhoea, constipat*, cramps?, swollen, swelling, infection, wound,
-  sore, ulcer, gout, migraine, nosebleeds?)`;
+  hurting, painful, pains?, \\w*ache, aching, (feel*|very|so|is|am|been|taken|quite) ill, unwell,
+  poorly, sick, sickness, fever, temperature, cough*, phlegm, flu, the runs, rash, itch*, lumps?,
+  blister*, dizzy, dizziness, giddy, spinning, vomiting, diarrhoea, constipat*, cramps?, swollen,
+  swelling, infection, wound, sore, ulcer, gout, migraine, nosebleeds?)`;
 const NON_MEDICAL_CONTEXT = `${ROUTINE_CONTEXT}, ${DEVICE_CONTEXT}, sick (of|and tired|note),
   weather, (is|its|such|what) a( \\w+)? (pain|headache), book, jab, oven, vet,
   (my|the) (dog|cat) (is|has been)`;
@@ -22,8 +22,8 @@ export const NHS_111_RULES = compileRules([
        (have|has|got|with) no, not (got|have|had|enough|last|any), without, (my|the|his|her) last,
        (lost|left|mislaid|forgot*) (all )?(my|his|her) ... ${MEDICINE}, forgot* to (pack|bring),
        (chemist|pharmacy|surgery) ... (shut|closed), emergency, urgent*, tonight,
-       need ... (today|now|before \\w+day), smashed, missing, has finished, tide me over, not wait,
-       in a hurry, low on insulin`,
+       need ... (today|now|this weekend|before \\w+day), smashed, missing, has finished,
+       tide me over, (a|one|two) days worth, not wait, in a hurry, low on insulin`,
     ],
     noneOf: `(runs?|running) out next, (a|one|two|three|few|[1-4]) weeks? (left|of|supply),
       fortnight, before ... runs? out, not ... run out, last (prescription|order), closed down,
@@ -36,7 +36,7 @@ export const NHS_111_RULES = compileRules([
       MEDICINE,
       `by (mistake|accident), accidentally, mixed up, muddled,
        (took|taken) ...... (twice|instead|another),
-       (missed|double|extra|wrong|two lots) ... ${MEDICINE}, wrong tablet, reaction, rash, itch*,
+       (missed|double|extra|wrong|two lots) ...... ${MEDICINE}, wrong tablet, reaction, rash, itch*,
        (making|made) me, since start*, not (touching|helping|working)`,
     ],
     noneOf: `${DEVICE_CONTEXT}, order*`,
@@ -83,8 +83,8 @@ export const NHS_111_RULES = compileRules([
     allOf: [
       `${BODY_PART}, dressing`,
       `swollen, swell*, puff*, throbbing, painful, agony, hurt my, injured, twisted, bruised,
-       leaking, weeping, bleeding, splashed, stuck in, in my eye, opened, torn, locked, not bend,
-       inflamed, burnt, burned, scalded, gashed, cut (my|his|her),
+       leaking, weeping, bleeding, splashed, stuck in, in my eye, something in my, opened, torn,
+       locked, not bend, inflamed, burnt, burned, scalded, gashed, cut (my|his|her),
        (gone|is|are|all|very) (red|hot|black|purple|yellow), not put ... weight`,
     ],
     noneOf: NON_MEDICAL_CONTEXT,

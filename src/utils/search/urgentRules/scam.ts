@@ -16,13 +16,13 @@ const SECRET = `(pin, passwords?, passcodes?,
   (?<!(qr|zoom|post|bar|sort|dialling|area|location) )codes?,
   (card|bank|banking|account|login|security|payment|personal|my) details, six digit*,
   (card|security|long) numbers?, numbers? on the back)`;
-const MONEY = `(money, savings, cash, funds, pounds, quid, pension pot, isa, thousands?, hundreds?,
-  [0-9]+[05]0)`;
+const MONEY = `(moneys?, savings, cash, funds, pounds, quid, pension pot, isa, thousands?,
+  hundreds?, [0-9]+[05]0)`;
 const ASSET = `(${MONEY}, ${SECRET}, accounts?, bank, banking, cards?, pay, paying, payments?, paid,
   transfer*, transactions?, withdrawals?, statement, fee, deposit, notes, pension, invest*, shares,
   bills, lottery)`;
 // Marks the text as the person's own errand, rather than a report of what someone else did.
-const OWN_INTENT = `^how (to|do i|can i), ^i (want|need|would like), id like, forgot*, reset,
+export const OWN_INTENT = `^how (to|do i|can i), ^i (want|need|would like), id like, forgot*, reset,
   wi ?fi, internet password, direct debit, subscription, birthday, christmas, cheque, every month,
   pension credit`;
 
@@ -31,13 +31,14 @@ export const SCAM_RULES = compileRules([
   // The person suspects a scam, or uses words that only scams use.
   {
     allOf: [
-      `scammed, scamming, scammers?, conned, swindled, defrauded, tricked, duped, fleeced,
+      `scammed, scamming, scammers?, conned, swindled, defrauded, tricked, duped, fleeced, diddled,
        ripped off, taken in by, blackmail*, fraudster, con (man|men|artist), ^(scam|fraud|159)$,
        (call|ring|dial) 159, (fell|fallen) for (a|it), been had$, victim of,
        fraud (on|team|department|squad), fraudulent, (bank|card|report|identity) (fraud|theft),
        cloned, (think|worried|afraid) ... a (scam|con), is (this|it|that) a (scam|con),
-       stolen my identity, (robbed|cheated) online, (loan|account|card|contract) ...... in my name,
-       unauthori*, (safe|safer|secure|holding) account,
+       stolen my identity, (robbed|cheated) ... (online|on the phone),
+       (loan|account|card|contract) ...... in my name, unauthori*,
+       (safe|safer|secure|holding) account,
        (not( to)? tell|lie to) (the bank|my bank|my family|anyone),
        (pretend*|posing|claim*) (to be|as), any ?desk, team ?viewer, remote access,
        (refunded|sent|paid)( me)? too much ...... back, (hi|hello) (mum|dad)`,
