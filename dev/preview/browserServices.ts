@@ -47,7 +47,7 @@ export function createBrowserServices(): DeviceServices {
     speechEngine: createConsoleSpeechEngine(),
     networkMonitor,
     getFontScale: () => fontScale,
-    getLaunchUrl: () => launchUrl.href,
+    consumeLaunchUrl: () => launchUrl.href,
     shareText: async (message) => console.info(`Shared: ${message}`),
     setKeepAwake: () => Promise.resolve(),
     setAccessibilityFocus(element: unknown) {
@@ -58,6 +58,7 @@ export function createBrowserServices(): DeviceServices {
         element.focus({ preventScroll: true });
       }
     },
+    announceText: (message) => console.debug(`Announced: ${message}`),
     logError: console.warn,
   };
 }

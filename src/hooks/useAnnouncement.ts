@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useDevice } from './useDevice';
 
 /** Has a screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | null): void {
+export function useAnnouncement(message: string | null, isUrgent = false): void {
+  const { announceText } = useDevice();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceText(message, isUrgent);
     }
-  }, [message]);
+  }, [announceText, message, isUrgent]);
 }

@@ -9,6 +9,8 @@ export interface TextLayout extends TextScale {
   isStacked: boolean;
   /** Icons, logos and bars have room beside the text. */
   hasDecoration: boolean;
+  /** A React key for text, which Android does not measure again when this changes. */
+  pixelRatio: number;
 }
 
 export const TextScaleContext = createContext<TextLayout | null>(null);
@@ -17,6 +19,6 @@ export function useTextScale(): TextLayout {
   return useRequiredContext(TextScaleContext, 'TextScaleContext');
 }
 
-export function useFontSize(variant: TextVariantName): number {
-  return computeFontSize(textVariants[variant], useTextScale());
+export function useFontSize(variant: TextVariantName, text = ''): number {
+  return computeFontSize(textVariants[variant], useTextScale(), text);
 }

@@ -113,7 +113,7 @@ export const strings = {
     share: 'Share',
     shareMessage: (title: string, url: string) => `${title}\n${url}`,
     saved: 'Guide saved',
-    unsaved: 'Guide removed from your saved guides',
+    unsaved: 'No longer saved',
     allSteps: 'Read all the steps',
     updated: 'This guide was updated',
     updatedHint: 'since you last used it, so it starts again from step 1.',

@@ -39,9 +39,9 @@ export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  const [linking] = useState(() => createLinkingOptions(device.config.linkOrigin));
+  const [linking] = useState(() => createLinkingOptions(device));
   const [initialState] = useState(() =>
-    getInitialNavigationState(device.getLaunchUrl(), signInAttempt),
+    getInitialNavigationState(device.consumeLaunchUrl(), signInAttempt),
   );
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
 

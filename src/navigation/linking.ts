@@ -1,6 +1,7 @@
 import type { InitialState, LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
+import type { DeviceServices } from '../services/device/types';
 import type { RootStackParamList } from '../types/navigation';
 import type { SignInAttempt } from '../types/session';
 import { parseGuideSlug } from '../utils/guideLink';
@@ -10,16 +11,18 @@ function buildGuideRoutes(slug: string | undefined): InitialState['routes'] {
 }
 
 /** Handles the links that arrive while the app is running. */
-export function createLinkingOptions(linkOrigin: string): LinkingOptions<RootStackParamList> {
+export function createLinkingOptions(device: DeviceServices): LinkingOptions<RootStackParamList> {
   return {
-    prefixes: [linkOrigin, 'tapalong://'],
+    prefixes: [device.config.linkOrigin, 'tapalong://'],
     config: { screens: { Home: '', GuideOverview: 'g/:slug' } },
     // getInitialNavigationState handles the launch URL, which the default drops after 150 ms.
     getInitialURL: () => null,
     subscribe(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) =>
-        listener(url.toLowerCase()),
-      );
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        // The system also records this link as the launch URL, which a remount would reopen.
+        device.consumeLaunchUrl();
+        listener(url.toLowerCase());
+      });
       return () => subscription.remove();
     },
     getStateFromPath: (path) => ({ routes: buildGuideRoutes(parseGuideSlug(path)) }),

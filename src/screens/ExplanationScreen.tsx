@@ -10,7 +10,6 @@ import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useExplanation } from '../hooks/useExplanation';
 import { useRouteStep } from '../hooks/useRouteStep';
 import { useSpeech } from '../hooks/useSpeech';
-import { useSystemBack } from '../hooks/useSystemBack';
 import { useUsageEvent } from '../hooks/useUsageEvent';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
@@ -26,12 +25,11 @@ export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanatio
   const speech = useSpeech(paragraphs.join(' '));
   const eventName = isMismatchReported ? 'screen_mismatch_reported' : 'explanation_opened';
   useUsageEvent(eventName, step.guideId, step.index);
-  useSystemBack(navigation.goBack);
 
   return (
     <BottomSheet
       title={isMismatchReported ? mismatch : title}
-      closeLabel={close}
+      footer={<ActionButton variant="primary" label={close} onPress={navigation.goBack} />}
       onClose={navigation.goBack}
     >
       <SurfacePanel>

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RetryButton } from '../components/common/RetryButton';
+import { ScrollArea } from '../components/common/ScrollArea';
 import {
   getErrorStatus,
   LoadingView,
@@ -54,19 +55,20 @@ export function HomeScreen(): ReactNode {
     <View role="main" style={[styles.screen, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style="light" />}
       <View style={{ height: insets.top, backgroundColor: colors.header }} />
-      <ScrollView contentContainerStyle={[styles.scrollContent, insetStyle]} persistentScrollbar>
-        <HomeHeader />
-        <View style={styles.content}>
-          <SessionEndNotice />
-          <HomeContent />
-        </View>
-      </ScrollView>
+      <View style={[styles.screen, insetStyle]}>
+        <ScrollArea>
+          <HomeHeader />
+          <View style={styles.content}>
+            <SessionEndNotice />
+            <HomeContent />
+          </View>
+        </ScrollArea>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
   content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingVertical: spacing.md },
 });

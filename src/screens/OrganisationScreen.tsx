@@ -32,7 +32,6 @@ export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisat
   );
   return (
     <ListLayout
-      header={header}
       items={guides}
       getKey={(guide) => guide.id}
       renderItem={(guide) => (
@@ -42,6 +41,8 @@ export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisat
           onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
         />
       )}
-    />
+    >
+      {header}
+    </ListLayout>
   );
 }

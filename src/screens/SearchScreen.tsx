@@ -64,7 +64,7 @@ export function SearchScreen(): ReactNode {
         enterKeyHint="search"
       />
       {remainingLength <= LENGTH_WARNING_THRESHOLD && (
-        <ScaledText variant="caption" color="mutedText">
+        <ScaledText variant="detail" color="mutedText">
           {strings.search.remainingLength(remainingLength)}
         </ScaledText>
       )}

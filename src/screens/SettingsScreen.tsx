@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         onPress={() => navigation.navigate('Privacy')}
       />
       <AccountPanel />
-      <ScaledText variant="caption" color="mutedText" isCentred>
+      <ScaledText variant="detail" color="mutedText" isCentred>
         {strings.settings.version(appVersion)}
       </ScaledText>
     </ScreenLayout>

@@ -13,7 +13,9 @@ const schema = v.object({
   ),
 });
 
-export interface AskHistoryState extends v.InferOutput<typeof schema> {
+type StoredState = v.InferOutput<typeof schema>;
+
+export interface AskHistoryState extends StoredState {
   addQuery(text: string, resultGuideIds: string[]): void;
   clearQueries(): void;
 }

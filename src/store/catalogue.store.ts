@@ -9,7 +9,9 @@ import { createPersistedStore, type PersistedStore, type StorageDependencies } f
 
 const schema = v.object({ catalogue: v.nullable(catalogueSchema), etag: v.string() });
 
-export interface CatalogueState extends v.InferOutput<typeof schema> {
+type StoredState = v.InferOutput<typeof schema>;
+
+export interface CatalogueState extends StoredState {
   /** The failure of the latest refresh. */
   failure: Failure | null;
   refreshCatalogue: RetryingTask;

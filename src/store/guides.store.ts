@@ -34,7 +34,9 @@ export interface GuideResult {
   failure?: Failure;
 }
 
-export interface GuidesState extends v.InferOutput<typeof schema> {
+type StoredState = v.InferOutput<typeof schema>;
+
+export interface GuidesState extends StoredState {
   /** The latest known state of each guide that was loaded since launch. */
   resultsBySlug: ReadonlyMap<string, GuideResult>;
   storedImageNames: ReadonlySet<string>;

@@ -30,7 +30,9 @@ const schema = v.object({
   pendingChanges: v.array(pendingChangeSchema),
 });
 
-export interface MemberGuidesState extends v.InferOutput<typeof schema> {
+type StoredState = v.InferOutput<typeof schema>;
+
+export interface MemberGuidesState extends StoredState {
   /** The last is the topmost Step screen. */
   openSteps: OpenStep[];
   /** The next sync must fetch the account's state. */

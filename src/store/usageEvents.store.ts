@@ -12,7 +12,9 @@ export const MAX_QUEUED_EVENT_COUNT = 200;
 
 const schema = v.object({ events: v.array(usageEventSchema) });
 
-export interface UsageEventsState extends v.InferOutput<typeof schema> {
+type StoredState = v.InferOutput<typeof schema>;
+
+export interface UsageEventsState extends StoredState {
   recordEvent(event: Omit<UsageEvent, 'at'>): void;
   sendEvents(): Promise<void>;
   clearEvents(): void;

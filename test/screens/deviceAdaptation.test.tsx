@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, ScrollView, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenStackItem } from 'react-native-screens';
 
@@ -40,5 +46,14 @@ test('a field scrolls to the top when the keyboard opens', async () => {
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
   await advanceTime(100);
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 200 });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 200, animated: false });
+});
+
+test('a change of display size mounts text again', async () => {
+  await renderApp();
+  const initialText = screen.getByText('Topics');
+
+  act(() => Dimensions.set({ window: { width: 360, height: 780, scale: 3.25, fontScale: 1 } }));
+
+  expect(screen.getByText('Topics') === initialText).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { buildGuide, buildSuggestion } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
@@ -44,7 +44,7 @@ describe('keyword matches', () => {
   test('have their count announced', () => {
     enterText('bigger');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 guides found');
+    expect(device.announcements.at(-1).message).toBe('2 guides found');
   });
 
   test('cover only cached guides while offline', async () => {
@@ -136,7 +136,7 @@ test('the history keeps the five latest queries', async () => {
 
   await pressButtons('Clear');
 
-  const queries = screen.getAllByText(/^query/).map((element) => element.props.children);
+  const queries = screen.getAllByText(/^query/).map((element) => element.children.join(''));
   expect(queries).toEqual(['query 6', 'query 5', 'query 4', 'query 3', 'query 2']);
 });
 
@@ -170,5 +170,8 @@ test.each([
 test('no announcement interrupts urgent advice', () => {
   enterText('I have chest pains');
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.lastCall[0]).toContain('call 999');
+  expect(device.announcements.at(-1)).toEqual({
+    message: expect.stringContaining('call 999'),
+    isUrgent: true,
+  });
 });

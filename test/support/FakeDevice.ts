@@ -28,6 +28,7 @@ export class FakeDevice {
   speechEngine = new FakeSpeechEngine();
   fontScale = 1;
   sharedMessages = [];
+  announcements = [];
   isKeptAwake = false;
   focusedLabel = null;
   launchCount = 0;
@@ -64,7 +65,7 @@ export class FakeDevice {
       speechEngine: this.speechEngine,
       networkMonitor: this.network,
       getFontScale: () => this.fontScale,
-      getLaunchUrl: () => launchPath && LINK_ORIGIN + launchPath,
+      consumeLaunchUrl: () => launchPath && LINK_ORIGIN + launchPath,
       shareText: async (message) => this.sharedMessages.push(message),
       setKeepAwake: async (isEnabled) => {
         this.isKeptAwake = isEnabled;
@@ -72,6 +73,7 @@ export class FakeDevice {
       setAccessibilityFocus: ({ props }) => {
         this.focusedLabel = props['aria-label'] ?? props.accessibilityLabel;
       },
+      announceText: (message, isUrgent) => this.announcements.push({ message, isUrgent }),
       logError: recordLoggedError,
     };
   }

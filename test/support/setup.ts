@@ -1,4 +1,4 @@
-import { AppState, DeviceEventEmitter, Dimensions, Linking } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Linking, View } from 'react-native';
 
 import { assertNoUnexpectedErrors } from './loggedErrors';
 
@@ -15,6 +15,7 @@ beforeEach(() => {
     module.addEventListener = (eventName, listener) =>
       DeviceEventEmitter.addListener(eventName, listener);
   }
+  View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0, height: 0 });
   Linking.openURL = jest.fn(async () => {});
 });
 

@@ -16,10 +16,11 @@ export function OrganisationList({ header, entries }: OrganisationListProps): Re
   }
   return (
     <ListLayout
-      header={header}
       items={entries}
       getKey={(entry) => entry.organisation.id}
       renderItem={(entry) => <OrganisationCard {...entry} />}
-    />
+    >
+      {header}
+    </ListLayout>
   );
 }

@@ -12,6 +12,8 @@ const VARIANT_COLORS = {
   selected: { background: 'primary', border: 'primary', text: 'onPrimary' },
   danger: { background: 'surface', border: 'danger', text: 'danger' },
   pill: { background: 'tint', border: 'tint', text: 'text' },
+  surfacePill: { background: 'surface', border: 'surface', text: 'text' },
+  warningPill: { background: 'warning', border: 'onWarning', text: 'onWarning' },
   headerPill: { background: 'headerControl', border: 'headerControl', text: 'onHeader' },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -20,6 +22,8 @@ export interface ActionButtonProps extends TouchTargetProps {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   iconPosition?: 'start' | 'end' | 'top';
+  /** Starts a line at the last word, so that a row of buttons has one line count. */
+  isLabelSplit?: boolean;
   isBusy?: boolean;
 }
 
@@ -28,6 +32,7 @@ export function ActionButton({
   variant = 'secondary',
   icon,
   iconPosition = 'start',
+  isLabelSplit = false,
   isBusy = false,
   style,
   ...targetProps
@@ -43,7 +48,7 @@ export function ActionButton({
         styles.button,
         { backgroundColor: colors[background], borderColor: colors[border] },
         variant === 'primary' && styles.primary,
-        (variant === 'pill' || variant === 'headerPill') && styles.pill,
+        /pill$/i.test(variant) && styles.pill,
         styles[iconPosition],
         style,
       ]}
@@ -57,8 +62,7 @@ export function ActionButton({
         isCentred
         style={iconPosition === 'top' ? styles.labelBelowIcon : styles.label}
       >
-        {/* Breaking before the last word gives a row of such buttons the same line count. */}
-        {iconPosition === 'top' ? label.replace(/ (?=\S+$)/, '\n') : label}
+        {isLabelSplit ? label.replace(/ (?=\S+$)/, '\n') : label}
       </ScaledText>
     </TouchTarget>
   );
@@ -75,10 +79,10 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   primary: { minHeight: sizes.primaryButton },
-  pill: { borderRadius: radii.pill, gap: 6 },
+  pill: { borderRadius: radii.pill, gap: spacing.xs, paddingHorizontal: 10 },
   start: { flexDirection: 'row' },
   end: { flexDirection: 'row-reverse' },
-  top: { gap: 2, paddingHorizontal: 0 },
+  top: { flexGrow: 1, gap: 2, paddingHorizontal: 0 },
   label: { flexShrink: 1, paddingHorizontal: 2 },
   labelBelowIcon: { alignSelf: 'stretch' },
 });

@@ -5,14 +5,15 @@ import { strings } from '../../i18n/en';
 import { ActionButton } from './ActionButton';
 
 interface BackPillProps {
+  isOnTint?: boolean;
   onPress?(): void;
 }
 
-export function BackPill({ onPress }: BackPillProps): ReactNode {
+export function BackPill({ isOnTint = false, onPress }: BackPillProps): ReactNode {
   const navigation = useNavigation();
   return (
     <ActionButton
-      variant="pill"
+      variant={isOnTint ? 'surfacePill' : 'pill'}
       icon="chevron-back"
       label={strings.common.back}
       onPress={onPress ?? navigation.goBack}

@@ -1,21 +1,24 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { contentColumn, palette, radii, spacing, useColors } from '../../theme';
-import { ActionButton } from './ActionButton';
 import { ScreenTitle } from './ScreenTitle';
+import { ScrollArea } from './ScrollArea';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
-  closeLabel: string;
+  /** The pinned buttons, one of which closes the sheet. */
+  footer: ReactNode;
   onClose(): void;
 }
 
-/** Tapping the scrim does not close it, because an unsteady hand would do so by accident. */
-export function BottomSheet({ title, closeLabel, onClose, children }: BottomSheetProps): ReactNode {
+/** A tap on the scrim is ignored, because it is more often accidental than intended. */
+export function BottomSheet({ title, footer, onClose, children }: BottomSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useSystemBack(onClose);
   const panelStyle = {
     backgroundColor: colors.background,
     borderColor: colors.divider,
@@ -32,13 +35,13 @@ export function BottomSheet({ title, closeLabel, onClose, children }: BottomShee
         onAccessibilityEscape={onClose}
         style={[styles.panel, panelStyle]}
       >
-        <ScrollView key={title} contentContainerStyle={styles.content} persistentScrollbar>
-          <ScreenTitle title={title} isCompact />
-          {children}
-        </ScrollView>
-        <View style={styles.footer}>
-          <ActionButton variant="primary" label={closeLabel} onPress={onClose} />
-        </View>
+        <ScrollArea>
+          <View style={styles.content}>
+            <ScreenTitle title={title} isCompact />
+            {children}
+          </View>
+        </ScrollArea>
+        <View style={styles.footer}>{footer}</View>
       </View>
     </View>
   );
@@ -54,5 +57,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   content: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xl },
-  footer: { ...contentColumn, paddingVertical: spacing.md },
+  footer: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from './ActionButton';
 import { NoticeBanner } from './NoticeBanner';
+import { RevealedView } from './RevealedView';
 
 interface ConfirmationPromptProps {
   copy: { title: string; text: string; confirm: string; cancel: string };
@@ -16,9 +17,11 @@ export function ConfirmationPrompt({
   onCancel,
 }: ConfirmationPromptProps): ReactNode {
   return (
-    <NoticeBanner isWarning isAnnounced icon="warning" title={copy.title} text={copy.text}>
-      <ActionButton label={copy.cancel} onPress={onCancel} />
-      <ActionButton variant="danger" label={copy.confirm} onPress={onConfirm} />
-    </NoticeBanner>
+    <RevealedView>
+      <NoticeBanner isWarning isAnnounced icon="warning" title={copy.title} text={copy.text}>
+        <ActionButton label={copy.cancel} onPress={onCancel} />
+        <ActionButton variant="danger" label={copy.confirm} onPress={onConfirm} />
+      </NoticeBanner>
+    </RevealedView>
   );
 }

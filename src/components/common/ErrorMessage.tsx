@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconText } from './IconText';
+import { RevealedView } from './RevealedView';
 import { ScaledText } from './ScaledText';
 
 interface ErrorMessageProps {
@@ -10,11 +11,11 @@ interface ErrorMessageProps {
 }
 
 export function ErrorMessage({ message, detail = null }: ErrorMessageProps): ReactNode {
-  useAnnouncement(detail === null ? message : `${message}. ${detail}`);
+  useAnnouncement(detail === null ? message : `${message}. ${detail}`, true);
   return (
-    <>
+    <RevealedView>
       <IconText icon="alert-circle" color="danger" weight="bold" text={message} />
       {detail !== null && <ScaledText color="danger">{detail}</ScaledText>}
-    </>
+    </RevealedView>
   );
 }

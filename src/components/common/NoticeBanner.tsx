@@ -24,7 +24,7 @@ export function NoticeBanner({
   children,
 }: NoticeBannerProps): ReactNode {
   const colors = useColors();
-  useAnnouncement(isAnnounced ? `${title} ${text}`.trim() : null);
+  useAnnouncement(isAnnounced ? `${title} ${text}`.trim() : null, isWarning);
   const color = isWarning ? 'onWarning' : 'text';
   const colorStyle = isWarning
     ? { backgroundColor: colors.warning, borderColor: colors.onWarning }
@@ -34,12 +34,7 @@ export function NoticeBanner({
     <View style={[styles.banner, colorStyle]}>
       <View style={styles.row}>
         <ScaledIcon name={icon} color={color} />
-        <ScaledText variant="detail" color={color} style={styles.text}>
-          {title !== '' && (
-            <ScaledText variant="detail" color={color} weight="bold">
-              {title}{' '}
-            </ScaledText>
-          )}
+        <ScaledText variant="detail" color={color} boldPrefix={title} style={styles.text}>
           {text}
         </ScaledText>
       </View>
@@ -49,7 +44,13 @@ export function NoticeBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: spacing.md, padding: spacing.md, borderWidth: 2, borderRadius: radii.control },
+  banner: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 2,
+    borderRadius: radii.control,
+  },
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -6,6 +6,10 @@ import { type ColorName, useColors } from '../../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+export function isIconName(name: string): name is IconName {
+  return Object.hasOwn(Ionicons.glyphMap, name);
+}
+
 const ICON_SIZE_RATIO = 1.25;
 
 interface ScaledIconProps {
@@ -18,10 +22,12 @@ interface ScaledIconProps {
 export function ScaledIcon({ name, color = 'text', size }: ScaledIconProps): ReactNode {
   const colors = useColors();
   const labelSize = useFontSize('label');
-  const { hasDecoration } = useTextScale();
+  const { hasDecoration, pixelRatio } = useTextScale();
   if (size === undefined && !hasDecoration) {
     return null;
   }
   const iconSize = size ?? Math.round(labelSize * ICON_SIZE_RATIO);
-  return <Ionicons aria-hidden name={name} size={iconSize} color={colors[color]} />;
+  return (
+    <Ionicons key={pixelRatio} aria-hidden name={name} size={iconSize} color={colors[color]} />
+  );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useFontSize } from '../../hooks/useTextScale';
+import { useFontSize, useTextScale } from '../../hooks/useTextScale';
 import {
   type ColorName,
   fontFamilies,
@@ -11,8 +11,14 @@ import {
   textVariants,
   useColors,
 } from '../../theme';
+import { joinPhoneNumberGroups } from '../../utils/numbersInText';
 
 interface ScaledTextProps extends TextProps {
+  children: string;
+  /** Shown in bold before `children`, in the same paragraph. */
+  boldPrefix?: string;
+  /** The text whose longest word limits the size. Defaults to the text shown. */
+  sizingText?: string;
   variant?: TextVariantName;
   color?: ColorName;
   weight?: FontWeight;
@@ -21,6 +27,9 @@ interface ScaledTextProps extends TextProps {
 
 /** Computes its own size, because Android's non-linear font scaling would cancel the boost. */
 export function ScaledText({
+  children,
+  boldPrefix = '',
+  sizingText,
   variant = 'body',
   color = 'text',
   weight,
@@ -29,7 +38,8 @@ export function ScaledText({
   ...textProps
 }: ScaledTextProps): ReactNode {
   const colors = useColors();
-  const fontSize = useFontSize(variant);
+  const { pixelRatio } = useTextScale();
+  const fontSize = useFontSize(variant, sizingText ?? `${boldPrefix} ${children}`);
   const textStyle = {
     color: colors[color],
     fontFamily: fontFamilies[weight ?? textVariants[variant].weight],
@@ -38,5 +48,12 @@ export function ScaledText({
     minWidth: 0,
     textAlign: isCentred ? 'center' : 'left',
   } as const;
-  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+  return (
+    <Text key={pixelRatio} allowFontScaling={false} style={[textStyle, style]} {...textProps}>
+      {boldPrefix !== '' && <Text style={styles.bold}>{joinPhoneNumberGroups(boldPrefix)} </Text>}
+      {joinPhoneNumberGroups(children)}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ bold: { fontFamily: fontFamilies.bold } });

@@ -8,6 +8,8 @@ import { BackPill } from './BackPill';
 export interface ScreenFrameProps {
   /** Replaces the default Back button. Null omits the bar. */
   topBar?: ReactNode;
+  /** The background of the status bar and the top bar. */
+  headerColor?: string;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
 }
@@ -15,6 +17,7 @@ export interface ScreenFrameProps {
 /** Keeps a screen's bars and content clear of the safe-area insets and the keyboard. */
 export function ScreenFrame({
   topBar,
+  headerColor,
   footer,
   children,
 }: PropsWithChildren<ScreenFrameProps>): ReactNode {
@@ -27,10 +30,16 @@ export function ScreenFrame({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
+      style={[styles.fill, { backgroundColor: colors.background }]}
     >
+      <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: headerColor }]}>
+        {topBar !== null && (
+          <View style={styles.topBar}>
+            {topBar ?? <BackPill isOnTint={headerColor !== undefined} />}
+          </View>
+        )}
+      </View>
       <View style={[styles.fill, sideInsets, !footer && { paddingBottom: insets.bottom }]}>
-        {topBar !== null && <View style={styles.topBar}>{topBar ?? <BackPill />}</View>}
         {children}
       </View>
       {Boolean(footer) && (

@@ -1,79 +1,80 @@
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  useLayoutEffect,
-  useRef,
-} from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ScrollViewContext } from '../../hooks/useScrollAboveKeyboard';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { contentColumn, spacing } from '../../theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
+import { ScrollCue } from './ScrollCue';
 
 interface ScreenLayoutProps extends PropsWithChildren<ScreenFrameProps> {
+  /** Spans the window above the content column, and scrolls with it. */
+  header?: ReactNode;
   /** The content scrolls to the top whenever this changes. */
-  scrollResetKey?: number;
+  scrollResetKey?: unknown;
 }
 
 export function ScreenLayout({
+  header,
   scrollResetKey,
   children,
   ...frameProps
 }: ScreenLayoutProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  useLayoutEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
-
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        persistentScrollbar
-      >
-        <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
-      </ScrollView>
+      <ScrollArea resetKey={scrollResetKey}>
+        {header}
+        <View style={styles.content}>{children}</View>
+      </ScrollArea>
     </ScreenFrame>
   );
 }
 
-interface ListLayoutProps<Item> {
-  header: ReactNode;
+interface ListLayoutProps<Item> extends PropsWithChildren<ScreenFrameProps> {
+  header?: ReactNode;
   items: Item[];
   getKey(item: Item): string;
   renderItem(item: Item): ReactElement;
 }
 
-/** A screen whose list grows with the catalogue, and is therefore virtualised. */
+/** A screen whose list grows with the catalogue, and is therefore virtualised. `children` precede it. */
 export function ListLayout<Item>({
   header,
   items,
   getKey,
   renderItem,
+  children,
+  ...frameProps
 }: ListLayoutProps<Item>): ReactNode {
+  const { hasMoreBelow, scrollProps } = useScrollOverflow();
   return (
-    <ScreenFrame>
-      <FlatList
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item }) => <View style={styles.listItem}>{renderItem(item)}</View>}
-        ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
-        contentContainerStyle={styles.listContent}
-        persistentScrollbar
-      />
+    <ScreenFrame {...frameProps}>
+      <View style={styles.listFrame}>
+        <FlatList
+          data={items}
+          keyExtractor={getKey}
+          renderItem={({ item }) => <View style={styles.listItem}>{renderItem(item)}</View>}
+          ListHeaderComponent={
+            <>
+              {header}
+              <View style={styles.listHeader}>{children}</View>
+            </>
+          }
+          contentContainerStyle={styles.listContent}
+          {...scrollProps}
+        />
+        {hasMoreBelow && <ScrollCue />}
+      </View>
     </ScreenFrame>
   );
 }
 
-const paddedColumn = { ...contentColumn, paddingTop: spacing.xs, paddingBottom: spacing.lg };
+const spacedColumn = { ...contentColumn, gap: spacing.md };
 
 const styles = StyleSheet.create({
-  content: { ...paddedColumn, flexGrow: 1, gap: spacing.md },
-  listContent: paddedColumn,
-  listHeader: { gap: spacing.md },
-  listItem: { paddingTop: spacing.md },
+  content: { ...spacedColumn, flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  listFrame: { flex: 1 },
+  listContent: { paddingBottom: spacing.lg },
+  listHeader: { ...spacedColumn, paddingTop: spacing.xs },
+  listItem: { ...spacedColumn, paddingTop: spacing.md },
 });

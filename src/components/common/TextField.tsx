@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { useScrollAboveKeyboard } from '../../hooks/useScrollAboveKeyboard';
+import { useScrollAboveKeyboard } from '../../hooks/useScrollControls';
 import { useFontSize } from '../../hooks/useTextScale';
 import { fontFamilies, radii, sizes, spacing, useColors } from '../../theme';
 import { ErrorMessage } from './ErrorMessage';
@@ -18,7 +18,9 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
-  errorMessage, errorDetail, ...inputProps
+  errorMessage,
+  errorDetail,
+  ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const fontSize = useFontSize('input');

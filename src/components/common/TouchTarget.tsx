@@ -10,6 +10,7 @@ import {
 
 import { usePressGuard } from '../../hooks/usePressLock';
 import { sizes } from '../../theme';
+import { hideConfirmation } from './ConfirmationToast';
 
 export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
@@ -27,10 +28,16 @@ export function TouchTarget({
   ...pressableProps
 }: TouchTargetProps): ReactNode {
   const guardPress = usePressGuard();
+  function handlePress(): void {
+    // A toast must not outlast its screen, because the next screen may have a control beneath it.
+    hideConfirmation();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
-      onPress={() => (allowsRepeat ? onPress() : guardPress(onPress))}
+      onPress={() => (allowsRepeat ? handlePress() : guardPress(handlePress))}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -21,10 +21,11 @@ export function MemberGuideList<GuideRecord extends { guideId: string }>({
   }
   return (
     <ListLayout
-      header={<ScreenTitle title={title} isCompact />}
       items={records}
       getKey={(record) => record.guideId}
       renderItem={(record) => <CardComponent record={record} />}
-    />
+    >
+      <ScreenTitle title={title} isCompact />
+    </ListLayout>
   );
 }

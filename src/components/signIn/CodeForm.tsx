@@ -100,7 +100,7 @@ export function CodeForm({ attempt, onSignedIn }: CodeFormProps): ReactNode {
                 text={copy.resendRequested}
               />
             )}
-            <ScaledText variant="caption" color="mutedText" isCentred>
+            <ScaledText variant="detail" color="mutedText" isCentred>
               {copy.resendCountdown(remainingSeconds)}
             </ScaledText>
           </>

@@ -65,7 +65,6 @@ interface FocusState {
 
 export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isStacked } = useTextScale();
   const isInstructionFirst = useIsInstructionFirst(step.passwordWarning || showsUpdateNotice);
   const [focus, setFocus] = useState<FocusState>({ stepId: step.id, target: 'heading' });
   if (focus.stepId !== step.id) {
@@ -105,12 +104,6 @@ export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps
         explainButtonRef={explainButtonRef}
         onExplain={openExplanation}
       />
-      {/* At large sizes the caption's description moves here, to keep the instruction in view. */}
-      {isStacked && (
-        <ScaledText variant="caption" color="mutedText">
-          {strings.step.imageKind[step.imageKind]}. {strings.step.imageCaveat}.
-        </ScaledText>
-      )}
     </>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TextScaleContext, useTextScale } from '../../hooks/useTextScale';
 import type { Zoom } from '../../hooks/useZoom';
 import { strings } from '../../i18n/en';
-import { sizes, spacing } from '../../theme';
-import { BOOST_FACTORS } from '../../utils/fontSize';
+import { spacing } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
+import { TextScaleLimit } from '../common/TextScaleProvider';
 
 const PAN_BUTTONS = [
   { label: strings.zoom.panLeft, icon: 'arrow-back', direction: { x: -1, y: 0 } },
@@ -27,15 +26,9 @@ interface ZoomControlsProps {
 
 /** The buttons that replace pinching and dragging. Their text is capped so the image stays large. */
 export function ZoomControls({ zoom }: ZoomControlsProps): ReactNode {
-  const textLayout = useTextScale();
   const { width, height } = useWindowDimensions();
   const hasTwoRows = height >= MIN_HEIGHT_FOR_TWO_ROWS;
   const hasOneFullRow = !hasTwoRows && width >= MIN_WIDTH_FOR_FULL_ROW;
-  const unscaledRowWidth = hasOneFullRow ? MIN_WIDTH_FOR_FULL_ROW : UNSCALED_ROW_WIDTH;
-  const systemScale = Math.min(
-    textLayout.systemScale * BOOST_FACTORS[textLayout.textBoost],
-    Math.min(width, sizes.maxContentWidth) / unscaledRowWidth,
-  );
 
   const scaleButtons = [
     {
@@ -60,7 +53,7 @@ export function ZoomControls({ zoom }: ZoomControlsProps): ReactNode {
   ));
 
   return (
-    <TextScaleContext value={{ ...textLayout, systemScale, textBoost: 'off', hasDecoration: true }}>
+    <TextScaleLimit unscaledWidth={hasOneFullRow ? MIN_WIDTH_FOR_FULL_ROW : UNSCALED_ROW_WIDTH}>
       <View style={styles.row}>
         {scaleButtons.map((buttonProps) => (
           <ActionButton
@@ -74,7 +67,7 @@ export function ZoomControls({ zoom }: ZoomControlsProps): ReactNode {
         {hasOneFullRow && panButtons}
       </View>
       {hasTwoRows && <View style={styles.row}>{panButtons}</View>}
-    </TextScaleContext>
+    </TextScaleLimit>
   );
 }
 

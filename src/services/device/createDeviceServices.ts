@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, Share } from 'react-native';
 
 import { imageStorage } from './imageStorage';
@@ -20,11 +20,19 @@ export function createDeviceServices(): DeviceServices {
     speechEngine: createSpeechEngine(),
     networkMonitor: createNetworkMonitor(),
     getFontScale: (window) => window.fontScale,
-    getLaunchUrl: getLinkingURL,
+    consumeLaunchUrl() {
+      const url = getLinkingURL();
+      clearInitialURL();
+      return url;
+    },
     // Android ignores `url`, so a link must be part of `message`.
     shareText: (message) => Share.share({ message }),
     setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
     setAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    announceText: (message, isUrgent) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        priority: isUrgent ? 'high' : 'default',
+      }),
     logError: console.warn,
   };
 }

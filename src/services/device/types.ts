@@ -7,7 +7,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  }
+}
 
 /** Records an error that the app did not expect but recovers from. */
 export type LogError = (message: string, error: unknown) => void;
@@ -50,9 +50,12 @@ export interface DeviceServices {
   speechEngine: SpeechEngine;
   networkMonitor: NetworkMonitor;
   getFontScale(window: ScaledSize): number;
-  getLaunchUrl(): string | null;
+  /** Returns the link that opened the app, once. */
+  consumeLaunchUrl(): string | null;
   shareText(message: string): Promise<unknown>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   setAccessibilityFocus(element: HostInstance): void;
+  /** An urgent message is not interrupted by other screen-reader speech. */
+  announceText(message: string, isUrgent: boolean): void;
   logError: LogError;
 }
