@@ -1,28 +1,33 @@
 import { useEffect, useState } from 'react';
-import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { type AnimatedStyle, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Highlight } from '../types/api';
 import type { Point } from '../types/geometry';
 import {
-  centreOnPoint,
   clampTransform,
+  computeOpeningTransform,
   MIN_ZOOM_SCALE,
+  scaleAboutHighlight,
   scaleAboutPoint,
   type ZoomBounds,
   type ZoomTransform,
 } from '../utils/zoomTransform';
 
-const INITIAL_TRANSFORM: ZoomTransform = { scale: MIN_ZOOM_SCALE, x: 0, y: 0 };
+const WHOLE_IMAGE_TRANSFORM: ZoomTransform = { scale: MIN_ZOOM_SCALE, x: 0, y: 0 };
+/** The area to centre on in an image without a highlight. */
+const IMAGE_TOP: Highlight = { x: 0, y: 0, w: 1, h: 0.1 };
 const BUTTON_ZOOM_FACTOR = 1.6;
 const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
-const BUTTON_PAN_VIEWPORT_SHARE = 1 / 3;
+const BUTTON_PAN_VIEWPORT_RATIO = 1 / 3;
+// The phone defaults are 200 ms, which is too short for a slow tap, and any distance.
+const DOUBLE_TAP_MAX_DELAY_MS = 500;
+const DOUBLE_TAP_MAX_DISTANCE = 40;
 
 export interface Zoom {
   gesture: ComposedGesture;
-  animatedStyle: AnimatedStyle<ViewStyle>;
+  transform: SharedValue<ZoomTransform>;
   canZoomIn: boolean;
   isZoomed: boolean;
   zoomIn(): void;
@@ -32,13 +37,18 @@ export interface Zoom {
 }
 
 export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
-  const transform = useSharedValue(INITIAL_TRANSFORM);
+  const target = highlight ?? IMAGE_TOP;
+  const openingTransform = computeOpeningTransform(target, bounds);
+  const transform = useSharedValue(openingTransform);
   // A copy of the scale, updated when a gesture ends, for the buttons' disabled state.
-  const [settledScale, setSettledScale] = useState(MIN_ZOOM_SCALE);
-  const viewportCentre = { x: bounds.viewport.width / 2, y: bounds.viewport.height / 2 };
+  const [settledScale, setSettledScale] = useState(openingTransform.scale);
 
-  // Rotation and split screen change the bounds.
-  useEffect(() => transform.set(clampTransform(transform.get(), bounds)), [transform, bounds]);
+  // The first layout, rotation and split screen each change `bounds`.
+  useEffect(() => {
+    const nextTransform = computeOpeningTransform(target, bounds);
+    transform.set(nextTransform);
+    scheduleOnRN(setSettledScale, nextTransform.scale);
+  }, [transform, target, bounds]);
 
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
@@ -65,56 +75,41 @@ export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')
     .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
+    .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onStart(({ x, y }) => {
       'worklet';
       const nextTransform =
-        transform.get().scale > MIN_ZOOM_SCALE
-          ? INITIAL_TRANSFORM
+        transform.get().scale === bounds.maxScale
+          ? WHOLE_IMAGE_TRANSFORM
           : scaleAboutPoint(transform.get(), DOUBLE_TAP_ZOOM_FACTOR, { x, y }, bounds);
       transform.set(nextTransform);
       scheduleOnRN(setSettledScale, nextTransform.scale);
     });
-
-  const animatedStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = transform.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
 
   function applyTransform(nextTransform: ZoomTransform): void {
     transform.set(nextTransform);
     setSettledScale(nextTransform.scale);
   }
 
-  function zoomIn(): void {
-    const current = transform.get();
-    if (highlight && current.scale === MIN_ZOOM_SCALE) {
-      const target = { x: highlight.x + highlight.w / 2, y: highlight.y + highlight.h / 2 };
-      applyTransform(centreOnPoint(BUTTON_ZOOM_FACTOR, target, bounds));
-    } else {
-      applyTransform(scaleAboutPoint(current, BUTTON_ZOOM_FACTOR, viewportCentre, bounds));
-    }
-  }
-
-  function zoomOut(): void {
-    applyTransform(
-      scaleAboutPoint(transform.get(), 1 / BUTTON_ZOOM_FACTOR, viewportCentre, bounds),
-    );
+  function scaleBy(factor: number): void {
+    applyTransform(scaleAboutHighlight(transform.get(), factor, target, bounds));
   }
 
   function panTowards(direction: Point): void {
     const current = transform.get();
-    const x = current.x - direction.x * bounds.viewport.width * BUTTON_PAN_VIEWPORT_SHARE;
-    const y = current.y - direction.y * bounds.viewport.height * BUTTON_PAN_VIEWPORT_SHARE;
+    const x = current.x - direction.x * bounds.viewport.width * BUTTON_PAN_VIEWPORT_RATIO;
+    const y = current.y - direction.y * bounds.viewport.height * BUTTON_PAN_VIEWPORT_RATIO;
     applyTransform(clampTransform({ scale: current.scale, x, y }, bounds));
   }
 
   return {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
-    animatedStyle,
+    transform,
     canZoomIn: settledScale < bounds.maxScale,
     isZoomed: settledScale > MIN_ZOOM_SCALE,
-    zoomIn,
-    zoomOut,
+    zoomIn: () => scaleBy(BUTTON_ZOOM_FACTOR),
+    zoomOut: () => scaleBy(1 / BUTTON_ZOOM_FACTOR),
     panTowards,
   };
 }

@@ -149,11 +149,14 @@ export const strings = {
     openNewVersion: 'Start the new steps',
     passwordWarningTitle: 'Never type passwords here in Tapalong.',
     passwordWarning: 'Only use the real app.',
-    imageKind: { screenshot: 'Picture of the screen', illustration: 'Drawing of the screen' },
+    imageKind: {
+      screenshot: { word: 'Picture', phrase: 'Picture of the screen' },
+      illustration: { word: 'Drawing', phrase: 'Drawing of the screen' },
+    },
     imageCaveat: 'Yours may differ',
     enlarge: 'Enlarge',
     imageLabel: (imageAlt: string) => `${imageAlt} Enlarge`,
-    imageFailed: 'The picture did not load.',
+    imageStatus: { loading: 'Getting the picture…', failed: 'The picture did not load.' },
     explain: 'Explain differently',
     // Keyed by the current boost; each describes the next press.
     textBoostLabel: { off: 'Larger text', large: 'Even larger text', xlarge: 'Normal text' },

@@ -2,14 +2,16 @@ import { Image } from 'expo-image';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../components/common/ActionButton';
 import { ScreenFrame } from '../components/common/ScreenFrame';
-import { HighlightOverlay } from '../components/step/HighlightOverlay';
+import { ZoomedHighlightOverlay } from '../components/step/HighlightOverlay';
+import { ImagePlaceholder } from '../components/step/ImagePlaceholder';
 import { ZoomControls } from '../components/step/ZoomControls';
 import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
-import { useImageUri } from '../hooks/useImageUri';
+import { useImageLoad } from '../hooks/useImageLoad';
 import { useRouteStep } from '../hooks/useRouteStep';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { useZoom } from '../hooks/useZoom';
@@ -17,22 +19,24 @@ import { strings } from '../i18n/en';
 import { palette } from '../theme';
 import type { Size } from '../types/geometry';
 import type { ScreenProps } from '../types/navigation';
+import { getImageSize } from '../utils/cropRect';
 import { computeZoomBounds } from '../utils/zoomTransform';
 
 export function ZoomScreen({ navigation, route }: ScreenProps<'Zoom'>): ReactNode {
-  const { imageUrl, imageAlt, imageWidth, imageHeight, highlight } = useRouteStep(
-    route.params,
-  ).step;
-  const uri = useImageUri(imageUrl);
+  const { step } = useRouteStep(route.params);
+  const { status, imageProps } = useImageLoad(step.imageUrl);
   const imageRef = useAccessibilityFocus();
   const [viewport, setViewport] = useState<Size>(useWindowDimensions());
-  const bounds = useMemo(
-    () => computeZoomBounds({ width: imageWidth, height: imageHeight }, viewport),
-    [imageWidth, imageHeight, viewport],
-  );
-  const zoom = useZoom(bounds, highlight);
+  const bounds = useMemo(() => computeZoomBounds(getImageSize(step), viewport), [step, viewport]);
+  const zoom = useZoom(bounds, step.highlight);
+  const { transform } = zoom;
   useSystemBack(navigation.goBack);
-  const { content } = bounds;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
   const closeButton = (
     <ActionButton
       variant="pill"
@@ -43,43 +47,38 @@ export function ZoomScreen({ navigation, route }: ScreenProps<'Zoom'>): ReactNod
   );
 
   return (
-    // On Android a modal screen can be outside the app's own gesture root.
+    // A full-screen modal is outside the window of the app's own gesture root and inset provider.
     <GestureHandlerRootView
       aria-modal
       role="dialog"
       aria-label={strings.zoom.title}
       onAccessibilityEscape={navigation.goBack}
     >
-      <ScreenFrame topBar={closeButton} footer={<ZoomControls zoom={zoom} />}>
-        <GestureDetector gesture={zoom.gesture}>
-          <View
-            testID="zoom-viewport"
-            onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
-            style={styles.viewport}
-          >
-            <Animated.View testID="zoom-content" style={zoom.animatedStyle}>
-              <View ref={imageRef} accessible role="img" aria-label={imageAlt}>
-                <Image
-                  accessibilityLabel=""
-                  accessibilityIgnoresInvertColors
-                  source={uri}
-                  cachePolicy="memory"
-                  contentFit="contain"
-                  allowDownscaling={false}
-                  style={content}
-                />
-              </View>
-              {highlight && (
-                <HighlightOverlay
-                  highlight={highlight}
-                  imageRect={{ x: 0, y: 0, ...content }}
-                  viewport={content}
+      <SafeAreaProvider>
+        <ScreenFrame topBar={closeButton} footer={<ZoomControls zoom={zoom} />}>
+          <GestureDetector gesture={zoom.gesture}>
+            <View
+              testID="zoom-viewport"
+              onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+              style={styles.viewport}
+            >
+              <Animated.View testID="zoom-content" style={animatedStyle}>
+                <View ref={imageRef} accessible role="img" aria-label={step.imageAlt}>
+                  <Image {...imageProps} allowDownscaling={false} style={bounds.content} />
+                </View>
+              </Animated.View>
+              {status !== 'ready' && <ImagePlaceholder status={status} />}
+              {status === 'ready' && step.highlight && (
+                <ZoomedHighlightOverlay
+                  highlight={step.highlight}
+                  transform={transform}
+                  bounds={bounds}
                 />
               )}
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </ScreenFrame>
+            </View>
+          </GestureDetector>
+        </ScreenFrame>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -5,7 +5,6 @@ export const palette = {
   gold: '#F2BE45',
   cream: '#FBF6EA',
   white: '#FFFFFF',
-  imageScrim: '#12213B38',
   sheetScrim: '#0D1830A6',
   shadow: '#12213B14',
 } as const;
@@ -25,6 +24,7 @@ export const lightColors = {
   onWarning: '#5C3100',
   danger: '#961B14',
   success: '#14573A',
+  imageFrame: palette.navy,
   header: palette.navy,
   headerControl: palette.navyLight,
   onHeader: palette.cream,
@@ -48,6 +48,7 @@ export const darkColors: Colors = {
   onWarning: '#FFE2AD',
   danger: '#FFB4AB',
   success: '#8FE0B5',
+  imageFrame: '#344B77',
   header: '#1C3155',
   headerControl: '#344B77',
   onHeader: palette.cream,

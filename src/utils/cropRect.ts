@@ -1,12 +1,16 @@
-import type { Highlight } from '../types/api';
+import type { Highlight, Step } from '../types/api';
 import type { Rect, Size } from '../types/geometry';
 import { clampNumber } from './clamp';
 
 /** Points kept visible above and below the highlight. */
-const HIGHLIGHT_MARGIN = 14;
+export const HIGHLIGHT_MARGIN = 14;
+
+/** The widest that a crop draws an image, in points: about a large phone's real width. */
+export const MAX_CROP_WIDTH = 420;
 
 /** Converts `highlight` from fractions to the coordinate space of `imageRect`. */
 export function computeHighlightRect(highlight: Highlight, imageRect: Rect): Rect {
+  'worklet';
   return {
     x: imageRect.x + highlight.x * imageRect.width,
     y: imageRect.y + highlight.y * imageRect.height,
@@ -17,7 +21,8 @@ export function computeHighlightRect(highlight: Highlight, imageRect: Rect): Rec
 
 /**
  * Returns the visible part of the image in pixels, and the points drawn for each pixel.
- * The image fills the viewport's width unless the highlight would then be too tall to fit.
+ * The image fills the viewport's width unless the highlight would then be too tall to fit. The
+ * highlight is as low as possible, because the heading and the values to check are above it.
  */
 export function computeCropRect(
   image: Size,
@@ -25,14 +30,22 @@ export function computeCropRect(
   viewport: Size,
 ): Rect & { scale: number } {
   const highlightHeight = (highlight?.h ?? 0) * image.height;
-  const highlightCentre = (highlight?.y ?? 0) * image.height + highlightHeight / 2;
+  const highlightBottom = (highlight?.y ?? 0) * image.height + highlightHeight;
   const scale = Math.min(
-    viewport.width / image.width,
+    Math.min(viewport.width, MAX_CROP_WIDTH) / image.width,
     (viewport.height - 2 * HIGHLIGHT_MARGIN) / highlightHeight,
   );
   const height = Math.min(image.height, viewport.height / scale);
-  const y = clampNumber(highlightCentre - height / 2, 0, image.height - height);
+  const y = clampNumber(
+    highlightBottom + HIGHLIGHT_MARGIN / scale - height,
+    0,
+    image.height - height,
+  );
   return { x: 0, y, width: image.width, height, scale };
+}
+
+export function getImageSize(step: Step): Size {
+  return { width: step.imageWidth, height: step.imageHeight };
 }
 
 /** Returns where to draw the whole image so that its crop is centred in the viewport. */

@@ -1,9 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { HIGHLIGHT_MARGIN } from '../../src/utils/cropRect';
 import { buildGuide } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
-import { emitLayout, getButton, pressButtons } from '../support/interactions';
+import { advanceTime, emitLayout, getButton, pressButtons } from '../support/interactions';
 import { renderApp, renderStepScreen } from '../support/renderApp';
 
 function getImageProps(testId) {
@@ -20,13 +21,13 @@ test('is labelled with imageAlt', async () => {
   expect(getButton('Description 1. Enlarge')).toBeOnTheScreen();
 });
 
-test('draws the highlight in the middle of the crop', async () => {
+test('draws the highlight at the bottom of the crop', async () => {
   await renderStepScreen();
 
   emitLayout('image-viewport', 356, 200);
 
   const { y, height } = queryHighlight().props;
-  expect(y + height / 2).toBeCloseTo(100);
+  expect(y + height).toBeCloseTo(200 - HIGHLIGHT_MARGIN + 4.5);
 });
 
 test('draws no ring for a null highlight', async () => {
@@ -65,6 +66,34 @@ test('uses the new path after an app update moves the documents directory', asyn
   expect(getImageProps('step-image').source).toBe('file:///moved/freeze-card.1.webp');
 });
 
+test('keeps the word Drawing at the largest text size', async () => {
+  const device = createDevice();
+  device.fontScale = 3.571;
+
+  await renderStepScreen(device);
+
+  expect(within(getButton(/Enlarge$/)).getByText('Drawing')).toBeOnTheScreen();
+});
+
+describe('while an image request hangs', () => {
+  beforeEach(async () => {
+    const device = createDevice();
+    device.imageStorage.failingFileNames.add('freeze-card.1.webp');
+    await renderStepScreen(device);
+  });
+
+  test('a message replaces the highlight', () => {
+    expect(screen.getByText('Getting the picture…')).toBeOnTheScreen();
+    expect(queryHighlight()).toBeNull();
+  });
+
+  test('imageAlt is shown after 8 seconds', async () => {
+    await advanceTime(8_000);
+
+    expect(screen.getByText('Description 1.')).toBeOnTheScreen();
+  });
+});
+
 describe('after a load error', () => {
   beforeEach(async () => {
     await renderStepScreen();
@@ -77,12 +106,14 @@ describe('after a load error', () => {
 
   test('Try again mounts the image again', async () => {
     await pressButtons('Try again');
+    emitLayout('image-viewport', 356, 300);
 
     expect(getImageProps('step-image').source).toContain('freeze-card.1.webp');
   });
 
   test('Continue shows the next image', async () => {
     await pressButtons('Continue');
+    emitLayout('image-viewport', 356, 300);
 
     expect(getImageProps('step-image').source).toContain('freeze-card.2.webp');
   });

@@ -4,16 +4,18 @@ import { Rect, Svg } from 'react-native-svg';
 
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
-import { palette, spacing, useColors } from '../../theme';
+import { palette, spacing } from '../../theme';
 import type { Highlight, Step } from '../../types/api';
 import { computeHighlightRect, computeRingRect } from '../../utils/cropRect';
 import { ScaledIcon } from '../common/ScaledIcon';
 import { ScaledText } from '../common/ScaledText';
+import { TextScaleLimit } from '../common/TextScaleProvider';
 
 const MAP_SIZE = { width: 24, height: 42 };
 const OUTLINE_RECT = { x: 1, y: 1, width: 22, height: 40 };
 const SCREEN_RECT = { x: 5, y: 5, width: 14, height: 32 };
 const MIN_MARKER_SIZE = 5;
+const UNSCALED_SHORT_CAPTION_WIDTH = 270;
 
 interface PositionMapProps {
   highlight: Highlight | null;
@@ -21,13 +23,12 @@ interface PositionMapProps {
 
 /** A phone outline that shows where the highlight is in the whole image. */
 function PositionMap({ highlight }: PositionMapProps): ReactNode {
-  const colors = useColors();
   const markerRect =
     highlight &&
     computeRingRect(computeHighlightRect(highlight, SCREEN_RECT), MIN_MARKER_SIZE, MAP_SIZE);
   return (
     <Svg aria-hidden {...MAP_SIZE}>
-      <Rect {...OUTLINE_RECT} rx={5} fill="none" stroke={colors.text} strokeWidth={2} />
+      <Rect {...OUTLINE_RECT} rx={5} fill="none" stroke={palette.cream} strokeWidth={2} />
       {markerRect && <Rect {...markerRect} rx={3} fill={palette.gold} stroke={palette.ink} />}
     </Svg>
   );
@@ -39,22 +40,27 @@ interface ImageCaptionProps {
 
 export function ImageCaption({ step }: ImageCaptionProps): ReactNode {
   const { isStacked } = useTextScale();
+  const { word, phrase } = strings.step.imageKind[step.imageKind];
   return (
-    <View style={styles.caption}>
-      <PositionMap highlight={step.highlight} />
-      <View style={styles.description}>
-        {!isStacked && (
-          <>
-            <ScaledText variant="smallLabel">{strings.step.imageKind[step.imageKind]}</ScaledText>
-            <ScaledText variant="detail" color="mutedText">
+    <TextScaleLimit unscaledWidth={UNSCALED_SHORT_CAPTION_WIDTH}>
+      <View style={styles.caption}>
+        <PositionMap highlight={step.highlight} />
+        <View style={styles.description}>
+          <ScaledText variant="smallLabel" color="onHeader">
+            {isStacked ? word : phrase}
+          </ScaledText>
+          {!isStacked && (
+            <ScaledText variant="detail" color="onHeader">
               {strings.step.imageCaveat}
             </ScaledText>
-          </>
-        )}
+          )}
+        </View>
+        <ScaledIcon name="expand-outline" color="onHeader" />
+        <ScaledText variant="smallLabel" color="onHeader">
+          {strings.step.enlarge}
+        </ScaledText>
       </View>
-      <ScaledIcon name="expand-outline" />
-      <ScaledText variant="smallLabel">{strings.step.enlarge}</ScaledText>
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -63,8 +69,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 6,
+    paddingHorizontal: 10,
+    paddingTop: spacing.xs,
+    paddingBottom: 2,
   },
   description: { flex: 1 },
 });

@@ -95,7 +95,13 @@ export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps
       {showsUpdateNotice && <GuideUpdatedNotice />}
       {step.passwordWarning && <PasswordWarning />}
       {isInstructionFirst && instruction}
-      <StepImage ref={imageRef} step={step} nextStep={guide.steps[step.index]} onPress={openZoom} />
+      <StepImage
+        isFlexible
+        ref={imageRef}
+        step={step}
+        nextStep={guide.steps[step.index]}
+        onPress={openZoom}
+      />
       {!isInstructionFirst && instruction}
       {step.linkUrl !== null && <WebsiteButton key={`link-${step.id}`} url={step.linkUrl} />}
       <StepToolbar

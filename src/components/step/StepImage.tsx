@@ -1,82 +1,77 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useImageUri } from '../../hooks/useImageUri';
 import { strings } from '../../i18n/en';
 import { radii, useColors } from '../../theme';
 import type { Step } from '../../types/api';
-import type { Size } from '../../types/geometry';
 import { ActionButton } from '../common/ActionButton';
 import { IconText } from '../common/IconText';
 import { ScaledText } from '../common/ScaledText';
 import { usePanelStyle } from '../common/SurfacePanel';
 import { TouchTarget } from '../common/TouchTarget';
-import { CroppedImage } from './CroppedImage';
 import { ImageCaption } from './ImageCaption';
+import { ImageViewport } from './ImageViewport';
 
-const MIN_CROP_HEIGHT = 160;
+const MIN_FLEXIBLE_HEIGHT = 150;
+const FIXED_HEIGHT = 280;
+// In a short window, the image and its caption must fit between the pinned bars.
+const MAX_WINDOW_HEIGHT_RATIO = 0.45;
 
 interface StepImageProps {
   step: Step;
   nextStep: Step | undefined;
+  /** Takes the height that the rest of the step leaves, rather than a fixed one. */
+  isFlexible: boolean;
   onPress(): void;
   ref: Ref<View>;
 }
 
-/** Takes the height that the rest of the step leaves, whether or not the image has loaded. */
-export function StepImage({ step, nextStep, onPress, ref }: StepImageProps): ReactNode {
+export function StepImage({ step, nextStep, isFlexible, onPress, ref }: StepImageProps): ReactNode {
   const colors = useColors();
   const panelStyle = usePanelStyle();
+  const window = useWindowDimensions();
   const uri = useImageUri(step.imageUrl);
-  const [viewport, setViewport] = useState<Size | null>(null);
-  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const fixedHeight = Math.min(FIXED_HEIGHT, window.height * MAX_WINDOW_HEIGHT_RATIO);
 
-  if (failedUris.includes(uri)) {
+  if (failedUri === uri) {
     return (
-      <View style={[panelStyle, styles.fallback]}>
-        <IconText icon="image-outline" weight="bold" text={strings.step.imageFailed} />
+      <View style={[panelStyle, isFlexible && styles.flexibleFrame]}>
+        <IconText icon="image-outline" weight="bold" text={strings.step.imageStatus.failed} />
         <ScaledText>{step.imageAlt}</ScaledText>
         <ActionButton
           icon="refresh"
           label={strings.common.retry}
-          onPress={() => setFailedUris([])}
+          onPress={() => setFailedUri(null)}
         />
       </View>
     );
   }
-
-  const mountedSteps = nextStep ? [step, nextStep] : [step];
   return (
     <TouchTarget
       ref={ref}
       aria-label={strings.step.imageLabel(step.imageAlt)}
       onPress={onPress}
-      style={[styles.frame, { borderColor: colors.controlBorder, backgroundColor: colors.surface }]}
+      style={[
+        styles.frame,
+        { borderColor: colors.imageFrame, backgroundColor: colors.imageFrame },
+        isFlexible && styles.flexibleFrame,
+      ]}
     >
-      <View
-        testID="image-viewport"
-        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
-        style={[styles.viewport, { backgroundColor: colors.tint }]}
-      >
-        {viewport !== null &&
-          viewport.width > 0 &&
-          mountedSteps.map((mountedStep) => (
-            <CroppedImage
-              key={mountedStep.id}
-              step={mountedStep}
-              viewport={viewport}
-              isVisible={mountedStep === step}
-              onError={(failedUri) => setFailedUris((uris) => [...uris, failedUri])}
-            />
-          ))}
-      </View>
+      <ImageViewport
+        step={step}
+        nextStep={nextStep}
+        style={isFlexible ? styles.flexibleViewport : { height: fixedHeight }}
+        onFailure={() => setFailedUri(uri)}
+      />
       <ImageCaption step={step} />
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, overflow: 'hidden', borderWidth: 1, borderRadius: radii.panel },
-  viewport: { flexGrow: 1, minHeight: MIN_CROP_HEIGHT, overflow: 'hidden' },
-  fallback: { flexGrow: 1, justifyContent: 'center' },
+  frame: { overflow: 'hidden', borderWidth: 3, borderRadius: radii.panel },
+  flexibleFrame: { flexGrow: 1, justifyContent: 'center' },
+  flexibleViewport: { flexGrow: 1, minHeight: MIN_FLEXIBLE_HEIGHT },
 });
