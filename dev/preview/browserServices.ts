@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import * as v from 'valibot';
+
 import { version } from '../../package.json';
 import type { DeviceServices, NetworkMonitor, SpeechEngine } from '../../src/services/device/types';
 import { createBrowserImageStorage } from './browserImageStorage';
@@ -41,6 +43,10 @@ export function createBrowserServices(): DeviceServices {
 
   return {
     config: { apiOrigin, linkOrigin: launchUrl.origin, appVersion: version },
+    phoneKind: v.parse(
+      v.fallback(v.picklist(['iphone', 'android', 'samsung']), 'android'),
+      launchUrl.searchParams.get('phone'),
+    ),
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
     imageStorage: createBrowserImageStorage(),

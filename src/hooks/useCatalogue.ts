@@ -1,9 +1,10 @@
-import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Failure } from '../services/apiError';
 import type { Catalogue } from '../types/api';
+import type { PhoneKind } from '../types/phoneKind';
 import { buildCatalogueIndex, type CatalogueIndex } from '../utils/catalogueIndex';
+import { useDevice } from './useDevice';
 import { useStores } from './useStores';
 
 const EMPTY_CATALOGUE: Catalogue = { topics: [], organisations: [], guides: [] };
@@ -11,8 +12,8 @@ const EMPTY_CATALOGUE: Catalogue = { topics: [], organisations: [], guides: [] }
 // Shared between components, each of which would otherwise build its own index.
 const indexesByCatalogue = new WeakMap<Catalogue, CatalogueIndex>();
 
-function getCatalogueIndex(catalogue: Catalogue): CatalogueIndex {
-  const index = indexesByCatalogue.get(catalogue) ?? buildCatalogueIndex(catalogue, Platform.OS);
+function getCatalogueIndex(catalogue: Catalogue, phoneKind: PhoneKind): CatalogueIndex {
+  const index = indexesByCatalogue.get(catalogue) ?? buildCatalogueIndex(catalogue, phoneKind);
   indexesByCatalogue.set(catalogue, index);
   return index;
 }
@@ -20,7 +21,7 @@ function getCatalogueIndex(catalogue: Catalogue): CatalogueIndex {
 /** Returns the catalogue on the device, which is empty until the first download. */
 export function useCatalogue(): CatalogueIndex {
   const catalogue = useStore(useStores().catalogue, (state) => state.catalogue);
-  return getCatalogueIndex(catalogue ?? EMPTY_CATALOGUE);
+  return getCatalogueIndex(catalogue ?? EMPTY_CATALOGUE, useDevice().phoneKind);
 }
 
 interface CatalogueStatus {

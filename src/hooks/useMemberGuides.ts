@@ -44,6 +44,7 @@ type MemberGuideActions = Pick<
   | 'openStep'
   | 'closeStep'
   | 'moveToStep'
+  | 'markBranched'
   | 'finishGuide'
   | 'removeProgress'
   | 'saveGuide'

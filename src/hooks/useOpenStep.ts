@@ -4,22 +4,25 @@ import { useStore } from 'zustand';
 
 import type { Guide } from '../types/api';
 import { findOpenStep } from '../utils/openSteps';
-import { getResumeStepIndex } from '../utils/progress';
+import { getPreviousStepIndex, getResumeStepIndex } from '../utils/progress';
 import { useMemberGuideActions, useProgress } from './useMemberGuides';
 import { useStores } from './useStores';
 
-/** Opens `guide` at its saved progress while the screen is mounted, and returns the step index. */
-export function useOpenStep(guide: Guide): number {
+/** Opens `guide` at its saved progress while the screen is mounted. */
+export function useOpenStep(guide: Guide): { stepIndex: number; previousStepIndex: number } {
+  const { memberGuides } = useStores();
   const { openStep, closeStep } = useMemberGuideActions();
   const progress = useProgress(guide.id);
   const openStepIndex = useStore(
-    useStores().memberGuides,
+    memberGuides,
     ({ openSteps }) => findOpenStep(openSteps, guide)?.stepIndex,
   );
+  const branchedStepIds = useStore(memberGuides, (state) => state.branchedStepIds);
   const { id, version } = guide;
 
   useEffect(() => () => closeStep({ id, version }), [closeStep, id, version]);
   useFocusEffect(useCallback(() => openStep(guide), [openStep, guide]));
 
-  return openStepIndex ?? getResumeStepIndex(guide, progress);
+  const stepIndex = openStepIndex ?? getResumeStepIndex(guide, progress);
+  return { stepIndex, previousStepIndex: getPreviousStepIndex(guide, stepIndex, branchedStepIds) };
 }

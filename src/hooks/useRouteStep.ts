@@ -1,13 +1,8 @@
 import { useState } from 'react';
 
-import type { Guide, Step } from '../types/api';
+import type { GuideStep } from '../types/guideProps';
 import type { StepReference } from '../types/navigation';
 import { useLoadedGuide } from './useGuide';
-
-export interface GuideStep {
-  guide: Guide;
-  step: Step;
-}
 
 /** For a screen that Step opens. The result is fixed on mount, when Step's guide is loaded. */
 export function useRouteStep({ slug, stepIndex }: StepReference): GuideStep {

@@ -18,6 +18,9 @@ export const strings = {
     guideCount: (count: number) => formatCount(count, 'guide'),
     guideLength: (stepCount: number, minutes: number) =>
       `${formatCount(stepCount, 'step')} · About ${formatCount(minutes, 'minute')}`,
+    call: (phoneNumber: string) => `Call ${phoneNumber}`,
+    callFailed: (phoneNumber: string) =>
+      `The call did not start. Dial ${phoneNumber} on any phone.`,
     stepPosition: (index: number, count: number) => `Step ${index} of ${count}`,
   },
   home: {
@@ -26,6 +29,9 @@ export const strings = {
     topics: 'Topics',
     organisations: 'Organisations',
     empty: 'We are getting the guides ready. Please look again soon.',
+    showAll: 'See all',
+    edit: 'Edit',
+    editInProgress: 'Edit your started guides',
     showAllInProgress: (count: number) => `See all ${count} started guides`,
     showAllSaved: (count: number) => `See all ${count} saved guides`,
     showAllOrganisations: (count: number) => `See all ${count} organisations`,
@@ -39,6 +45,7 @@ export const strings = {
   lists: {
     emptyTitle: 'No guides here yet',
     empty: 'There are more guides on the home screen.',
+    defaultSection: 'Guides',
     cached: 'Works offline',
     unavailable: 'No longer available',
     remove: 'Remove',
@@ -84,12 +91,10 @@ export const strings = {
       body: 'Do not move any money or share any code.',
       phoneNumber: '159',
     },
-    call: (phoneNumber: string) => `Call ${phoneNumber}`,
-    callFailed: (phoneNumber: string) =>
-      `The call did not start. Dial ${phoneNumber} on any phone.`,
   },
   overview: {
     prerequisites: 'What you need',
+    showPrerequisite: (title: string) => `Show me: ${title}`,
     start: 'Start',
     resume: (stepIndex: number) => `Resume at step ${stepIndex}`,
     restart: 'Start again',
@@ -111,10 +116,12 @@ export const strings = {
     save: 'Save',
     unsave: 'Unsave',
     share: 'Share',
-    shareMessage: (title: string, url: string) => `${title}\n${url}`,
+    shareMessage: (title: string, organisationName: string) =>
+      `I thought this might help: “${title}” (${organisationName}). It is a step-by-step guide in Tapalong, an independent help app.`,
     saved: 'Guide saved',
     unsaved: 'No longer saved',
-    allSteps: 'Read all the steps',
+    allSteps: 'All the steps',
+    allStepsLabel: 'Read all the steps',
     updated: 'This guide was updated',
     updatedHint: 'since you last used it, so it starts again from step 1.',
     verifiedOn: (isoDate: string) => `We last checked this guide on ${formatDate(isoDate)}.`,
@@ -122,21 +129,35 @@ export const strings = {
     unavailableTitle: 'This guide is no longer available',
     unavailable: 'There may be a newer one. Have a look on the home screen.',
   },
-  introduction: {
-    title: 'How it works',
-    images: 'Our pictures are only pictures. Tapping one just makes it bigger.',
-    otherApp: 'Read each step here. Then do it in the other app.',
-    returnOnIos:
-      'To come back, swipe up from the very bottom of the screen, or press the Home button. Then tap Tapalong.',
-    returnOnAndroid:
-      'To come back, tap the middle button at the bottom of the screen, or swipe up from there. Then tap Tapalong.',
+  stepList: {
+    introduction: 'Read these through first, if you like. Tap a step to go to it.',
+    pickerTitle: 'Which looks like your screen?',
+    step: (index: number) => `Step ${index}`,
+    currentStep: (index: number) => `You are on ${index}`,
+    noMatch: 'None of these',
+    mismatchTitle: 'Our pictures may be out of date',
+    mismatch: 'You have done nothing wrong. Apps change, so look for a button with similar words.',
   },
-  allSteps: {
-    introduction: 'Read these through first, if you like. There is nothing to do yet.',
-    close: 'Back to the guide',
+  help: {
+    title: 'Let’s get you going again',
+    reassurance: 'You have done nothing wrong.',
+    mismatch: { title: 'My screen looks different', detail: 'Find the picture that matches' },
+    askSomeone: {
+      title: 'Ask someone I trust',
+      detail: 'Send them this guide and step',
+      message: (stepIndex: number, title: string, organisationName: string) =>
+        `Can you help me? I am stuck on step ${stepIndex} of “${title}” (${organisationName}), a guide in the Tapalong app.`,
+    },
+    anotherWay: 'Another way to do it',
+    defaultHelp: 'Ask someone you trust to go through it with you.',
+    spokenText: (buttonLabels: string[], help: string) =>
+      `You have done nothing wrong. You can press “${buttonLabels.join('”, or “')}”. ${help}`,
   },
   step: {
+    help: 'I’m stuck',
     exit: 'Stop for now',
+    shortExit: 'Stop',
+    returnToStep: 'Back to the step',
     next: 'Continue',
     finish: 'Finish',
     guideChanges: {
@@ -148,7 +169,7 @@ export const strings = {
     },
     openNewVersion: 'Start the new steps',
     passwordWarningTitle: 'Never type passwords here in Tapalong.',
-    passwordWarning: 'Only use the real app.',
+    passwordWarning: 'Keep card details out too.',
     imageKind: {
       screenshot: { word: 'Picture', phrase: 'Picture of the screen' },
       illustration: { word: 'Drawing', phrase: 'Drawing of the screen' },
@@ -185,16 +206,10 @@ export const strings = {
   },
   explanation: {
     title: 'Another way to say it',
-    close: 'Back to the step',
-    mismatch: 'My screen looks different',
-    mismatchAdvice: [
-      'You have done nothing wrong. Try going back a step, in case a tap was missed.',
-      'Apps change from time to time. Look for a button with similar words.',
-      'If you are not sure, it is safe to stop. We will keep your place.',
-    ],
   },
   done: {
     title: 'You finished',
+    returnToGuide: (title: string) => `Now go back to: ${title}`,
     save: 'Save guide',
     feedbackPrompt: 'Was this helpful?',
     yes: 'Yes',

@@ -23,6 +23,8 @@ import { SavedGuidesScreen } from '../screens/SavedGuidesScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { StepHelpScreen } from '../screens/StepHelpScreen';
+import { StepPickerScreen } from '../screens/StepPickerScreen';
 import { StepScreen } from '../screens/StepScreen';
 import { TopicScreen } from '../screens/TopicScreen';
 import { ZoomScreen } from '../screens/ZoomScreen';
@@ -81,14 +83,16 @@ export function RootNavigator(): ReactNode {
           component={ZoomScreen}
           options={{ presentation: 'fullScreenModal' }}
         />
-        <Stack.Screen
-          name="Explanation"
-          component={ExplanationScreen}
-          options={{
+        <Stack.Screen name="StepPicker" component={StepPickerScreen} />
+        <Stack.Group
+          screenOptions={{
             presentation: 'transparentModal',
             animation: isMotionReduced ? 'none' : 'fade',
           }}
-        />
+        >
+          <Stack.Screen name="Explanation" component={ExplanationScreen} />
+          <Stack.Screen name="StepHelp" component={StepHelpScreen} />
+        </Stack.Group>
         <Stack.Screen name="Done" component={DoneScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

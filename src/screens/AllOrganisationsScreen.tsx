@@ -7,6 +7,9 @@ import { strings } from '../i18n/en';
 
 export function AllOrganisationsScreen(): ReactNode {
   const { organisationEntries } = useCatalogue();
-  const header = <ScreenTitle title={strings.home.organisations} />;
-  return <OrganisationList header={header} entries={organisationEntries} />;
+  return (
+    <OrganisationList entries={organisationEntries}>
+      <ScreenTitle title={strings.home.organisations} />
+    </OrganisationList>
+  );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '../components/common/ActionButton';
+import { BackPill } from '../components/common/BackPill';
 import { ScaledText } from '../components/common/ScaledText';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScreenTitle } from '../components/common/ScreenTitle';
@@ -8,40 +10,73 @@ import { SurfacePanel } from '../components/common/SurfacePanel';
 import { CompletionBadge } from '../components/guide/CompletionBadge';
 import { FeedbackPanel } from '../components/guide/FeedbackPanel';
 import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
-import { SaveAndShareButtons } from '../components/guide/SaveAndShareButtons';
+import { GuideToolbar } from '../components/guide/GuideToolbar';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDependentGuide } from '../hooks/useDependentGuide';
 import { useGuide } from '../hooks/useGuide';
+import { useMemberGuideActions } from '../hooks/useMemberGuides';
 import { strings } from '../i18n/en';
+import type { GuideProps } from '../types/guideProps';
 import type { ScreenProps } from '../types/navigation';
 
-export function DoneScreen({ navigation, route }: ScreenProps<'Done'>): ReactNode {
-  const request = useGuide(route.params.slug);
-  const { guide } = request;
-  if (guide === undefined) {
-    return <GuideStatusLayout {...request} />;
+function GuideCompletion({ guide }: GuideProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { moveToStep } = useMemberGuideActions();
+  const dependentGuide = useDependentGuide(guide.id);
+
+  function reopenLastStep(): void {
+    moveToStep(guide, guide.stepCount);
+    navigation.replace('Step', { slug: guide.slug });
   }
-  const homeButton = (
-    <ActionButton
-      variant="primary"
-      label={strings.done.home}
-      onPress={() => navigation.popTo('Home')}
-    />
-  );
+
+  function openOverview(slug: string): void {
+    navigation.reset({ routes: [{ name: 'Home' }, { name: 'GuideOverview', params: { slug } }] });
+  }
+
   return (
-    <ScreenLayout topBar={null} footer={homeButton}>
+    <ScreenLayout
+      topBar={<BackPill onPress={reopenLastStep} />}
+      footer={
+        <ActionButton
+          variant="primary"
+          label={strings.done.home}
+          onPress={() => navigation.popTo('Home')}
+        />
+      }
+    >
       <CompletionBadge />
-      <ScreenTitle title={strings.done.title} isCentred />
-      <ScaledText variant="label" weight="regular" isCentred>
-        {guide.title}
-      </ScaledText>
+      <View>
+        <ScreenTitle title={strings.done.title} isCentred />
+        <ScaledText color="mutedText" isCentred>
+          {guide.title}
+        </ScaledText>
+      </View>
       <SurfacePanel>
         <ScaledText>{guide.completionText}</ScaledText>
+        {dependentGuide && (
+          <ActionButton
+            variant="selected"
+            label={strings.done.returnToGuide(dependentGuide.title)}
+            onPress={() => openOverview(dependentGuide.slug)}
+          />
+        )}
       </SurfacePanel>
-      <SaveAndShareButtons
+      <GuideToolbar
         guide={guide}
         organisation={guide.organisation}
+        spokenText={`${strings.done.title}. ${guide.completionText}`}
         saveLabel={strings.done.save}
       />
-      <FeedbackPanel guideId={guide.id} />
+      <FeedbackPanel guide={guide} />
     </ScreenLayout>
+  );
+}
+
+export function DoneScreen({ route }: ScreenProps<'Done'>): ReactNode {
+  const request = useGuide(route.params.slug);
+  return request.guide ? (
+    <GuideCompletion guide={request.guide} />
+  ) : (
+    <GuideStatusLayout {...request} />
   );
 }

@@ -1,10 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { ActionButton } from '../components/common/ActionButton';
 import { BottomSheet } from '../components/common/BottomSheet';
 import { ScaledText } from '../components/common/ScaledText';
 import { LoadingView } from '../components/common/StatusView';
-import { SurfacePanel } from '../components/common/SurfacePanel';
+import { ReturnToStepButton } from '../components/step/ReturnToStepButton';
 import { SpeechButton } from '../components/step/SpeechButton';
 import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useExplanation } from '../hooks/useExplanation';
@@ -13,42 +12,29 @@ import { useSpeech } from '../hooks/useSpeech';
 import { useUsageEvent } from '../hooks/useUsageEvent';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
+import { getSizingText } from '../utils/guideText';
 
 export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanation'>): ReactNode {
   const { guide, step } = useRouteStep(route.params);
-  const { title, mismatch, mismatchAdvice, close } = strings.explanation;
   const explanation = useExplanation(step, guide.version);
-  const [isMismatchReported, setIsMismatchReported] = useState(false);
-  const explanationParagraphs = explanation === null ? [] : [explanation];
-  const paragraphs = isMismatchReported ? mismatchAdvice : explanationParagraphs;
-  const isLoading = paragraphs.length === 0;
-  const speech = useSpeech(paragraphs.join(' '));
-  const eventName = isMismatchReported ? 'screen_mismatch_reported' : 'explanation_opened';
-  useUsageEvent(eventName, step.guideId, step.index);
+  const speech = useSpeech(explanation ?? '');
+  useUsageEvent('explanation_opened', guide.id, step.index);
 
   return (
     <BottomSheet
-      title={isMismatchReported ? mismatch : title}
-      footer={<ActionButton variant="primary" label={close} onPress={navigation.goBack} />}
+      title={strings.explanation.title}
+      footer={<ReturnToStepButton />}
       onClose={navigation.goBack}
     >
-      <SurfacePanel>
-        {isLoading && <LoadingView />}
-        {paragraphs.map((paragraph) => (
-          <ScaledText key={paragraph} variant="lead">
-            {paragraph}
-          </ScaledText>
-        ))}
-      </SurfacePanel>
-      <SpeechStatus speech={speech} />
-      <SpeechButton speech={speech} disabled={isLoading} />
-      {!isMismatchReported && (
-        <ActionButton
-          icon="help-circle-outline"
-          label={mismatch}
-          onPress={() => setIsMismatchReported(true)}
-        />
+      {explanation === null ? (
+        <LoadingView />
+      ) : (
+        <ScaledText variant="explanation" sizingText={`${getSizingText(guide)} ${explanation}`}>
+          {explanation}
+        </ScaledText>
       )}
+      <SpeechStatus speech={speech} />
+      <SpeechButton speech={speech} disabled={explanation === null} />
     </BottomSheet>
   );
 }

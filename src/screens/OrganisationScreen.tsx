@@ -1,48 +1,67 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { IndependenceNotice } from '../components/catalogue/IndependenceNotice';
-import { OrganisationHeader } from '../components/catalogue/OrganisationHeader';
+import { TintedHeader } from '../components/catalogue/TintedHeader';
+import { IconBadge } from '../components/common/IconBadge';
 import { NavigationCard } from '../components/common/NavigationCard';
+import { OrganisationLogo } from '../components/common/OrganisationLogo';
+import { isIconName } from '../components/common/ScaledIcon';
 import { ListLayout } from '../components/common/ScreenLayout';
-import { ScreenTitle } from '../components/common/ScreenTitle';
 import { SectionTitle } from '../components/common/SectionTitle';
 import { EmptyListLayout } from '../components/common/StatusLayout';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { strings } from '../i18n/en';
+import { useTopicTint } from '../theme';
+import type { GuideSummary } from '../types/api';
 import type { ScreenProps } from '../types/navigation';
 
 export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisation'>): ReactNode {
-  const { organisationId } = route.params;
   const { topics, organisationEntries } = useCatalogue();
-  const entry = organisationEntries.find(({ organisation }) => organisation.id === organisationId);
-  if (entry === undefined) {
+  const entry = organisationEntries.find(
+    ({ organisation }) => organisation.id === route.params.organisationId,
+  );
+  const topic = topics.find(({ id }) => id === entry?.organisation.topicId);
+  const tint = useTopicTint(topic?.id ?? '');
+  if (entry === undefined || topic === undefined) {
     return <EmptyListLayout />;
   }
 
   const { organisation, guides } = entry;
-  const topicName = topics.find((topic) => topic.id === organisation.topicId)?.name ?? '';
   const header = (
-    <>
-      <OrganisationHeader logoUrl={organisation.logoUrl} detail={topicName}>
-        <ScreenTitle title={organisation.name} />
-      </OrganisationHeader>
-      <IndependenceNotice organisation={organisation} />
-      <SectionTitle title={strings.common.guideCount(guides.length)} />
-    </>
+    <TintedHeader
+      color={tint}
+      title={organisation.name}
+      detail={`${topic.name} · ${strings.common.guideCount(guides.length)}`}
+      startImage={<OrganisationLogo logoUrl={organisation.logoUrl} />}
+    />
   );
-  return (
-    <ListLayout
-      items={guides}
-      getKey={(guide) => guide.id}
-      renderItem={(guide) => (
+
+  function renderGuide(guide: GuideSummary, index: number): ReactElement {
+    const startsSection = guide.section !== guides[index - 1]?.section;
+    return (
+      <>
+        {startsSection && <SectionTitle title={guide.section || strings.lists.defaultSection} />}
         <NavigationCard
           title={guide.title}
           details={[strings.common.guideLength(guide.stepCount, guide.minutes)]}
+          image={
+            <IconBadge name={isIconName(guide.icon) ? guide.icon : 'book-outline'} color={tint} />
+          }
           onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
         />
-      )}
+      </>
+    );
+  }
+
+  return (
+    <ListLayout
+      headerColor={tint}
+      header={header}
+      items={guides}
+      getKey={(guide) => guide.id}
+      renderItem={renderGuide}
     >
-      {header}
+      <IndependenceNotice organisation={organisation} />
     </ListLayout>
   );
 }

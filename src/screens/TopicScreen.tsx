@@ -1,34 +1,31 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { OrganisationList } from '../components/catalogue/OrganisationList';
-import { TopicImage } from '../components/catalogue/TopicGrid';
-import { ScreenTitle } from '../components/common/ScreenTitle';
+import { TintedHeader } from '../components/catalogue/TintedHeader';
+import { TopicThumbnail } from '../components/catalogue/TopicGrid';
+import { EmptyListLayout } from '../components/common/StatusLayout';
 import { useCatalogue } from '../hooks/useCatalogue';
-import { useTextScale } from '../hooks/useTextScale';
-import { radii } from '../theme';
+import { strings } from '../i18n/en';
+import { useTopicTint } from '../theme';
 import type { ScreenProps } from '../types/navigation';
 
 export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
   const { topicId } = route.params;
   const { topics, organisationEntries } = useCatalogue();
-  const { hasDecoration } = useTextScale();
+  const tint = useTopicTint(topicId);
   const topic = topics.find((candidate) => candidate.id === topicId);
+  if (topic === undefined) {
+    return <EmptyListLayout />;
+  }
+
   const entries = organisationEntries.filter((entry) => entry.organisation.topicId === topicId);
-
-  const header = topic && (
-    <>
-      {hasDecoration && (
-        <View style={styles.image}>
-          <TopicImage topic={topic} />
-        </View>
-      )}
-      <ScreenTitle title={topic.name} />
-    </>
+  const header = (
+    <TintedHeader
+      color={tint}
+      title={topic.name}
+      detail={strings.common.guideCount(entries.flatMap((entry) => entry.guides).length)}
+      startImage={<TopicThumbnail topic={topic} />}
+    />
   );
-  return <OrganisationList header={header} entries={entries} />;
+  return <OrganisationList headerColor={tint} header={header} entries={entries} />;
 }
-
-const styles = StyleSheet.create({
-  image: { overflow: 'hidden', borderRadius: radii.panel },
-});

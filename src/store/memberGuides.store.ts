@@ -28,6 +28,8 @@ const schema = v.object({
   progressRecords: v.array(progressSchema),
   savedGuides: v.array(savedGuideSchema),
   pendingChanges: v.array(pendingChangeSchema),
+  /** The steps that were left by their branch to a later step. */
+  branchedStepIds: v.optional(v.array(v.string()), []),
 });
 
 type StoredState = v.InferOutput<typeof schema>;
@@ -44,6 +46,7 @@ export interface MemberGuidesState extends StoredState {
   openStep(guide: Guide): void;
   closeStep(guide: GuideVersion): void;
   moveToStep(guide: Guide, stepIndex: number): void;
+  markBranched(stepId: string): void;
   finishGuide(guide: Guide): void;
   /** Followed by `openStep`, this restarts the guide. */
   removeProgress(guideId: string): void;
@@ -63,7 +66,13 @@ interface MemberGuidesDependencies extends StorageDependencies {
   onSettingsFetch(settings: AccountSettings): void;
 }
 
-const EMPTY_STATE = { progressRecords: [], savedGuides: [], pendingChanges: [], openSteps: [] };
+const EMPTY_STATE = {
+  progressRecords: [],
+  savedGuides: [],
+  pendingChanges: [],
+  branchedStepIds: [],
+  openSteps: [],
+};
 
 export function createMemberGuidesStore(
   dependencies: MemberGuidesDependencies,
@@ -150,11 +159,14 @@ export function createMemberGuidesStore(
         const openSteps = get().openSteps.map((step) =>
           step.guide.id === guide.id ? { guide, stepIndex } : step,
         );
-        set({ openSteps });
+        const stepId = guide.steps[stepIndex - 1]?.id;
+        set({ openSteps, branchedStepIds: get().branchedStepIds.filter((id) => id !== stepId) });
         recordChange(
           buildProgressChange(guide, { currentStep: stepIndex, state: 'in_progress' }, get()),
         );
       },
+
+      markBranched: (stepId) => set({ branchedStepIds: [...get().branchedStepIds, stepId] }),
 
       finishGuide(guide) {
         recordEvent({ name: 'guide_finished', guideId: guide.id });

@@ -30,6 +30,15 @@ export const lightColors = {
   onHeader: palette.cream,
 };
 
+/** The header background of each topic. The light values match the topics' images. */
+export const topicTints: Partial<Record<string, { light: string; dark: string }>> = {
+  banking: { light: '#D9E6F7', dark: '#1B3660' },
+  health: { light: '#D8EFE2', dark: '#143D38' },
+  'council-and-government': { light: '#E8E0F4', dark: '#322B5A' },
+  travel: { light: '#FBE0D2', dark: '#4A2D2B' },
+  'phone-basics': { light: '#F8EBBF', dark: '#403719' },
+};
+
 export type ColorName = keyof typeof lightColors;
 export type Colors = Record<ColorName, string>;
 

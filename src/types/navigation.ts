@@ -20,6 +20,8 @@ export type RootStackParamList = {
   Step: { slug: string };
   Zoom: StepReference;
   Explanation: StepReference;
+  StepHelp: StepReference;
+  StepPicker: StepReference;
   Done: { slug: string };
   SignIn: { intent: SignInIntent | null };
   Settings: undefined;

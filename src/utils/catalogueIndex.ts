@@ -1,8 +1,17 @@
 import type { Catalogue, GuideSummary, Organisation, Topic } from '../types/api';
+import type { PhoneKind } from '../types/phoneKind';
+import { groupBy } from './groupBy';
+
+const SAMSUNG_ORGANISATION_ID = 'samsung';
 
 export interface OrganisationEntry {
   organisation: Organisation;
+  /** Grouped by section, in `sortOrder`. */
   guides: GuideSummary[];
+  /** The number of its guides that are specific to the device's kind of phone. */
+  ownPhoneGuideCount: number;
+  /** Most of its guides are for another kind of phone. */
+  isForOtherPhone: boolean;
 }
 
 export interface GuideEntry {
@@ -12,41 +21,59 @@ export interface GuideEntry {
 
 export interface CatalogueIndex {
   topics: Topic[];
+  /** The device's own kind of phone is first, and other kinds are last. */
   organisationEntries: OrganisationEntry[];
   guideEntries: GuideEntry[];
   guideEntriesById: Map<string, GuideEntry>;
+  appliesToPhone(guide: GuideSummary): boolean;
 }
 
-export function isForPlatform(guide: GuideSummary, platform: string): boolean {
-  return guide.platform === 'any' || guide.platform === platform;
+/** An Android guide also applies to a Samsung, unless Samsung has a guide with its title. */
+function createPhoneFilter(
+  guides: GuideSummary[],
+  phoneKind: PhoneKind,
+): CatalogueIndex['appliesToPhone'] {
+  const samsungGuides = guides.filter((guide) => guide.organisationId === SAMSUNG_ORGANISATION_ID);
+  const samsungTitles = new Set(samsungGuides.map((guide) => guide.title));
+
+  return ({ platform, organisationId, title }) => {
+    if (platform !== 'android') {
+      return platform === 'any' || phoneKind === 'iphone';
+    }
+    if (organisationId === SAMSUNG_ORGANISATION_ID) {
+      return phoneKind === 'samsung';
+    }
+    return phoneKind === 'android' || (phoneKind === 'samsung' && !samsungTitles.has(title));
+  };
 }
 
-/** A stable sort that puts the items for which `predicate` is true first. */
-export function sortMatchesFirst<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
-  return [...items.filter(predicate), ...items.filter((item) => !predicate(item))];
+/** Each section takes the position of its guide with the lowest `sortOrder`. */
+function sortBySection(guides: GuideSummary[]): GuideSummary[] {
+  const sortedGuides = [...guides].sort((first, second) => first.sortOrder - second.sortOrder);
+  return [...groupBy(sortedGuides, (guide) => guide.section).values()].flat();
 }
 
-export function sortOrganisationsForPlatform(
-  entries: OrganisationEntry[],
-  platform: string,
-): OrganisationEntry[] {
-  return sortMatchesFirst(entries, ({ guides }) =>
-    guides.some((guide) => isForPlatform(guide, platform)),
-  );
-}
+export function buildCatalogueIndex(catalogue: Catalogue, phoneKind: PhoneKind): CatalogueIndex {
+  const appliesToPhone = createPhoneFilter(catalogue.guides, phoneKind);
+  const guidesByOrganisationId = groupBy(catalogue.guides, (guide) => guide.organisationId);
 
-/** Groups and orders the catalogue, listing content for `platform` before that for other phones. */
-export function buildCatalogueIndex(catalogue: Catalogue, platform: string): CatalogueIndex {
-  const entriesByOrganisationId = new Map<string, OrganisationEntry>(
-    catalogue.organisations.map((organisation) => [organisation.id, { organisation, guides: [] }]),
-  );
-  for (const guide of sortMatchesFirst(catalogue.guides, (item) => isForPlatform(item, platform))) {
-    entriesByOrganisationId.get(guide.organisationId)?.guides.push(guide);
-  }
-  const organisationEntries = sortOrganisationsForPlatform(
-    [...entriesByOrganisationId.values()],
-    platform,
-  );
+  const organisationEntries = catalogue.organisations
+    .map((organisation) => {
+      const guides = sortBySection(guidesByOrganisationId.get(organisation.id) ?? []);
+      const applicableGuides = guides.filter(appliesToPhone);
+      return {
+        organisation,
+        guides,
+        ownPhoneGuideCount: applicableGuides.filter((guide) => guide.platform !== 'any').length,
+        isForOtherPhone: applicableGuides.length < guides.length / 2,
+      };
+    })
+    .sort(
+      (first, second) =>
+        second.ownPhoneGuideCount - first.ownPhoneGuideCount ||
+        Number(first.isForOtherPhone) - Number(second.isForOtherPhone),
+    );
+
   const guideEntries = organisationEntries.flatMap(({ organisation, guides }) =>
     guides.map((guide) => ({ guide, organisation })),
   );
@@ -55,5 +82,6 @@ export function buildCatalogueIndex(catalogue: Catalogue, platform: string): Cat
     organisationEntries,
     guideEntries,
     guideEntriesById: new Map(guideEntries.map((entry) => [entry.guide.id, entry])),
+    appliesToPhone,
   };
 }

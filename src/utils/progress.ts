@@ -1,7 +1,10 @@
-import type { GuideSummary, Progress } from '../types/api';
+import type { Guide, GuideSummary, Progress } from '../types/api';
 
 /** A version change invalidates `currentStep`. */
-export function isResumable(guide: GuideSummary, progress: Progress | undefined): progress is Progress {
+export function isResumable(
+  guide: GuideSummary,
+  progress: Progress | undefined,
+): progress is Progress {
   return (
     progress?.state === 'in_progress' &&
     progress.guideVersion === guide.version &&
@@ -12,6 +15,18 @@ export function isResumable(guide: GuideSummary, progress: Progress | undefined)
 /** Returns the 1-based step index to open. */
 export function getResumeStepIndex(guide: GuideSummary, progress: Progress | undefined): number {
   return isResumable(guide, progress) ? progress.currentStep : 1;
+}
+
+/** Returns the step whose branch led to `stepIndex`, or else the one before it. 0 before step 1. */
+export function getPreviousStepIndex(
+  guide: Guide,
+  stepIndex: number,
+  branchedStepIds: string[],
+): number {
+  const branchStep = guide.steps.find(
+    (step) => step.branch?.stepIndex === stepIndex && branchedStepIds.includes(step.id),
+  );
+  return branchStep?.index ?? stepIndex - 1;
 }
 
 export function isProgressOutdated(guide: GuideSummary, progress: Progress | undefined): boolean {
@@ -27,6 +42,8 @@ export function findGuideRecord<GuideRecord extends { guideId: string }>(
 
 /** Returns now, or the latest `updatedAt` of `replacedRecords` if the device's clock is behind it. */
 export function computeUpdatedAt(replacedRecords: (Progress | null | undefined)[]): string {
-  const replacedTimes = replacedRecords.map((record) => (record ? Date.parse(record.updatedAt) : 0));
+  const replacedTimes = replacedRecords.map((record) =>
+    record ? Date.parse(record.updatedAt) : 0,
+  );
   return new Date(Math.max(Date.now(), ...replacedTimes)).toISOString();
 }

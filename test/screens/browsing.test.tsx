@@ -47,15 +47,42 @@ test('Organisation renders only part of a list of 400 guides', async () => {
   expect(screen.getAllByText(/^Guide \d+$/).length).toBeLessThan(30);
 });
 
-test('Home shows three of the guides in progress', async () => {
-  const device = createDevice(...buildGuides(5));
-  for (const { id } of device.server.guides) {
-    device.server.getAccount().progress[id] = buildProgress({ guideId: id });
-  }
+test('Organisation groups guides under sections in sortOrder', async () => {
+  const guides = [
+    buildGuide({ slug: 'a', title: 'Guide A', section: 'Section 2', sortOrder: 20 }),
+    buildGuide({ slug: 'b', title: 'Guide B', section: 'Section 1', sortOrder: 30 }),
+    buildGuide({ slug: 'c', title: 'Guide C', section: 'Section 1', sortOrder: 10 }),
+  ];
+  await renderApp(createDevice(...guides));
 
-  await renderMemberApp(device);
+  await pressButtons(/^Barclays/);
 
-  expect(screen.getAllByText(/^Guide \d+$/)).toHaveLength(3);
+  const texts = screen
+    .getAllByText(/^(Section|Guide) \w$/)
+    .map((element) => element.children.join(''));
+  expect(texts).toEqual(['Section 1', 'Guide C', 'Guide B', 'Section 2', 'Guide A']);
+});
+
+describe('with five guides in progress', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = createDevice(...buildGuides(5));
+    for (const { id, title } of device.server.guides) {
+      device.server.getAccount().progress[id] = buildProgress({ guideId: id, guideTitle: title });
+    }
+    await renderMemberApp(device);
+  });
+
+  test('Home shows one', () => {
+    expect(screen.getAllByText(/^Guide \d+$/)).toHaveLength(1);
+  });
+
+  test('the full list can remove one', async () => {
+    await pressButtons('See all 5 started guides', 'Remove Guide 2', 'Yes, remove it');
+
+    expect(device.server.getAccount().progress).not.toHaveProperty('guide-2');
+  });
 });
 
 test('Home renders a cached catalogue while every request is pending', async () => {

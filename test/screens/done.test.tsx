@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGuide } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
-import { pressButtons, setOnline } from '../support/interactions';
+import { getButton, pressButtons, setOnline } from '../support/interactions';
 import { renderStepScreen } from '../support/renderApp';
 
 let device;
 
 beforeEach(async () => {
-  device = await renderStepScreen(createDevice(buildGuide({ stepCount: 1 })));
+  device = await renderStepScreen(
+    createDevice(buildGuide({ stepCount: 1, helpText: 'Ring the bank.' })),
+  );
   await pressButtons('Finish');
 });
 
@@ -24,6 +26,18 @@ test('Save guide saves it', async () => {
   await pressButtons('Save guide');
 
   expect(device.server.getAccount().saved).toHaveProperty('freeze-card');
+});
+
+test('No shows helpText', async () => {
+  await pressButtons('No');
+
+  expect(screen.getByText('Ring the bank.')).toBeOnTheScreen();
+});
+
+test('Back reopens the last step', async () => {
+  await pressButtons('Back');
+
+  expect(getButton('Finish')).toBeOnTheScreen();
 });
 
 test('feedback given offline is sent on reconnect', async () => {

@@ -46,11 +46,3 @@ test('can be read aloud', async () => {
 
   expect(speechEngine.utterance.text).toBe('Alternative 1.');
 });
-
-test('gives advice for a screen that looks different', async () => {
-  await renderStepScreen();
-
-  await pressButtons('Explain differently', 'My screen looks different');
-
-  expect(screen.getByText(/it is safe to stop/)).toBeOnTheScreen();
-});

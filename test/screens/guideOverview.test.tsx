@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { buildGuide, buildProgress } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
@@ -27,17 +26,22 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test("the introduction says how to return on the device's platform", async () => {
-  await renderApp(createDevice(), GUIDE_PATH);
+test.each(['warningText', 'helpText'])('shows %s to a visitor', async (fieldName) => {
+  await renderApp(
+    createDevice(buildGuide({ [fieldName]: 'Stolen? Ring the bank now.' })),
+    GUIDE_PATH,
+  );
 
-  const expectedText = Platform.select({ ios: /Home button/, android: /middle button/ });
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByText('Stolen? Ring the bank now.')).toBeOnTheScreen();
 });
 
-test('the introduction is omitted once a guide is finished', async () => {
-  await renderWithProgress({ state: 'finished' });
+test('Start is disabled until the guide and its warning have loaded', async () => {
+  const device = await renderApp();
+  device.network.delayResponses('GET /guides', 5_000);
 
-  expect(screen.queryByText('How it works')).toBeNull();
+  await pressButtons(/^Barclays/, /^Freeze a lost card/);
+
+  expect(getButton('Start')).toBeDisabled();
 });
 
 test('resumes at currentStep when guideVersion matches', async () => {
@@ -93,6 +97,20 @@ test('a member reads all the steps as one list', async () => {
   expect(screen.getAllByText(/^Instruction/)).toHaveLength(6);
 });
 
+test('the list of all the steps opens any step', async () => {
+  await renderMemberApp(createDevice(), GUIDE_PATH);
+
+  await pressButtons('Read all the steps', 'Step 4. Instruction 4.');
+
+  expect(getHeading(/^Step 4 of 6/)).toBeOnTheScreen();
+});
+
+test('a visitor is not offered the steps', async () => {
+  await renderApp(createDevice(), GUIDE_PATH);
+
+  expect(screen.queryByRole('button', { name: /all the steps|Print/ })).toBeNull();
+});
+
 test('a visitor who presses Save returns from sign-in with the guide saved', async () => {
   await renderApp(createDevice(), GUIDE_PATH);
   await pressButtons('Save');
@@ -118,10 +136,12 @@ test('an unsaved guide is not listed on Home', async () => {
   expect(screen.queryByText('Saved guides')).toBeNull();
 });
 
-test('Share sends only the title and the link', async () => {
+test('Share names the guide, its organisation and Tapalong before the slug-only link', async () => {
   const { sharedMessages } = await renderMemberApp(createDevice(), GUIDE_PATH);
 
   await pressButtons('Share');
 
-  expect(sharedMessages).toEqual(['Freeze a lost card\nhttps://tapalong.test/g/freeze-card']);
+  expect(sharedMessages).toEqual([
+    'I thought this might help: “Freeze a lost card” (Barclays). It is a step-by-step guide in Tapalong, an independent help app.\nhttps://tapalong.test/g/freeze-card',
+  ]);
 });

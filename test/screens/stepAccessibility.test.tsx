@@ -20,6 +20,7 @@ describe('screen-reader focus', () => {
   test.each([
     ['Description 1. Enlarge', 'Description 1.'],
     ['Explain differently', 'Another way to say it'],
+    ['I’m stuck', 'Let’s get you going again'],
   ])('moves into the modal that "%s" opens', async (buttonName, expectedLabel) => {
     const device = await renderStepScreen();
 
@@ -31,6 +32,7 @@ describe('screen-reader focus', () => {
   test.each([
     ['Description 1. Enlarge', 'Close'],
     ['Explain differently', 'Back to the step'],
+    ['I’m stuck', 'Back to the step'],
   ])('returns to "%s" when its modal closes', async (buttonName, closeButtonName) => {
     const device = await renderStepScreen();
 

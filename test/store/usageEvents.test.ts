@@ -28,7 +28,10 @@ test('following a guide records each event once', async () => {
 
   await pressButtons(
     'Explain differently',
-    'My screen looks different',
+    'Back to the step',
+    'I’m stuck',
+    /^My screen looks different/,
+    'None of these',
     'Back to the step',
     'Finish',
   );

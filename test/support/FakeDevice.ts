@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { FakeNetwork } from './FakeNetwork';
 import { FakeServer } from './FakeServer';
 import { FakeImageStorage, FakeKeyValueStorage } from './fakeStorages';
@@ -26,6 +28,7 @@ export class FakeDevice {
   keyValueStorage = new FakeKeyValueStorage();
   secureStorage = new FakeKeyValueStorage();
   speechEngine = new FakeSpeechEngine();
+  phoneKind = Platform.OS === 'ios' ? 'iphone' : 'android';
   fontScale = 1;
   sharedMessages = [];
   announcements = [];
@@ -58,6 +61,7 @@ export class FakeDevice {
 
     return {
       config: { apiOrigin: 'https://api.test', linkOrigin: LINK_ORIGIN, appVersion: '1.2.3' },
+      phoneKind: this.phoneKind,
       httpAdapter: (config) => runUnlessKilled(() => this.network.sendRequest(config)),
       keyValueStorage: wrapStorage(this.keyValueStorage),
       secureStorage: wrapStorage(this.secureStorage),

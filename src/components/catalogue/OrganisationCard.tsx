@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { strings } from '../../i18n/en';
 import type { OrganisationEntry } from '../../utils/catalogueIndex';
 import { NavigationCard } from '../common/NavigationCard';
+import { OrganisationLogo } from '../common/OrganisationLogo';
 
 export function OrganisationCard({ organisation, guides }: OrganisationEntry): ReactNode {
   const navigation = useAppNavigation();
@@ -11,7 +12,7 @@ export function OrganisationCard({ organisation, guides }: OrganisationEntry): R
     <NavigationCard
       title={organisation.name}
       details={[strings.common.guideCount(guides.length)]}
-      logoUrl={organisation.logoUrl}
+      image={<OrganisationLogo logoUrl={organisation.logoUrl} />}
       onPress={() => navigation.navigate('Organisation', { organisationId: organisation.id })}
     />
   );

@@ -1,26 +1,22 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { OrganisationEntry } from '../../utils/catalogueIndex';
 import { ListLayout } from '../common/ScreenLayout';
-import { EmptyListLayout } from '../common/StatusLayout';
 import { OrganisationCard } from './OrganisationCard';
 
-interface OrganisationListProps {
-  header: ReactNode;
+interface OrganisationListProps extends PropsWithChildren {
+  headerColor?: string;
+  header?: ReactNode;
   entries: OrganisationEntry[];
 }
 
-export function OrganisationList({ header, entries }: OrganisationListProps): ReactNode {
-  if (entries.length === 0) {
-    return <EmptyListLayout />;
-  }
+export function OrganisationList({ entries, ...layoutProps }: OrganisationListProps): ReactNode {
   return (
     <ListLayout
+      {...layoutProps}
       items={entries}
       getKey={(entry) => entry.organisation.id}
       renderItem={(entry) => <OrganisationCard {...entry} />}
-    >
-      {header}
-    </ListLayout>
+    />
   );
 }

@@ -7,7 +7,7 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import { useImageUri } from '../../hooks/useImageUri';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
-import { spacing, useColors } from '../../theme';
+import { radii, spacing, useColors } from '../../theme';
 import type { Topic } from '../../types/api';
 import { ScaledText } from '../common/ScaledText';
 import { SectionTitle } from '../common/SectionTitle';
@@ -18,7 +18,13 @@ interface TopicProps {
   topic: Topic;
 }
 
-export function TopicImage({ topic }: TopicProps): ReactNode {
+export function TopicThumbnail({ topic }: TopicProps): ReactNode {
+  const uri = useImageUri(topic.pictureUrl);
+  const { isStacked } = useTextScale();
+  return !isStacked && <Image accessibilityLabel="" source={uri} style={styles.thumbnail} />;
+}
+
+function TopicImage({ topic }: TopicProps): ReactNode {
   const colors = useColors();
   const uri = useImageUri(topic.pictureUrl);
   return (
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
   // The frame is never wider than the image's own shape, so only its sides are cropped.
   imageFrame: { minHeight: 104 },
   imageSpacer: { width: '100%', aspectRatio: 10 / 3 },
+  thumbnail: { width: 88, height: 68, borderRadius: radii.control },
   label: { padding: spacing.md },
 });

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { OrganisationLogo } from './OrganisationLogo';
 import { ScaledIcon } from './ScaledIcon';
 import { ScaledText } from './ScaledText';
 import { usePanelStyle } from './SurfacePanel';
@@ -11,7 +10,7 @@ import { TouchTarget } from './TouchTarget';
 interface NavigationCardProps extends PropsWithChildren {
   title: string;
   details?: string[];
-  logoUrl?: string;
+  image?: ReactNode;
   /** What a screen reader says for `children`, since the card is a single element. */
   childrenLabel?: string;
   onPress(): void;
@@ -20,7 +19,7 @@ interface NavigationCardProps extends PropsWithChildren {
 export function NavigationCard({
   title,
   details = [],
-  logoUrl,
+  image,
   childrenLabel,
   onPress,
   children,
@@ -29,7 +28,7 @@ export function NavigationCard({
   return (
     <TouchTarget aria-label={label} onPress={onPress} style={usePanelStyle()}>
       <View style={styles.row}>
-        {logoUrl !== undefined && <OrganisationLogo logoUrl={logoUrl} />}
+        {image}
         <View style={styles.text}>
           <ScaledText variant="cardTitle">{title}</ScaledText>
           {details.map((detail) => (

@@ -1,16 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useImageUri } from '../../hooks/useImageUri';
 import { useTextScale } from '../../hooks/useTextScale';
-import { radii, useColors } from '../../theme';
+import { useColors } from '../../theme';
 
 interface OrganisationLogoProps {
   logoUrl: string;
+  size?: number;
 }
 
-export function OrganisationLogo({ logoUrl }: OrganisationLogoProps): ReactNode {
+export function OrganisationLogo({ logoUrl, size = 56 }: OrganisationLogoProps): ReactNode {
   const colors = useColors();
   const uri = useImageUri(logoUrl);
   const { hasDecoration } = useTextScale();
@@ -21,11 +21,8 @@ export function OrganisationLogo({ logoUrl }: OrganisationLogoProps): ReactNode 
     <Image
       accessibilityLabel=""
       source={uri}
-      style={[styles.logo, { backgroundColor: colors.tint }]}
+      contentFit="contain"
+      style={{ width: size, height: size, borderRadius: size / 4, backgroundColor: colors.tint }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { width: 56, height: 56, borderRadius: radii.control },
-});

@@ -34,7 +34,7 @@ interface ListLayoutProps<Item> extends PropsWithChildren<ScreenFrameProps> {
   header?: ReactNode;
   items: Item[];
   getKey(item: Item): string;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item, index: number): ReactElement;
 }
 
 /** A screen whose list grows with the catalogue, and is therefore virtualised. `children` precede it. */
@@ -53,7 +53,9 @@ export function ListLayout<Item>({
         <FlatList
           data={items}
           keyExtractor={getKey}
-          renderItem={({ item }) => <View style={styles.listItem}>{renderItem(item)}</View>}
+          renderItem={({ item, index }) => (
+            <View style={styles.listItem}>{renderItem(item, index)}</View>
+          )}
           ListHeaderComponent={
             <>
               {header}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { palette, spacing, useColors } from '../../theme';
+import { palette, useColors } from '../../theme';
 
 export function CompletionBadge(): ReactNode {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={128} height={128} viewBox="-64 -64 128 128" style={styles.badge}>
+    <Svg aria-hidden width={96} height={96} viewBox="-64 -64 128 128" style={styles.badge}>
       <Circle r={64} fill={colors.tint} />
       <Circle r={44} fill={palette.gold} stroke={palette.ink} strokeWidth={3} />
       <Path
@@ -23,5 +23,5 @@ export function CompletionBadge(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'center', flexShrink: 0, marginTop: spacing.xl },
+  badge: { alignSelf: 'center', flexShrink: 0 },
 });

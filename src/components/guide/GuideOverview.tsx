@@ -1,106 +1,119 @@
 import type { ReactNode } from 'react';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsGuideCached } from '../../hooks/useGuide';
-import { useMemberGuideActions, useMemberGuides } from '../../hooks/useMemberGuides';
+import { useProgress } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useUsageEvent } from '../../hooks/useUsageEvent';
 import { strings } from '../../i18n/en';
+import { useTopicTint } from '../../theme';
+import type { Guide } from '../../types/api';
+import type { GuideProps } from '../../types/guideProps';
 import type { GuideEntry } from '../../utils/catalogueIndex';
-import { getResumeStepIndex, isProgressOutdated } from '../../utils/progress';
+import { isProgressOutdated } from '../../utils/progress';
+import { splitFirstSentence } from '../../utils/text';
 import { IndependenceNotice } from '../catalogue/IndependenceNotice';
-import { OrganisationHeader } from '../catalogue/OrganisationHeader';
-import { ActionButton } from '../common/ActionButton';
+import { TintedHeader } from '../catalogue/TintedHeader';
 import { IconText } from '../common/IconText';
+import { NoticeBanner } from '../common/NoticeBanner';
 import { ScaledText } from '../common/ScaledText';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { ScreenTitle } from '../common/ScreenTitle';
-import { SurfacePanel } from '../common/SurfacePanel';
+import { GuideThumbnail } from './GuideThumbnail';
+import { GuideToolbar } from './GuideToolbar';
 import { GuideUpdatedNotice } from './GuideUpdatedNotice';
-import { IntroductionPanel } from './IntroductionPanel';
+import { HelpPanel } from './HelpPanel';
+import { MemberGuideButtons } from './MemberGuideButtons';
+import { PrerequisitesPanel } from './PrerequisitesPanel';
 import { ProgressControls } from './ProgressControls';
-import { SaveAndShareButtons } from './SaveAndShareButtons';
+import { StartButton } from './StartButton';
+
+// The column width, at a text scale of 1, that leaves a title room beside the thumbnail.
+const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
 interface GuideOverviewProps extends GuideEntry {
+  /** Undefined until the whole guide has loaded. */
+  loadedGuide?: Guide;
   errorNotice?: ReactNode;
 }
 
-export function GuideOverview({ guide, organisation, errorNotice }: GuideOverviewProps): ReactNode {
-  const navigation = useAppNavigation();
+function getSpokenText({ guide, organisation, loadedGuide }: GuideOverviewProps): string {
+  const parts = [
+    `${guide.title}.`,
+    guide.summary,
+    loadedGuide?.warningText,
+    organisation.independenceNote,
+  ];
+  if (guide.prerequisites.length > 0) {
+    parts.push(`${strings.overview.prerequisites}: ${guide.prerequisites.join('. ')}.`);
+  }
+  if (loadedGuide?.helpText) {
+    parts.push(`${strings.help.anotherWay}: ${loadedGuide.helpText}`);
+  }
+  return parts.filter(Boolean).join(' ');
+}
+
+function GuideWarning({ guide }: GuideProps): ReactNode {
+  const { firstSentence, remainder } = splitFirstSentence(guide.warningText);
+  return (
+    guide.warningText !== '' && (
+      <NoticeBanner isWarning icon="alert-circle" title={firstSentence} text={remainder} />
+    )
+  );
+}
+
+export function GuideOverview(props: GuideOverviewProps): ReactNode {
+  const { guide, organisation, loadedGuide, errorNotice } = props;
   const { member } = useSession();
-  const { progressRecords } = useMemberGuides();
-  const { removeProgress } = useMemberGuideActions();
-  const hasFinishedGuide = progressRecords.some((record) => record.state === 'finished');
+  const progress = useProgress(guide.id);
   const isCached = useIsGuideCached(guide.id);
+  const tint = useTopicTint(guide.topicId);
+  const { columnWidth, factor } = useTextScale();
   useUsageEvent('guide_viewed', guide.id);
 
-  const { slug, verifiedOn } = guide;
-  const progress = progressRecords.find((record) => record.guideId === guide.id);
-  const startLabels = {
-    none: strings.overview.start,
-    in_progress: strings.overview.resume(getResumeStepIndex(guide, progress)),
-    finished: strings.overview.restart,
-  };
-
-  function startGuide(): void {
-    if (member === null) {
-      navigation.navigate('SignIn', { intent: { action: 'start', slug } });
-    } else {
-      if (progress?.state === 'finished') {
-        removeProgress(guide.id);
+  const header = (
+    <TintedHeader
+      color={tint}
+      overline={organisation.name}
+      title={guide.title}
+      detail={strings.common.guideLength(guide.stepCount, guide.minutes)}
+      endImage={
+        columnWidth >= MIN_WIDTH_FOR_THUMBNAIL * factor && (
+          <GuideThumbnail step={loadedGuide?.steps[0]} />
+        )
       }
-      navigation.navigate('Step', { slug });
-    }
-  }
-
-  const startButton = (
-    <ActionButton
-      variant="primary"
-      icon="arrow-forward"
-      iconPosition="end"
-      label={startLabels[progress?.state ?? 'none']}
-      onPress={startGuide}
     />
   );
+  // Start waits for the whole guide, so that its warning cannot be skipped.
+  const startButton = <StartButton guide={guide} disabled={loadedGuide === undefined} />;
 
   return (
-    <ScreenLayout footer={startButton}>
+    <ScreenLayout headerColor={tint} header={header} footer={startButton}>
       {errorNotice}
-      <OrganisationHeader
-        logoUrl={organisation.logoUrl}
-        detail={strings.common.guideLength(guide.stepCount, guide.minutes)}
-      >
-        <ScaledText variant="label">{organisation.name}</ScaledText>
-      </OrganisationHeader>
-      <ScreenTitle title={guide.title} />
       <ScaledText>{guide.summary}</ScaledText>
-      {isProgressOutdated(guide, progress) && <GuideUpdatedNotice />}
+      {loadedGuide && <GuideWarning guide={loadedGuide} />}
       <IndependenceNotice organisation={organisation} />
-      {guide.prerequisites.length > 0 && (
-        <SurfacePanel title={strings.overview.prerequisites}>
-          {guide.prerequisites.map((prerequisite) => (
-            <IconText key={prerequisite} icon="checkmark-circle-outline" text={prerequisite} />
-          ))}
-        </SurfacePanel>
-      )}
-      <SaveAndShareButtons
+      {isProgressOutdated(guide, progress) && <GuideUpdatedNotice />}
+      <PrerequisitesPanel
+        prerequisites={guide.prerequisites}
+        prerequisiteGuideIds={loadedGuide?.prerequisiteGuideIds ?? []}
+      />
+      <GuideToolbar
         guide={guide}
         organisation={organisation}
+        spokenText={getSpokenText(props)}
         saveLabel={strings.overview.save}
       />
-      {!hasFinishedGuide && <IntroductionPanel />}
-      {member !== null && (
-        <ActionButton
-          icon="list"
-          label={strings.overview.allSteps}
-          onPress={() => navigation.navigate('AllSteps', { slug })}
-        />
-      )}
+      {member && loadedGuide && <MemberGuideButtons guide={loadedGuide} />}
+      {loadedGuide && loadedGuide.helpText !== '' && <HelpPanel guide={loadedGuide} />}
       {progress?.state === 'in_progress' && <ProgressControls guide={guide} />}
       <IconText
         icon="calendar-outline"
         color="mutedText"
-        text={verifiedOn ? strings.overview.verifiedOn(verifiedOn) : strings.overview.unverified}
+        text={
+          guide.verifiedOn
+            ? strings.overview.verifiedOn(guide.verifiedOn)
+            : strings.overview.unverified
+        }
       />
       {isCached && (
         <IconText icon="cloud-done-outline" color="success" text={strings.lists.cached} />

@@ -12,6 +12,7 @@ import { getResumeStepIndex } from '../../utils/progress';
 import { ActionButton } from '../common/ActionButton';
 import { ConfirmationPrompt } from '../common/ConfirmationPrompt';
 import { NavigationCard } from '../common/NavigationCard';
+import { OrganisationLogo } from '../common/OrganisationLogo';
 import { ProgressBar } from '../common/ProgressBar';
 import { ScaledText } from '../common/ScaledText';
 import { SurfacePanel } from '../common/SurfacePanel';
@@ -70,7 +71,7 @@ export function InProgressCard({ record }: MemberGuideCardProps<Progress>): Reac
     <NavigationCard
       title={guide.title}
       details={[organisation.name]}
-      logoUrl={organisation.logoUrl}
+      image={<OrganisationLogo logoUrl={organisation.logoUrl} />}
       childrenLabel={strings.common.stepPosition(stepIndex, guide.stepCount)}
       onPress={() => navigation.navigate('Step', { slug: guide.slug })}
     >
@@ -112,7 +113,7 @@ export function SavedGuideCard({ record }: MemberGuideCardProps<SavedGuide>): Re
     <NavigationCard
       title={guide.title}
       details={[isCached ? `${organisation.name} · ${strings.lists.cached}` : organisation.name]}
-      logoUrl={organisation.logoUrl}
+      image={<OrganisationLogo logoUrl={organisation.logoUrl} />}
       onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
     />
   );

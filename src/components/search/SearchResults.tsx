@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -7,9 +6,10 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { strings } from '../../i18n/en';
 import type { GuideSuggestion } from '../../types/api';
-import { type GuideEntry, isForPlatform, sortMatchesFirst } from '../../utils/catalogueIndex';
+import type { GuideEntry } from '../../utils/catalogueIndex';
 import { TopicGrid } from '../catalogue/TopicGrid';
 import { NavigationCard } from '../common/NavigationCard';
+import { OrganisationLogo } from '../common/OrganisationLogo';
 import { ScaledText } from '../common/ScaledText';
 import { SectionTitle } from '../common/SectionTitle';
 import { SurfacePanel } from '../common/SurfacePanel';
@@ -21,7 +21,8 @@ interface ResultListProps {
 
 function ResultList({ title, results }: ResultListProps): ReactNode {
   const navigation = useAppNavigation();
-  const sortedResults = sortMatchesFirst(results, ({ guide }) => isForPlatform(guide, Platform.OS));
+  const { appliesToPhone } = useCatalogue();
+  const sortedResults = results.filter(({ guide }) => appliesToPhone(guide));
   return (
     <>
       <SectionTitle title={title} />
@@ -30,7 +31,7 @@ function ResultList({ title, results }: ResultListProps): ReactNode {
           key={guide.id}
           title={guide.title}
           details={reason ? [organisation.name, reason] : [organisation.name]}
-          logoUrl={organisation.logoUrl}
+          image={<OrganisationLogo logoUrl={organisation.logoUrl} />}
           onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
         />
       ))}

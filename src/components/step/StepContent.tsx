@@ -1,115 +1,93 @@
-import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { type StepModals, useModalButton } from '../../hooks/useStepModal';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
-import type { Guide, Step } from '../../types/api';
+import type { GuideStep } from '../../types/guideProps';
+import { getFullStepText, getSizingText } from '../../utils/guideText';
 import { ProgressBar } from '../common/ProgressBar';
 import { ScaledText } from '../common/ScaledText';
-import { GuideUpdatedNotice } from '../guide/GuideUpdatedNotice';
+import { BranchButton } from './BranchButton';
 import { PasswordWarning } from './PasswordWarning';
 import { StepImage } from './StepImage';
 import { StepToolbar } from './StepToolbar';
 import { WebsiteButton } from './WebsiteButton';
 
-// Window heights below which the image would push the whole instruction out of view.
-const MIN_HEIGHT_FOR_IMAGE_FIRST = 540;
-const MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST = 700;
+// Window heights below which the image would push the instruction out of view.
+const MIN_HEIGHT_FOR_IMAGE_FIRST = 620;
+const MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST = 740;
 
-function useIsInstructionFirst(hasNotice: boolean): boolean {
-  const { height } = useWindowDimensions();
-  const { hasDecoration } = useTextScale();
-  if (hasNotice) {
-    return height < MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST || !hasDecoration;
-  }
-  return height < MIN_HEIGHT_FOR_IMAGE_FIRST;
-}
-
-function getSpokenText(step: Step): string {
-  const { passwordWarningTitle, passwordWarning } = strings.step;
-  return step.passwordWarning
-    ? `${passwordWarningTitle} ${passwordWarning} ${step.text}`
-    : step.text;
-}
-
-interface StepHeadingProps {
-  step: Step;
-  stepCount: number;
+interface StepHeadingProps extends GuideStep {
   takesFocus: boolean;
 }
 
 /** Its label includes the warning and instruction, so a screen reader says them before the image. */
-function StepHeading({ step, stepCount, takesFocus }: StepHeadingProps): ReactNode {
+function StepHeading({ guide, step, takesFocus }: StepHeadingProps): ReactNode {
   const headingRef = useAccessibilityFocus(takesFocus);
-  const label = `${strings.common.stepPosition(step.index, stepCount)}. ${getSpokenText(step)}`;
+  const label = `${strings.common.stepPosition(step.index, guide.stepCount)}. ${getFullStepText(step)}`;
   return (
     <View ref={headingRef} accessible role="heading" aria-label={label}>
-      <ProgressBar stepIndex={step.index} stepCount={stepCount} />
+      <ProgressBar stepIndex={step.index} stepCount={guide.stepCount} />
     </View>
   );
 }
 
-interface StepContentProps {
-  guide: Guide;
-  step: Step;
-  showsUpdateNotice: boolean;
+interface StepContentProps extends GuideStep {
+  notice: ReactNode;
+  modals: StepModals;
 }
 
-interface FocusState {
-  stepId: string;
-  /** The control that opened the last modal gets focus back. A new step starts at its heading. */
-  target: 'heading' | 'image' | 'explainButton';
-}
+export function StepContent({ guide, step, notice, modals }: StepContentProps): ReactNode {
+  const { isStacked } = useTextScale();
+  const { height } = useWindowDimensions();
+  const imageButtonProps = useModalButton(modals, 'Zoom');
+  const minHeight =
+    step.passwordWarning || notice
+      ? MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST
+      : MIN_HEIGHT_FOR_IMAGE_FIRST;
+  const isImageFirst = !isStacked && height >= minHeight;
 
-export function StepContent({ guide, step, showsUpdateNotice }: StepContentProps): ReactNode {
-  const navigation = useAppNavigation();
-  const isInstructionFirst = useIsInstructionFirst(step.passwordWarning || showsUpdateNotice);
-  const [focus, setFocus] = useState<FocusState>({ stepId: step.id, target: 'heading' });
-  if (focus.stepId !== step.id) {
-    setFocus({ stepId: step.id, target: 'heading' });
-  }
-  const imageRef = useAccessibilityFocus(focus.target === 'image');
-  const explainButtonRef = useAccessibilityFocus(focus.target === 'explainButton');
-
-  function openZoom(): void {
-    setFocus({ stepId: step.id, target: 'image' });
-    navigation.navigate('Zoom', { slug: guide.slug, stepIndex: step.index });
-  }
-
-  function openExplanation(): void {
-    setFocus({ stepId: step.id, target: 'explainButton' });
-    navigation.navigate('Explanation', { slug: guide.slug, stepIndex: step.index });
-  }
-
-  const instruction = <ScaledText variant="instruction">{step.text}</ScaledText>;
+  const title = (
+    <ScaledText variant="detail" color="mutedText">
+      {guide.title}
+    </ScaledText>
+  );
+  const instruction = (
+    <ScaledText variant="instruction" sizingText={getSizingText(guide)}>
+      {step.text}
+    </ScaledText>
+  );
   return (
-    <>
-      <StepHeading
-        key={`heading-${step.id}`}
-        step={step}
-        stepCount={guide.stepCount}
-        takesFocus={focus.target === 'heading'}
-      />
-      {showsUpdateNotice && <GuideUpdatedNotice />}
+    <View style={styles.content}>
+      <View>
+        {isImageFirst && title}
+        <StepHeading
+          key={step.id}
+          guide={guide}
+          step={step}
+          takesFocus={modals.lastModalName === null}
+        />
+      </View>
+      {notice}
       {step.passwordWarning && <PasswordWarning />}
-      {isInstructionFirst && instruction}
+      {!isImageFirst && instruction}
       <StepImage
-        isFlexible
-        ref={imageRef}
         step={step}
         nextStep={guide.steps[step.index]}
-        onPress={openZoom}
+        isFlexible={isImageFirst}
+        {...imageButtonProps}
       />
-      {!isInstructionFirst && instruction}
-      {step.linkUrl !== null && <WebsiteButton key={`link-${step.id}`} url={step.linkUrl} />}
-      <StepToolbar
-        key={`toolbar-${step.id}`}
-        spokenText={getSpokenText(step)}
-        explainButtonRef={explainButtonRef}
-        onExplain={openExplanation}
-      />
-    </>
+      {isImageFirst && instruction}
+      <Fragment key={step.id}>
+        {step.linkUrl !== null && <WebsiteButton url={step.linkUrl} />}
+        <BranchButton guide={guide} step={step} />
+        <StepToolbar step={step} modals={modals} isStatusAbove={isImageFirst} />
+      </Fragment>
+      {!isImageFirst && title}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 10 } });

@@ -1,59 +1,57 @@
-import type { ReactNode, Ref } from 'react';
-import { useWindowDimensions, type View } from 'react-native';
+import type { ReactNode } from 'react';
 
+import { useAnchoredPress } from '../../hooks/useScrollControls';
 import { useSettings } from '../../hooks/useSettings';
 import { useSpeech } from '../../hooks/useSpeech';
+import { type StepModals, useModalButton } from '../../hooks/useStepModal';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
+import type { Step } from '../../types/api';
 import { NEXT_TEXT_BOOST } from '../../utils/fontSize';
+import { getFullStepText } from '../../utils/guideText';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
 import { SpeechButton } from './SpeechButton';
 import { SpeechStatus } from './SpeechStatus';
 
-// In a shorter window the step scrolls, and its image has no spare height.
-const MIN_HEIGHT_FOR_STATUS_ABOVE = 700;
-
 interface StepToolbarProps {
-  spokenText: string;
-  explainButtonRef: Ref<View>;
-  onExplain(): void;
+  step: Step;
+  modals: StepModals;
+  /** True when the image above can shrink to make room for the speech status. */
+  isStatusAbove: boolean;
 }
 
-export function StepToolbar({
-  spokenText,
-  explainButtonRef,
-  onExplain,
-}: StepToolbarProps): ReactNode {
-  const speech = useSpeech(spokenText);
+export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): ReactNode {
+  const speech = useSpeech(getFullStepText(step));
   const { textBoost, changeAccountSettings } = useSettings();
   const { isStacked } = useTextScale();
-  const { height } = useWindowDimensions();
-  // The status goes on the side where it does not move the button that was just pressed.
-  const isStatusAbove = !isStacked && height >= MIN_HEIGHT_FOR_STATUS_ABOVE;
-  const iconPosition = isStacked ? 'start' : 'top';
+  const explainButtonProps = useModalButton(modals, 'Explanation');
+  const boostButtonProps = useAnchoredPress(() =>
+    changeAccountSettings({ textBoost: NEXT_TEXT_BOOST[textBoost] }),
+  );
+  const layoutProps = isStacked ? {} : ({ iconPosition: 'top', isLabelSplit: true } as const);
+  const status = <SpeechStatus speech={speech} />;
 
   return (
     <>
-      {isStatusAbove && <SpeechStatus speech={speech} />}
+      {isStatusAbove && status}
       <AdaptiveRow>
-        <SpeechButton speech={speech} iconPosition={iconPosition} />
+        <SpeechButton speech={speech} {...layoutProps} />
         <ActionButton
-          ref={explainButtonRef}
           icon="bulb-outline"
           label={strings.step.explain}
-          onPress={onExplain}
-          iconPosition={iconPosition}
+          {...layoutProps}
+          {...explainButtonProps}
         />
         <ActionButton
           icon="text-outline"
           label={strings.step.textBoostLabel[textBoost]}
           accessibilityHint={strings.step.textBoostHint[textBoost]}
-          onPress={() => changeAccountSettings({ textBoost: NEXT_TEXT_BOOST[textBoost] })}
-          iconPosition={iconPosition}
+          {...layoutProps}
+          {...boostButtonProps}
         />
       </AdaptiveRow>
-      {!isStatusAbove && <SpeechStatus speech={speech} />}
+      {!isStatusAbove && status}
     </>
   );
 }

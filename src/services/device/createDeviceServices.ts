@@ -2,18 +2,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Platform, Share } from 'react-native';
 
+import type { PhoneKind } from '../../types/phoneKind';
 import { imageStorage } from './imageStorage';
 import { createNetworkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 import { createSpeechEngine } from './speechEngine';
 import type { DeviceServices } from './types';
 
+function getPhoneKind(): PhoneKind {
+  if (Platform.OS !== 'android') {
+    return 'iphone';
+  }
+  return /samsung/i.test(Platform.constants.Manufacturer) ? 'samsung' : 'android';
+}
+
 export function createDeviceServices(): DeviceServices {
   const { extra, version = '' } = Constants.expoConfig ?? {};
   return {
     config: { apiOrigin: extra?.apiOrigin, linkOrigin: extra?.linkOrigin, appVersion: version },
+    phoneKind: getPhoneKind(),
     keyValueStorage: AsyncStorage,
     secureStorage,
     imageStorage,

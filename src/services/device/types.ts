@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { HostInstance, ScaledSize } from 'react-native';
 
 import type { SpeechRate } from '../../types/api';
+import type { PhoneKind } from '../../types/phoneKind';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -43,6 +44,7 @@ export interface NetworkMonitor {
 /** The capabilities that a browser or a test cannot supply. The entry point passes them in. */
 export interface DeviceServices {
   config: { apiOrigin: string; linkOrigin: string; appVersion: string };
+  phoneKind: PhoneKind;
   httpAdapter?: AxiosAdapter;
   keyValueStorage: KeyValueStorage & { getAllKeys(): Promise<readonly string[]> };
   secureStorage: KeyValueStorage;

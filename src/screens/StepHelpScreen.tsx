@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { BottomSheet } from '../components/common/BottomSheet';
+import { NavigationCard } from '../components/common/NavigationCard';
+import { ScaledIcon } from '../components/common/ScaledIcon';
+import { ScaledText } from '../components/common/ScaledText';
+import { HelpPanel } from '../components/guide/HelpPanel';
+import { HelpRequestCard } from '../components/step/HelpRequestCard';
+import { ReturnToStepButton } from '../components/step/ReturnToStepButton';
+import { SpeechButton } from '../components/step/SpeechButton';
+import { SpeechStatus } from '../components/step/SpeechStatus';
+import { useRouteStep } from '../hooks/useRouteStep';
+import { useSpeech } from '../hooks/useSpeech';
+import { strings } from '../i18n/en';
+import type { ScreenProps } from '../types/navigation';
+import { getHelpText } from '../utils/guideText';
+
+export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): ReactNode {
+  const { guide, step } = useRouteStep(route.params);
+  const { title, reassurance, mismatch, askSomeone, anotherWay } = strings.help;
+  const speech = useSpeech(
+    strings.help.spokenText(
+      [mismatch.title, askSomeone.title],
+      `${anotherWay}: ${getHelpText(guide)}`,
+    ),
+  );
+
+  return (
+    <BottomSheet title={title} footer={<ReturnToStepButton />} onClose={navigation.goBack}>
+      <ScaledText>{reassurance}</ScaledText>
+      <NavigationCard
+        title={mismatch.title}
+        details={[mismatch.detail]}
+        image={<ScaledIcon name="images-outline" />}
+        onPress={() => navigation.replace('StepPicker', route.params)}
+      />
+      <HelpRequestCard guide={guide} step={step} />
+      <HelpPanel guide={guide} />
+      <SpeechStatus speech={speech} />
+      <SpeechButton speech={speech} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,2 @@
+/** `android` is any Android phone other than a Samsung. */
+export type PhoneKind = 'iphone' | 'android' | 'samsung';
