@@ -1,11 +1,12 @@
 function createPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/build/', '<rootDir>/test/scripts/'],
+    testPathIgnorePatterns: [`<rootDir>/test/(build|scripts|${otherPlatform})/`],
     clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

@@ -1,7 +1,14 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,12 +19,14 @@ import { TextScaleProvider } from './components/common/TextScaleProvider';
 import { DeviceContext, useDevice } from './hooks/useDevice';
 import { StoresContext, useStores } from './hooks/useStores';
 import { RootNavigator } from './navigation/RootNavigator';
+import { connectStepNotifier } from './notifications/connectStepNotifier';
 import type { DeviceServices } from './services/device/types';
 import { createStores } from './store/createStores';
 import { fontAssets } from './theme/fontAssets';
+import type { RootStackParamList } from './types/navigation';
 
 /** Keeps the splash screen until the stores and fonts have loaded. */
-function AppLoader(): ReactNode {
+function AppLoader({ children }: PropsWithChildren): ReactNode {
   const { loadStores, startSync } = useStores();
   const { logError } = useDevice();
   const [isLoaded, setIsLoaded] = useState<boolean | null>(null);
@@ -41,19 +50,19 @@ function AppLoader(): ReactNode {
   if (isLoaded === null) {
     return null;
   }
-  return isLoaded ? (
-    <RootNavigator />
-  ) : (
-    <AppErrorLayout onRetry={() => loadStores().then(setIsLoaded)} />
-  );
+  return isLoaded ? children : <AppErrorLayout onRetry={() => loadStores().then(setIsLoaded)} />;
 }
 
 /**
  * Returns the root component. The stores are created outside it, because Android can mount it
- * several times in one process.
+ * several times in one process, or handle a notification press without mounting it.
  */
 export function createApp(device: DeviceServices): ComponentType {
   const stores = createStores(device);
+  const navigationRef = createNavigationContainerRef<RootStackParamList>();
+  const handleNavigationReady = device.stepNotifier
+    ? connectStepNotifier(device.stepNotifier, device, stores, navigationRef)
+    : undefined;
 
   return function App(): ReactNode {
     return (
@@ -65,7 +74,12 @@ export function createApp(device: DeviceServices): ComponentType {
                 <PressLockProvider>
                   <StatusBar style="auto" />
                   <RenderErrorBoundary onError={device.logError}>
-                    <AppLoader />
+                    <AppLoader>
+                      <RootNavigator
+                        navigationRef={navigationRef}
+                        onReady={handleNavigationReady}
+                      />
+                    </AppLoader>
                   </RenderErrorBoundary>
                   <ConfirmationToast />
                 </PressLockProvider>

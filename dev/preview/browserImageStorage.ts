@@ -32,6 +32,15 @@ export function createBrowserImageStorage(): ImageStorage {
       await (await cachePromise).delete(`/${fileName}`);
     },
 
+    async readDataUri(fileName) {
+      const blob = await (await fetch(objectUrlsByFileName.get(fileName) ?? '')).blob();
+      return new Promise((resolve) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve(String(reader.result));
+        reader.readAsDataURL(blob);
+      });
+    },
+
     getFileUri: (fileName) => objectUrlsByFileName.get(fileName) ?? '',
   };
 }

@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import * as v from 'valibot';
 
 import { version } from '../../package.json';
-import type { DeviceServices, NetworkMonitor, SpeechEngine } from '../../src/services/device/types';
+import type {
+  DeviceServices,
+  NetworkMonitor,
+  SpeechEngine,
+  StepNotifier,
+  Utterance,
+} from '../../src/services/device/types';
+import type { NotificationAction, NotifiedStep } from '../../src/types/stepNotification';
 import { createBrowserImageStorage } from './browserImageStorage';
 
 const SIMULATED_MS_PER_CHARACTER = 70;
@@ -11,19 +17,56 @@ const SIMULATED_MS_PER_CHARACTER = 70;
 /** Writes each utterance to the console, and takes about as long as speaking it would. */
 function createConsoleSpeechEngine(): SpeechEngine {
   let endTimer: ReturnType<typeof setTimeout> | undefined;
+  let currentUtterance: Utterance | null = null;
   return {
-    async startSpeech({ text, rate, onStart, onEnd }) {
+    async startSpeech(utterance) {
       clearTimeout(endTimer);
-      console.info(`Speech started (${rate}): ${text}`);
-      onStart();
-      endTimer = setTimeout(onEnd, text.length * SIMULATED_MS_PER_CHARACTER);
+      currentUtterance = utterance;
+      console.info(`Speech started (${utterance.rate}): ${utterance.text}`);
+      utterance.onStart?.();
+      endTimer = setTimeout(
+        () => utterance.onEnd?.(),
+        utterance.text.length * SIMULATED_MS_PER_CHARACTER,
+      );
     },
-    async stopSpeech() {
-      clearTimeout(endTimer);
-      console.info('Speech stopped');
+    async stopSpeech(utterance) {
+      if (utterance === currentUtterance) {
+        clearTimeout(endTimer);
+        console.info('Speech stopped');
+      }
     },
   };
 }
+
+/** Writes the notification to the console. Call `pressNotification('next')` there to press it. */
+function createConsoleStepNotifier(): StepNotifier {
+  let shownStep: NotifiedStep | null = null;
+  return {
+    requestPermission: async () => true,
+    hasPermission: async () => true,
+    async showNotification({ title, text, buttons, step }) {
+      shownStep = step;
+      console.info(`Notification: ${title}. ${text} [${buttons.map(({ action }) => action)}]`);
+    },
+    async cancelNotification() {
+      shownStep = null;
+    },
+    setPressHandler(handlePress) {
+      Object.assign(window, {
+        pressNotification: (action: NotificationAction) =>
+          shownStep && handlePress({ action, step: shownStep }),
+      });
+    },
+    getLaunchPress: async () => null,
+  };
+}
+
+/** Opens the document in a new tab, from which the browser can print it. */
+async function openHtmlInTab(html: string): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+}
+
+const phoneKindSchema = v.nullable(v.picklist(['iphone', 'android', 'samsung']), 'android');
 
 const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -41,17 +84,23 @@ export function createBrowserServices(): DeviceServices {
   const fontScale = Number(launchUrl.searchParams.get('fontScale')) || 1;
   const apiOrigin = `http://${launchUrl.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
+  const phoneKind = v.parse(phoneKindSchema, launchUrl.searchParams.get('phone'));
+
   return {
     config: { apiOrigin, linkOrigin: launchUrl.origin, appVersion: version },
-    phoneKind: v.parse(
-      v.fallback(v.picklist(['iphone', 'android', 'samsung']), 'android'),
-      launchUrl.searchParams.get('phone'),
-    ),
+    phoneKind,
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
     imageStorage: createBrowserImageStorage(),
     speechEngine: createConsoleSpeechEngine(),
     networkMonitor,
+    appLauncher: {
+      canOpenApp: async (app) => (phoneKind === 'iphone' ? app.iosUrl : app.androidPackage) !== '',
+      openApp: async (app) => console.info(`Opened ${app.name}`),
+    },
+    stepNotifier: phoneKind === 'iphone' ? null : createConsoleStepNotifier(),
+    printHtml: openHtmlInTab,
+    isScreenReaderEnabled: async () => false,
     getFontScale: () => fontScale,
     consumeLaunchUrl: () => launchUrl.href,
     shareText: async (message) => console.info(`Shared: ${message}`),

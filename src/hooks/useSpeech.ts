@@ -1,6 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
+import type { Utterance } from '../services/device/types';
+import { formatForSpeech } from '../utils/numbersInText';
 import { useAppStateListener } from './useAppStateListener';
 import { useDevice } from './useDevice';
 import { useSettings } from './useSettings';
@@ -12,48 +15,56 @@ type SpeechStatus = 'idle' | 'starting' | 'speaking' | 'failed';
 export interface Speech {
   isSpeaking: boolean;
   hasFailed: boolean;
+  startSpeech(): void;
   toggleSpeech(): void;
 }
 
-/** Speaks `text` on request. Stops when `text` changes, on blur and in the background. */
+/** Speaks `text` on request. Stops when `text` changes, and on blur. */
 export function useSpeech(text: string): Speech {
-  const device = useDevice();
+  const { speechEngine, logError } = useDevice();
   const rate = useSettings().speechRate;
+  const utteranceRef = useRef<Utterance | null>(null);
   const [status, setStatus] = useState<SpeechStatus>('idle');
   const isSpeaking = status === 'starting' || status === 'speaking';
 
   const stopSpeech = useCallback(
     (nextStatus: 'idle' | 'failed') => {
       setStatus(nextStatus);
-      device.speechEngine
-        .stopSpeech()
-        .catch((error) => device.logError('Stopping speech failed', error));
+      if (utteranceRef.current) {
+        speechEngine
+          .stopSpeech(utteranceRef.current)
+          .catch((error) => logError('Stopping speech failed', error));
+      }
     },
-    [device],
+    [speechEngine, logError],
   );
 
   function startSpeech(): void {
     setStatus('starting');
-    device.speechEngine
-      .startSpeech({
-        text,
-        rate,
-        onStart: () => setStatus('speaking'),
-        onEnd: () => setStatus((current) => (current === 'starting' ? 'failed' : 'idle')),
-      })
-      .catch((error) => {
-        device.logError('Starting speech failed', error);
-        setStatus('failed');
-      });
+    utteranceRef.current = {
+      text: formatForSpeech(text),
+      rate,
+      onStart: () => setStatus('speaking'),
+      onEnd: () => setStatus((current) => (current === 'starting' ? 'failed' : 'idle')),
+    };
+    speechEngine.startSpeech(utteranceRef.current).catch((error) => {
+      logError('Starting speech failed', error);
+      setStatus('failed');
+    });
   }
 
   useFocusEffect(useCallback(() => () => stopSpeech('idle'), [stopSpeech]));
 
   useEffect(() => () => stopSpeech('idle'), [stopSpeech, text]);
 
-  useAppStateListener('background', () => stopSpeech('idle'));
+  useAppStateListener('background', () => {
+    // Android finishes the utterance in the background. iOS would suspend it part-way.
+    if (Platform.OS === 'ios') {
+      stopSpeech('idle');
+    }
+  });
 
-  // The engine reports most failures only by never starting.
+  // The engine reports most failures only by never calling onStart.
   useEffect(() => {
     if (status !== 'starting') {
       return undefined;
@@ -65,6 +76,7 @@ export function useSpeech(text: string): Speech {
   return {
     isSpeaking,
     hasFailed: status === 'failed',
+    startSpeech,
     toggleSpeech: isSpeaking ? () => stopSpeech('idle') : startSpeech,
   };
 }

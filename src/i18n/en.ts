@@ -189,6 +189,61 @@ export const strings = {
     openLink: 'Open the website',
     openLinkFailed: (host: string) => `The website did not open. Type ${host} into your browser.`,
   },
+  appSwitching: {
+    title: 'How to leave and come back',
+    otherApp: 'the other app',
+    introduction: (appName: string) =>
+      `Read each step here, then do it in ${appName}. Tapping our picture only makes it bigger.`,
+    leaveTitle: 'To leave:',
+    leave: {
+      iphone:
+        'slide a finger up from the very bottom of the screen. If you have a round Home button, press that.',
+      android:
+        'slide a finger up from the very bottom of the screen. If there is a circle there, tap that.',
+      samsung:
+        'slide a finger up from the very bottom of the screen. If there is a rounded square there, tap that.',
+    },
+    returnTitle: 'To come back:',
+    return: 'do the same again, then tap Tapalong. Your step will be waiting.',
+    close: 'Show me the step',
+    open: (appName: string) => `Open ${appName}`,
+    openFailed: (appName: string) =>
+      `That did not open. Go to your home screen, look for ${appName} and tap it.`,
+    returnHint: (buttonLabel: string) => `Done that? Press ${buttonLabel}.`,
+  },
+  notification: {
+    title: 'Take the steps with you',
+    explanation: (appName: string) =>
+      `Tapalong can show each step at the top of your screen while you are in ${appName}.`,
+    usage: 'Slide a finger down from the very top to see it. Then tap “Next step”.',
+    permissionHint: 'If your phone asks, choose “Allow”.',
+    accept: 'Yes, show the steps',
+    decline: 'No, I will come back here',
+    refused:
+      'Your phone did not allow it, so come back here for each step. You can change this in Settings.',
+    settingLabel: 'Show the steps',
+    blocked: 'Your phone has not allowed this. Turn on notifications for Tapalong, then try again.',
+    openPhoneSettings: 'Open phone settings',
+    channelName: 'Guide steps',
+    back: 'Back',
+    next: 'Next step',
+    branchHint: (label: string) => `For “${label}”, tap here.`,
+  },
+  print: {
+    button: 'Print',
+    imagesMissing:
+      'The pictures are not on your phone yet. Check that you are connected, then try again.',
+    failed: 'Printing did not start. Please try again.',
+    illustrationCaveat: 'The pictures are drawings. Your screens may look different.',
+    passwordWarning: 'Never write passwords or card details on this page.',
+    website: (url: string) => `The website is ${url.replace('https://', '')}`,
+    branchToStep: (label: string, stepIndex: number) => `“${label}”? Go to step ${stepIndex}.`,
+    branchToGuide: (label: string, title: string) =>
+      `“${label}”? Use our guide “${title}” instead.`,
+    completionHeading: 'When you have finished',
+    helpHeading: 'Stuck?',
+    link: (url: string) => `This guide is in the Tapalong app: ${url}`,
+  },
   speech: {
     start: 'Read aloud',
     stop: 'Stop reading',
@@ -273,7 +328,9 @@ export const strings = {
     playSample: 'Hear a sample',
     speechSample: 'This is how your steps will sound.',
     statistics: 'Usage statistics',
-    statisticsDetail: 'Never linked to you',
+    statisticsDetail: 'We count which steps people find hard. This is never linked to you.',
+    autoRead: 'Read every step',
+    privacy: 'Privacy',
     on: 'On',
     off: 'Off',
     signIn: 'Sign in',

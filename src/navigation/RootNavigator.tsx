@@ -1,7 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
@@ -11,12 +11,14 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useSession, useSessionEnd } from '../hooks/useSession';
 import { AllOrganisationsScreen } from '../screens/AllOrganisationsScreen';
 import { AllStepsScreen } from '../screens/AllStepsScreen';
+import { AppSwitchingScreen } from '../screens/AppSwitchingScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DoneScreen } from '../screens/DoneScreen';
 import { ExplanationScreen } from '../screens/ExplanationScreen';
 import { GuideOverviewScreen } from '../screens/GuideOverviewScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { InProgressGuidesScreen } from '../screens/InProgressGuidesScreen';
+import { NotificationOfferScreen } from '../screens/NotificationOfferScreen';
 import { OrganisationScreen } from '../screens/OrganisationScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SavedGuidesScreen } from '../screens/SavedGuidesScreen';
@@ -35,12 +37,16 @@ import { ScreenContainer } from './ScreenContainer';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator(): ReactNode {
+export interface RootNavigatorProps {
+  navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>;
+  onReady?(): void;
+}
+
+export function RootNavigator({ navigationRef, onReady }: RootNavigatorProps): ReactNode {
   const device = useDevice();
   const { signInAttempt } = useSession();
   const { background } = useColors();
   const isMotionReduced = useReducedMotion();
-  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [linking] = useState(() => createLinkingOptions(device));
   const [initialState] = useState(() =>
     getInitialNavigationState(device.consumeLaunchUrl(), signInAttempt),
@@ -56,6 +62,7 @@ export function RootNavigator(): ReactNode {
       linking={linking}
       initialState={initialState}
       theme={theme}
+      onReady={onReady}
     >
       <Stack.Navigator
         screenOptions={{
@@ -92,6 +99,8 @@ export function RootNavigator(): ReactNode {
         >
           <Stack.Screen name="Explanation" component={ExplanationScreen} />
           <Stack.Screen name="StepHelp" component={StepHelpScreen} />
+          <Stack.Screen name="AppSwitching" component={AppSwitchingScreen} />
+          <Stack.Screen name="NotificationOffer" component={NotificationOfferScreen} />
         </Stack.Group>
         <Stack.Screen name="Done" component={DoneScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

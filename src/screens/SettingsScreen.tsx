@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { NavigationCard } from '../components/common/NavigationCard';
+import { ActionButton } from '../components/common/ActionButton';
 import { ScaledText } from '../components/common/ScaledText';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScreenTitle } from '../components/common/ScreenTitle';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { AccountPanel } from '../components/settings/AccountPanel';
+import { AutoReadSwitch } from '../components/settings/AutoReadSwitch';
 import { OptionChips } from '../components/settings/OptionChips';
 import { StatisticsSwitch } from '../components/settings/StatisticsSwitch';
+import { StepNotificationPanel } from '../components/settings/StepNotificationPanel';
 import { SpeechButton } from '../components/step/SpeechButton';
 import { SpeechStatus } from '../components/step/SpeechStatus';
 import { useDevice } from '../hooks/useDevice';
@@ -17,7 +19,7 @@ import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { appVersion } = useDevice().config;
+  const { config, stepNotifier } = useDevice();
   const { textBoost, speechRate, changeAccountSettings } = useSettings();
   const speech = useSpeech(strings.settings.speechSample);
 
@@ -44,15 +46,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         />
         <SpeechButton speech={speech} startLabel={strings.settings.playSample} />
         <SpeechStatus speech={speech} />
+        <AutoReadSwitch />
       </SurfacePanel>
-      <StatisticsSwitch />
-      <NavigationCard
-        title={strings.privacy.title}
-        onPress={() => navigation.navigate('Privacy')}
-      />
+      {stepNotifier && <StepNotificationPanel />}
+      <SurfacePanel title={strings.settings.privacy}>
+        <ScaledText>{strings.settings.statisticsDetail}</ScaledText>
+        <StatisticsSwitch />
+        <ActionButton
+          icon="document-text-outline"
+          label={strings.privacy.title}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </SurfacePanel>
       <AccountPanel />
       <ScaledText variant="detail" color="mutedText" isCentred>
-        {strings.settings.version(appVersion)}
+        {strings.settings.version(config.appVersion)}
       </ScaledText>
     </ScreenLayout>
   );

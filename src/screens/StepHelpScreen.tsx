@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ActionButton } from '../components/common/ActionButton';
 import { BottomSheet } from '../components/common/BottomSheet';
 import { NavigationCard } from '../components/common/NavigationCard';
 import { ScaledIcon } from '../components/common/ScaledIcon';
@@ -20,7 +21,7 @@ export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): 
   const { title, reassurance, mismatch, askSomeone, anotherWay } = strings.help;
   const speech = useSpeech(
     strings.help.spokenText(
-      [mismatch.title, askSomeone.title],
+      [mismatch.title, askSomeone.title, strings.appSwitching.title],
       `${anotherWay}: ${getHelpText(guide)}`,
     ),
   );
@@ -36,6 +37,11 @@ export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): 
       />
       <HelpRequestCard guide={guide} step={step} />
       <HelpPanel guide={guide} />
+      <ActionButton
+        icon="swap-horizontal"
+        label={strings.appSwitching.title}
+        onPress={() => navigation.replace('AppSwitching', route.params)}
+      />
       <SpeechStatus speech={speech} />
       <SpeechButton speech={speech} />
     </BottomSheet>

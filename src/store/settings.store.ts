@@ -10,9 +10,23 @@ const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
   speechRate: 'normal',
 };
 
-const schema = accountSettingsSchema;
+/** These describe the device, so they are not sent to the account. */
+const deviceSettingsSchema = v.object({
+  isAutoReadEnabled: v.optional(v.boolean(), false),
+  wasAutoReadOffered: v.optional(v.boolean(), false),
+  isStepNotificationEnabled: v.optional(v.boolean(), false),
+  wasStepNotificationOffered: v.optional(v.boolean(), false),
+  wasAppSwitchingShown: v.optional(v.boolean(), false),
+});
 
-export interface SettingsState extends AccountSettings {
+type DeviceSettings = v.InferOutput<typeof deviceSettingsSchema>;
+
+const DEFAULT_DEVICE_SETTINGS: DeviceSettings = v.getDefaults(deviceSettingsSchema);
+
+const schema = v.object({ ...accountSettingsSchema.entries, ...deviceSettingsSchema.entries });
+
+export interface SettingsState extends AccountSettings, DeviceSettings {
+  changeDeviceSettings(settings: Partial<DeviceSettings>): void;
   /** Changes the device's values and, for a member, the account's. */
   changeAccountSettings(settings: Partial<AccountSettings>): void;
   applyServerSettings(settings: AccountSettings): void;
@@ -34,6 +48,9 @@ export function createSettingsStore(
 
   return createPersistedStore<SettingsState>(dependencies, format, (set, get) => ({
     ...DEFAULT_ACCOUNT_SETTINGS,
+    ...DEFAULT_DEVICE_SETTINGS,
+
+    changeDeviceSettings: (settings) => set(settings),
 
     changeAccountSettings(settings) {
       set(settings);
@@ -51,6 +68,7 @@ export function createSettingsStore(
       }
     },
 
-    resetSettings: () => set({ speechRate: DEFAULT_ACCOUNT_SETTINGS.speechRate }),
+    resetSettings: () =>
+      set({ ...DEFAULT_DEVICE_SETTINGS, speechRate: DEFAULT_ACCOUNT_SETTINGS.speechRate }),
   }));
 }

@@ -22,6 +22,8 @@ export type RootStackParamList = {
   Explanation: StepReference;
   StepHelp: StepReference;
   StepPicker: StepReference;
+  AppSwitching: StepReference;
+  NotificationOffer: StepReference;
   Done: { slug: string };
   SignIn: { intent: SignInIntent | null };
   Settings: undefined;

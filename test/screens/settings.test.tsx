@@ -71,6 +71,14 @@ test('a revoked token returns to Home with an explanation', async () => {
   expect(screen.getByText(/You have been signed out/)).toBeOnTheScreen();
 });
 
+test('has no notification switch on a device without a step notifier', async () => {
+  await renderApp();
+
+  await pressButtons('Settings');
+
+  expect(screen.queryByText('Take the steps with you')).toBeNull();
+});
+
 describe('Sign out', () => {
   let device;
 

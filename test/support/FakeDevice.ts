@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { FakeAppLauncher, FakeSpeechEngine } from './fakeDeviceServices';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeServer } from './FakeServer';
 import { FakeImageStorage, FakeKeyValueStorage } from './fakeStorages';
@@ -7,28 +8,16 @@ import { recordLoggedError } from './loggedErrors';
 
 export const LINK_ORIGIN = 'https://tapalong.test';
 
-class FakeSpeechEngine {
-  utterance = null;
-  canStart = true;
-
-  async startSpeech(utterance) {
-    this.utterance = utterance;
-    if (this.canStart) {
-      utterance.onStart();
-    }
-  }
-
-  async stopSpeech() {
-    this.utterance = null;
-  }
-}
-
 /** A device whose storage persists across launches of the app. */
 export class FakeDevice {
   keyValueStorage = new FakeKeyValueStorage();
   secureStorage = new FakeKeyValueStorage();
   speechEngine = new FakeSpeechEngine();
   phoneKind = Platform.OS === 'ios' ? 'iphone' : 'android';
+  appLauncher = new FakeAppLauncher();
+  stepNotifier = null;
+  printHtml = jest.fn(async () => {});
+  hasScreenReader = false;
   fontScale = 1;
   sharedMessages = [];
   announcements = [];
@@ -68,6 +57,10 @@ export class FakeDevice {
       imageStorage: this.imageStorage,
       speechEngine: this.speechEngine,
       networkMonitor: this.network,
+      appLauncher: this.appLauncher,
+      stepNotifier: this.stepNotifier,
+      printHtml: this.printHtml,
+      isScreenReaderEnabled: async () => this.hasScreenReader,
       getFontScale: () => this.fontScale,
       consumeLaunchUrl: () => launchPath && LINK_ORIGIN + launchPath,
       shareText: async (message) => this.sharedMessages.push(message),
@@ -83,6 +76,15 @@ export class FakeDevice {
   }
 }
 
+/** Returns a device that has already shown the sheet that precedes a first step. */
 export function createDevice(...guides) {
-  return new FakeDevice(guides.length > 0 ? new FakeServer(guides) : undefined);
+  const device = new FakeDevice(guides.length > 0 ? new FakeServer(guides) : undefined);
+  const state = {
+    statsEnabled: true,
+    textBoost: 'off',
+    speechRate: 'normal',
+    wasAppSwitchingShown: true,
+  };
+  device.keyValueStorage.values.set('settings', JSON.stringify({ state, version: 1 }));
+  return device;
 }

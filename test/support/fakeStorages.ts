@@ -55,6 +55,10 @@ export class FakeImageStorage {
     this.fileNames.delete(fileName);
   }
 
+  async readDataUri(fileName) {
+    return `data:${fileName}`;
+  }
+
   getFileUri(fileName) {
     return `${this.directoryUri}/${fileName}`;
   }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, TextInput } from 'react-native';
+import { AppState, DeviceEventEmitter, TextInput } from 'react-native';
 
 import { PRESS_LOCK_MS } from '../../src/utils/pressLock';
 import { SIGN_IN_CODE } from './FakeServer';
@@ -63,6 +63,7 @@ async function emitDeviceEvent(eventName, payload) {
 }
 
 export function setAppState(appState) {
+  AppState.currentState = appState;
   return emitDeviceEvent('change', appState);
 }
 

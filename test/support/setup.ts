@@ -7,6 +7,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
+
+jest.mock('expo-intent-launcher', () => ({
+  getApplicationIconAsync: jest.fn(),
+  openApplication: jest.fn(),
+}));
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
@@ -16,6 +23,7 @@ beforeEach(() => {
       DeviceEventEmitter.addListener(eventName, listener);
   }
   View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0, height: 0 });
+  AppState.currentState = 'active';
   Linking.openURL = jest.fn(async () => {});
 });
 

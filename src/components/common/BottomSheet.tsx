@@ -9,8 +9,8 @@ import { ScrollArea } from './ScrollArea';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
-  /** The pinned buttons, one of which closes the sheet. */
-  footer: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   content: { ...contentColumn, gap: spacing.md, paddingTop: spacing.xl },
-  footer: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
+  footer: { ...contentColumn, paddingVertical: spacing.md },
 });

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFirstStepSheets } from '../../hooks/useFirstStepSheets';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useMemberGuideActions, useProgress } from '../../hooks/useMemberGuides';
 import { useOpenStep } from '../../hooks/useOpenStep';
-import { useModalButton, useStepModals } from '../../hooks/useStepModal';
+import { useModalButton, useStepModals } from '../../hooks/useStepModals';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { useTextScale } from '../../hooks/useTextScale';
 import { useUsageEvent } from '../../hooks/useUsageEvent';
@@ -52,6 +53,7 @@ export function GuideStepper({ guide, changeNotice }: GuideStepperProps): ReactN
     }
   }
 
+  useFirstStepSheets(guide.slug, stepIndex);
   useKeepAwake();
   useSystemBack(moveBack);
   useUsageEvent('step_viewed', guide.id, stepIndex);

@@ -1,8 +1,11 @@
-import { Fragment, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
-import { type StepModals, useModalButton } from '../../hooks/useStepModal';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
+import { useOpenableApp } from '../../hooks/useOpenableApp';
+import { type StepModals, useModalButton } from '../../hooks/useStepModals';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import type { GuideStep } from '../../types/guideProps';
@@ -13,6 +16,7 @@ import { BranchButton } from './BranchButton';
 import { PasswordWarning } from './PasswordWarning';
 import { StepImage } from './StepImage';
 import { StepToolbar } from './StepToolbar';
+import { TargetAppButton } from './TargetAppButton';
 import { WebsiteButton } from './WebsiteButton';
 
 // Window heights below which the image would push the instruction out of view.
@@ -43,6 +47,11 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
   const { isStacked } = useTextScale();
   const { height } = useWindowDimensions();
   const imageButtonProps = useModalButton(modals, 'Zoom');
+  const openableApp = useOpenableApp(guide);
+  const [returnedStepId, setReturnedStepId] = useState<string | null>(null);
+  const isFocused = useIsFocused();
+  useAppStateListener('active', () => setReturnedStepId(isFocused ? step.id : null));
+
   const minHeight =
     step.passwordWarning || notice
       ? MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST
@@ -54,10 +63,16 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
       {guide.title}
     </ScaledText>
   );
+  const forwardLabel = step.index === guide.stepCount ? strings.step.finish : strings.step.next;
   const instruction = (
-    <ScaledText variant="instruction" sizingText={getSizingText(guide)}>
-      {step.text}
-    </ScaledText>
+    <View>
+      <ScaledText variant="instruction" sizingText={getSizingText(guide)}>
+        {step.text}
+      </ScaledText>
+      {returnedStepId === step.id && (
+        <ScaledText color="success">{strings.appSwitching.returnHint(forwardLabel)}</ScaledText>
+      )}
+    </View>
   );
   return (
     <View style={styles.content}>
@@ -83,6 +98,9 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
       <Fragment key={step.id}>
         {step.linkUrl !== null && <WebsiteButton url={step.linkUrl} />}
         <BranchButton guide={guide} step={step} />
+        {openableApp && step.linkUrl === null && step.branch === null && (
+          <TargetAppButton app={openableApp} />
+        )}
         <StepToolbar step={step} modals={modals} isStatusAbove={isImageFirst} />
       </Fragment>
       {!isImageFirst && title}

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 
 import { useAnchoredPress } from '../../hooks/useScrollControls';
 import { useSettings } from '../../hooks/useSettings';
-import { useSpeech } from '../../hooks/useSpeech';
-import { type StepModals, useModalButton } from '../../hooks/useStepModal';
+import { type StepModals, useModalButton } from '../../hooks/useStepModals';
+import { useStepSpeech } from '../../hooks/useStepSpeech';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import type { Step } from '../../types/api';
 import { NEXT_TEXT_BOOST } from '../../utils/fontSize';
-import { getFullStepText } from '../../utils/guideText';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
+import { AutoReadSwitch } from '../settings/AutoReadSwitch';
 import { SpeechButton } from './SpeechButton';
 import { SpeechStatus } from './SpeechStatus';
 
@@ -22,15 +22,21 @@ interface StepToolbarProps {
 }
 
 export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): ReactNode {
-  const speech = useSpeech(getFullStepText(step));
-  const { textBoost, changeAccountSettings } = useSettings();
+  const { speech, isAutoReadOffered } = useStepSpeech(step);
+  const { textBoost, isAutoReadEnabled, changeAccountSettings } = useSettings();
   const { isStacked } = useTextScale();
   const explainButtonProps = useModalButton(modals, 'Explanation');
   const boostButtonProps = useAnchoredPress(() =>
     changeAccountSettings({ textBoost: NEXT_TEXT_BOOST[textBoost] }),
   );
   const layoutProps = isStacked ? {} : ({ iconPosition: 'top', isLabelSplit: true } as const);
-  const status = <SpeechStatus speech={speech} />;
+  const status = (
+    <>
+      {/* The volume hint would shrink the image at every step that is read automatically. */}
+      {(!isAutoReadEnabled || speech.hasFailed) && <SpeechStatus speech={speech} />}
+      {isAutoReadOffered && <AutoReadSwitch />}
+    </>
+  );
 
   return (
     <>

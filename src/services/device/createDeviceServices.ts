@@ -5,10 +5,13 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, Platform, Share } from 'react-native';
 
 import type { PhoneKind } from '../../types/phoneKind';
+import { appLauncher } from './appLauncher';
 import { imageStorage } from './imageStorage';
 import { createNetworkMonitor } from './networkMonitor';
+import { printHtml } from './printer';
 import { secureStorage } from './secureStorage';
 import { createSpeechEngine } from './speechEngine';
+import { createStepNotifier } from './stepNotifier';
 import type { DeviceServices } from './types';
 
 function getPhoneKind(): PhoneKind {
@@ -28,6 +31,10 @@ export function createDeviceServices(): DeviceServices {
     imageStorage,
     speechEngine: createSpeechEngine(),
     networkMonitor: createNetworkMonitor(),
+    appLauncher,
+    stepNotifier: createStepNotifier(),
+    printHtml,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     getFontScale: (window) => window.fontScale,
     consumeLaunchUrl() {
       const url = getLinkingURL();

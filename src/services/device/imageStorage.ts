@@ -33,5 +33,8 @@ export const imageStorage: ImageStorage = {
     new File(getImageDirectory(), fileName).delete();
   },
 
+  readDataUri: async (fileName) =>
+    `data:image/webp;base64,${await new File(getImageDirectory(), fileName).base64()}`,
+
   getFileUri: (fileName) => new File(getImageDirectory(), fileName).uri,
 };

@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { SpeechRate } from '../../types/api';
-import type { SpeechEngine } from './types';
+import type { SpeechEngine, Utterance } from './types';
 
 const RATE_MULTIPLIERS: Record<SpeechRate, number> = {
   normal: 1,
@@ -24,45 +24,56 @@ async function getVoiceOptions(): Promise<Speech.SpeechOptions> {
     // The app's own audio session is muted by the silent switch.
     return { language: 'en-GB', useApplicationAudioSession: false };
   }
+  const voices = await listVoices();
+  // The phone's own voice is already British, and unlike a listed voice it is installed.
+  if (Intl.DateTimeFormat().resolvedOptions().locale.startsWith('en-GB')) {
+    return {};
+  }
   // Android does not parse the region in `language`, so the voice is chosen by identifier.
-  const identifiers = (await listVoices())
+  const identifiers = voices
     .filter((voice) => /^en[-_]GB/i.test(voice.language))
     .map((voice) => voice.identifier);
-  return {
-    voice: identifiers.find((identifier) => identifier.includes('local')) ?? identifiers[0],
-  };
+  const voice = identifiers.find((identifier) => identifier.includes('local')) ?? identifiers[0];
+  return { language: 'en', voice };
 }
 
 export function createSpeechEngine(): SpeechEngine {
-  let currentRequestId = 0;
+  let currentUtterance: Utterance | null = null;
+
+  function speakIfCurrent(utterance: Utterance, voiceOptions: Speech.SpeechOptions): void {
+    function runIfCurrent(callback?: () => void): void {
+      if (utterance === currentUtterance) {
+        callback?.();
+      }
+    }
+
+    const { voice, ...optionsWithoutVoice } = voiceOptions;
+    const options: Speech.SpeechOptions = {
+      ...voiceOptions,
+      rate: RATE_MULTIPLIERS[utterance.rate],
+      onStart: () => runIfCurrent(utterance.onStart),
+      onDone: () => runIfCurrent(utterance.onEnd),
+      onStopped: () => runIfCurrent(utterance.onEnd),
+      // Android lists voices that are not installed, and fails only when one is used.
+      onError: () =>
+        voice ? speakIfCurrent(utterance, optionsWithoutVoice) : runIfCurrent(utterance.onEnd),
+    };
+    runIfCurrent(() => Speech.speak(utterance.text, options));
+  }
 
   return {
-    async startSpeech({ text, rate, onStart, onEnd }) {
-      currentRequestId += 1;
-      const requestId = currentRequestId;
-
-      function runIfCurrent(callback: () => void): void {
-        if (requestId === currentRequestId) {
-          callback();
-        }
-      }
-
+    async startSpeech(utterance) {
+      currentUtterance = utterance;
       // `speak` appends to a queue.
       await Speech.stop();
-      const options: Speech.SpeechOptions = {
-        ...(await getVoiceOptions()),
-        rate: RATE_MULTIPLIERS[rate],
-        onStart: () => runIfCurrent(onStart),
-        onDone: () => runIfCurrent(onEnd),
-        onStopped: () => runIfCurrent(onEnd),
-        onError: () => runIfCurrent(onEnd),
-      };
-      runIfCurrent(() => Speech.speak(text, options));
+      speakIfCurrent(utterance, await getVoiceOptions());
     },
 
-    stopSpeech() {
-      currentRequestId += 1;
-      return Speech.stop();
+    async stopSpeech(utterance) {
+      if (utterance === currentUtterance) {
+        currentUtterance = null;
+        await Speech.stop();
+      }
     },
   };
 }

@@ -1,8 +1,9 @@
 import type { AxiosAdapter } from 'axios';
 import type { HostInstance, ScaledSize } from 'react-native';
 
-import type { SpeechRate } from '../../types/api';
+import type { SpeechRate, TargetApp } from '../../types/api';
 import type { PhoneKind } from '../../types/phoneKind';
+import type { NotificationPress, StepNotification } from '../../types/stepNotification';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -18,6 +19,7 @@ export interface ImageStorage {
   /** Stores a whole WebP file, or rejects and stores nothing. */
   downloadFile(url: string, fileName: string): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
+  readDataUri(fileName: string): Promise<string>;
   /** The result must not be persisted: an iOS app update moves the directory. */
   getFileUri(fileName: string): string;
 }
@@ -25,14 +27,31 @@ export interface ImageStorage {
 export interface Utterance {
   text: string;
   rate: SpeechRate;
-  onStart(): void;
-  onEnd(): void;
+  onStart?(): void;
+  onEnd?(): void;
 }
 
 export interface SpeechEngine {
   /** Replaces any current utterance. A replaced or stopped utterance gets no further callback. */
   startSpeech(utterance: Utterance): Promise<void>;
-  stopSpeech(): Promise<void>;
+  /** Does nothing if `utterance` has been replaced. */
+  stopSpeech(utterance: Utterance): Promise<void>;
+}
+
+export interface AppLauncher {
+  canOpenApp(app: TargetApp): Promise<boolean>;
+  openApp(app: TargetApp): Promise<void>;
+}
+
+export interface StepNotifier {
+  requestPermission(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  /** Replaces any notification that is showing. */
+  showNotification(notification: StepNotification): Promise<void>;
+  cancelNotification(): Promise<void>;
+  /** `handlePress` also runs when no screen is mounted, and keeps the process alive until it ends. */
+  setPressHandler(handlePress: (press: NotificationPress) => Promise<void>): void;
+  getLaunchPress(): Promise<NotificationPress | null>;
 }
 
 export interface NetworkMonitor {
@@ -51,6 +70,12 @@ export interface DeviceServices {
   imageStorage: ImageStorage;
   speechEngine: SpeechEngine;
   networkMonitor: NetworkMonitor;
+  appLauncher: AppLauncher;
+  /** Null on iOS and in Expo Go. */
+  stepNotifier: StepNotifier | null;
+  /** Opens the print dialog. Resolving does not mean that anything was printed. */
+  printHtml(html: string): Promise<void>;
+  isScreenReaderEnabled(): Promise<boolean>;
   getFontScale(window: ScaledSize): number;
   /** Returns the link that opened the app, once. */
   consumeLaunchUrl(): string | null;

@@ -1,5 +1,6 @@
+import { clearInitialURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 
 import { createDeviceServices } from '../../../src/services/device/createDeviceServices';
 
@@ -9,6 +10,22 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+
+jest.mock('expo-linking');
+
+test('reading the launch URL clears it', () => {
+  createDeviceServices().consumeLaunchUrl();
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
+
+test('an urgent announcement has high priority', () => {
+  createDeviceServices().announceText('Call 999', true);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Call 999', {
+    priority: 'high',
+  });
+});
 
 test('the token stays readable while an iPhone is locked', async () => {
   await createDeviceServices().secureStorage.setItem('sessionToken', 'secret');

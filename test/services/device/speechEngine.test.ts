@@ -13,7 +13,12 @@ function getSpeechOptions() {
   return Speech.speak.mock.calls[0][1];
 }
 
+function setLocale(locale) {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+}
+
 beforeEach(() => {
+  setLocale('en-US');
   Speech.getAvailableVoicesAsync.mockResolvedValue([
     { identifier: 'us-local', language: 'en-US' },
     { identifier: 'gb-network', language: 'en-GB' },
@@ -30,7 +35,9 @@ test('the slow rate is below the normal rate', async () => {
 test('an utterance that is stopped while the engine starts is never spoken', async () => {
   const engine = createSpeechEngine();
 
-  await Promise.all([engine.startSpeech(buildUtterance()), engine.stopSpeech()]);
+  const utterance = buildUtterance();
+
+  await Promise.all([engine.startSpeech(utterance), engine.stopSpeech(utterance)]);
 
   expect(Speech.speak).not.toHaveBeenCalled();
 });
@@ -72,6 +79,47 @@ test.each([
 
   expect(Speech.speak).toHaveBeenCalledTimes(1);
 });
+
+test('stopping a replaced utterance leaves the current one speaking', async () => {
+  const engine = createSpeechEngine();
+  const firstUtterance = buildUtterance();
+  await engine.startSpeech(firstUtterance);
+  await engine.startSpeech(buildUtterance());
+  Speech.stop.mockClear();
+
+  await engine.stopSpeech(firstUtterance);
+
+  expect(Speech.stop).not.toHaveBeenCalled();
+});
+
+if (Platform.OS === 'android') {
+  test('passes no voice on an en-GB phone', async () => {
+    setLocale('en-GB');
+
+    await createSpeechEngine().startSpeech(buildUtterance());
+
+    expect(getSpeechOptions().voice).toBeUndefined();
+  });
+
+  test('retries without the voice after an error', async () => {
+    await createSpeechEngine().startSpeech(buildUtterance());
+
+    getSpeechOptions().onError();
+
+    const { language, voice } = Speech.speak.mock.calls[1][1];
+    expect({ language, voice }).toEqual({ language: 'en', voice: undefined });
+  });
+
+  test('ends the utterance if the retry also fails', async () => {
+    const utterance = buildUtterance();
+    await createSpeechEngine().startSpeech(utterance);
+    getSpeechOptions().onError();
+
+    Speech.speak.mock.calls[1][1].onError();
+
+    expect(utterance.onEnd).toHaveBeenCalledTimes(1);
+  });
+}
 
 if (Platform.OS === 'ios') {
   test('avoids the audio session that the silent switch mutes', async () => {

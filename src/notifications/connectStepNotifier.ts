@@ -1,0 +1,95 @@
+import { type NavigationContainerRefWithCurrent, StackActions } from '@react-navigation/native';
+import { AppState } from 'react-native';
+
+import type { DeviceServices, StepNotifier } from '../services/device/types';
+import type { RootStackParamList } from '../types/navigation';
+import type { NotificationPress } from '../types/stepNotification';
+import { PRESS_LOCK_MS } from '../utils/pressLock';
+import { createStepNotificationActions, type NotificationStores } from './stepNotificationActions';
+
+/**
+ * Shows the open step in a notification while the app is in the background, and handles its
+ * presses. Returns the function to call whenever the navigator becomes ready.
+ */
+export function connectStepNotifier(
+  notifier: StepNotifier,
+  device: DeviceServices,
+  stores: NotificationStores,
+  navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>,
+): () => void {
+  const { showOpenStep, applyButtonPress } = createStepNotificationActions(
+    notifier,
+    device,
+    stores,
+  );
+  let lastButtonPressTime = 0;
+  let wasLaunchPressRead = false;
+  /** A press that arrived before the navigator was ready. */
+  let deferredPress: NotificationPress | null = null;
+
+  function logFailure(error: unknown): void {
+    device.logError('Updating the step notification failed', error);
+  }
+
+  function isMember(): boolean {
+    return stores.session.getState().member !== null;
+  }
+
+  function openPressedScreen(press: NotificationPress): void {
+    deferredPress = navigationRef.isReady() ? null : press;
+    if (deferredPress || !isMember()) {
+      return;
+    }
+    const params = { slug: press.step.slug };
+    if (press.action === 'finish') {
+      navigationRef.reset({ routes: [{ name: 'Home' }, { name: 'Done', params }] });
+    } else if (stores.memberGuides.getState().openSteps.length > 0) {
+      navigationRef.dispatch(StackActions.popTo('Step', params));
+    } else {
+      navigationRef.navigate('Step', params);
+    }
+  }
+
+  async function handleButtonPress(press: NotificationPress): Promise<void> {
+    // The second tap of a double tap can land on the notification that the first one posted.
+    const isRepeat = Math.abs(Date.now() - lastButtonPressTime) < PRESS_LOCK_MS;
+    lastButtonPressTime = Date.now();
+    if (!isRepeat && (await stores.loadStores()) && isMember()) {
+      await applyButtonPress(press);
+    }
+  }
+
+  async function handlePress(press: NotificationPress): Promise<void> {
+    if (press.action === 'open' || press.action === 'finish') {
+      openPressedScreen(press);
+    }
+    if (press.action !== 'open') {
+      await handleButtonPress(press);
+    }
+  }
+
+  async function handleNavigationReady(): Promise<void> {
+    // Read once, because Android returns the same launch intent on every call.
+    const launchPress = wasLaunchPressRead ? null : await notifier.getLaunchPress();
+    wasLaunchPressRead = true;
+    const press = deferredPress ?? launchPress;
+    if (press) {
+      openPressedScreen(press);
+    }
+    await notifier.cancelNotification();
+  }
+
+  notifier.setPressHandler((press) => handlePress(press).catch(logFailure));
+
+  AppState.addEventListener('change', (appState) => {
+    (appState === 'background' ? showOpenStep() : notifier.cancelNotification()).catch(logFailure);
+  });
+
+  stores.session.subscribe(({ member }, previousState) => {
+    if (member === null && previousState.member !== null) {
+      notifier.cancelNotification().catch(logFailure);
+    }
+  });
+
+  return () => void handleNavigationReady().catch(logFailure);
+}

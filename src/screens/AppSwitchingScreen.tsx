@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '../components/common/ActionButton';
+import { BottomSheet } from '../components/common/BottomSheet';
+import { ScaledText } from '../components/common/ScaledText';
+import { SurfacePanel } from '../components/common/SurfacePanel';
+import { HomeGestureFigure } from '../components/step/HomeGestureFigure';
+import { useDevice } from '../hooks/useDevice';
+import { useRouteStep } from '../hooks/useRouteStep';
+import { strings } from '../i18n/en';
+import type { ScreenProps } from '../types/navigation';
+
+export function AppSwitchingScreen({ navigation, route }: ScreenProps<'AppSwitching'>): ReactNode {
+  const { guide } = useRouteStep(route.params);
+  const { phoneKind } = useDevice();
+  const copy = strings.appSwitching;
+  const appName = guide.targetApp?.name ?? copy.otherApp;
+
+  return (
+    <BottomSheet
+      title={copy.title}
+      footer={<ActionButton variant="primary" label={copy.close} onPress={navigation.goBack} />}
+      onClose={navigation.goBack}
+    >
+      <ScaledText>{copy.introduction(appName)}</ScaledText>
+      <SurfacePanel>
+        <HomeGestureFigure />
+        <ScaledText boldPrefix={copy.leaveTitle}>{copy.leave[phoneKind]}</ScaledText>
+        <ScaledText boldPrefix={copy.returnTitle}>{copy.return}</ScaledText>
+      </SurfacePanel>
+    </BottomSheet>
+  );
+}
