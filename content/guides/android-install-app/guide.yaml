@@ -61,6 +61,7 @@ counterexampleQueries:
   - Watch catch-up television
   - Download an audiobook
   - Borrow an e-book
+  - I can’t get into my bank’s app any more
 sourceReferences:
   - https://phonearena.com/news/google-play-store-search-gets-a-new-location-on-android-tablets-and-foldables_id163371
   - https://www.androidpolice.com/google-testing-search-tab-in-play-store/

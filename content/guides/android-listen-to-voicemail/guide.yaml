@@ -44,6 +44,7 @@ counterexampleQueries:
   - play a WhatsApp voice note
   - read a message from my GP in the NHS App
   - get back a voicemail that I deleted
+  - Delete all my voicemails
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

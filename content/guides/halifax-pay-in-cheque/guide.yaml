@@ -53,6 +53,7 @@ counterexampleQueries:
   - Scan a letter with my phone
   - Where is the closest branch
   - Close an account at the bank
+  - I have lost a cheque
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp

@@ -67,6 +67,7 @@ counterexampleQueries:
   - block someone on Facebook
   - report a blocked drain
   - Unblock my friend
+  - Unblock a caller
 sourceReferences:
   - https://support.vodafone.co.uk/Account/Security-privacy/1720842652/How-do-I-block-a-number.htm
   - https://ui-transitions.com/how-to-block-numbers-on-iphone/

@@ -39,6 +39,7 @@ exampleQueries:
 counterexampleQueries:
   - Set up a standing order
   - Set up a new direct debit
+  - The banking app won’t open
 sourceReferences:
   - https://www.lloydsbank.com/help-guidance/everyday-banking/payments-and-transfers/pay-someone-new.html?WT.ac=hub/guides/pay-new
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-someone-new.html

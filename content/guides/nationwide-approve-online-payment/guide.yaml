@@ -56,6 +56,7 @@ counterexampleQueries:
   - Prove who I am for the NHS App
   - Set up an Amazon account
   - Save my card on a website
+  - I can’t get into the bank’s app
 sourceReferences:
   - https://nationwidedemo.co.uk/en/course/start/online-shopping-authentication/video-online-shopping-authentication/video
   - https://www.nationwide.co.uk/help/fraud-and-security/online-shopping-security-checks

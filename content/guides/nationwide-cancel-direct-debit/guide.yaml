@@ -41,6 +41,8 @@ counterexampleQueries:
   - Cancel a standing order
   - Cancel my debit card
   - Cancel a transfer that I have just sent
+  - Start paying by direct debit
+  - Arrange a direct debit
 sourceReferences:
   - https://www.nationwide.co.uk/help/payments/regular-payments/direct-debit-cancel
 steps:

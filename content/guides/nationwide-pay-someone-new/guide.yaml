@@ -40,6 +40,7 @@ exampleQueries:
 counterexampleQueries:
   - How can someone pay me
   - Order foreign currency
+  - Cancel a transfer at my bank
 sourceReferences:
   - https://www.nationwide.co.uk/support/payments-and-transfers/payment-to-someone-elses-account
   - https://nationwide.co.uk/help/payments/send-money-to-another-account

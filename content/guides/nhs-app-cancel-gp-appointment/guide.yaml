@@ -77,6 +77,8 @@ counterexampleQueries:
   - Cancel a train ticket
   - Put off the hairdresser
   - Cancel a subscription
+  - Book a time to see the doctor
+  - Book an appointment at the doctor’s
 sourceReferences:
   - https://www.nhs.uk/nhs-app/help/appointments/managing-gp-appointments
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs

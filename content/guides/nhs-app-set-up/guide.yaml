@@ -76,6 +76,7 @@ counterexampleQueries:
   - Sign up as an organ donor
   - Register with an NHS dentist
   - Set up Patient Access
+  - Delete the NHS App from my phone
 sourceReferences:
   - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views
   - https://github.com/NHSDigital/nhs-login-help-centre/blob/2f3e411/src/setupnhslogin.md

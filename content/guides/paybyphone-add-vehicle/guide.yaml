@@ -74,6 +74,7 @@ counterexampleQueries:
   - Close my parking account
   - Appeal a fine for the wrong registration
   - Change the car on my resident’s permit
+  - Remove my old car from PayByPhone
 sourceReferences:
   - https://support.paybyphone.com/hc/en-001/articles/13527272044177-Vehicle-Management
 steps:

@@ -71,6 +71,7 @@ counterexampleQueries:
   - Book assistance at the station
   - Renew my TV licence
   - Get a National Express coachcard
+  - Cancel a railcard and get a refund
 sourceReferences:
   - https://www.railcard.co.uk/faqs/
   - https://railcard.co.uk/managing-your-digital-railcard

@@ -41,6 +41,7 @@ counterexampleQueries:
   - Change the date of my direct debit
   - Get a refund from a shop
   - My direct debit bounced
+  - Create a direct debit
 sourceReferences:
   - https://personal.rbs.co.uk/personal/ways-to-bank/viewing-and-cancelling-a-direct-debit/viewing-and-cancelling-a-direct-debit-mobile.html
 steps:

@@ -37,6 +37,7 @@ exampleQueries:
 counterexampleQueries:
   - How much data have I got left
   - What do I owe on my mortgage
+  - I can’t sign in to internet banking
 sourceReferences:
   - https://www.santander.co.uk/personal/support/payment-support/unrecognised-transactions
 steps:

@@ -41,6 +41,7 @@ counterexampleQueries:
   - Cancel an order I placed online
   - Stop junk mail coming through the door
   - Cancel a train ticket
+  - Restart a direct debit that was stopped
 sourceReferences:
   - https://www.tsb.co.uk/help/mobile-app/faqs/
   - https://www.tsb.co.uk/help/mobile-app/cancel-direct-debit/

@@ -37,6 +37,7 @@ exampleQueries:
 counterexampleQueries:
   - Apply for a loan
   - Close my account at the bank
+  - My bank’s app is not working
 sourceReferences:
   - https://www.tsb.co.uk/help/mobile-banking-app/faqs/
 steps:

@@ -1,4 +1,4 @@
-"""Finds the banks, phones and apps that a text names. The app has a copy of brands.json."""
+"""Finds the banks, phones and apps that a text names."""
 
 import json
 import re

@@ -21,6 +21,7 @@ freeze: [frozen, froze, suspend, deactivate]
 card: [visa, mastercard]
 pay in: [paid in, deposit, pay into]
 pay: [paid, payment, settle]
+pay someone: [pay somebody]
 direct debit: [dd, directdebit]
 pin: [pin number, pin code, four digit, 4 digit, four numbers, 4 numbers]
 cash machine: [cashpoint, cash point, atm, hole in the wall]
@@ -49,7 +50,23 @@ unwell:
     off colour,
     out of sorts,
   ]
-symptom: [cough, rash, headache, swollen, swelling, lump, diarrhoea, vomit, wheezy, infection, dizzy, fever, earache, itchy]
+symptom:
+  [
+    cough,
+    rash,
+    headache,
+    swollen,
+    swelling,
+    lump,
+    diarrhoea,
+    vomit,
+    wheezy,
+    infection,
+    dizzy,
+    fever,
+    earache,
+    itchy,
+  ]
 nhs: [n h s]
 nhs number: [nhs no, n h s number]
 cancel: [call off, cant make, cannot make, cant attend, cannot attend]
@@ -59,7 +76,19 @@ jab: [vaccine, vaccination, vaccinated, booster, immunisation, inoculation]
 chemist: [pharmacy]
 dentist: [dental]
 tooth: [teeth]
-log in: [login, logon, log on, log into, sign in, sign into, sign on]
+log in:
+  [
+    login,
+    logon,
+    log on,
+    log into,
+    sign in,
+    sign into,
+    sign on,
+    cant get into,
+    cannot get into,
+    let me in,
+  ]
 
 # Council and government
 bin: [dustbin, wheelie bin, rubbish, garbage, trash, binmen, binman, dustmen, dustman, dustcart]
@@ -98,6 +127,7 @@ expire: [expiry, out of date, lapse]
 
 # Phones
 phone: [mobile, telephone, smartphone, handset]
+make a call: [make calls, make a phone call, make phone calls, make a telephone call]
 landline: [my landline, the landline, home phone, house phone]
 apple: [apple id, icloud]
 microsoft: [hotmail, outlook, msn]
@@ -120,7 +150,7 @@ turn on: [switch on]
 look up: [looking up]
 whatsapp: [whats app, watsapp, wats app, whatsap, wotsapp]
 wifi: [wi fi, wyfy, wireless, broadband]
-bigger: [larger, enlarge, magnify]
+bigger: [larger, enlarge]
 small: [tiny]
 font: [typeface]
 glasses: [specs, spectacles]

@@ -6,13 +6,6 @@ from tests.factories import GuideFactory
 
 @pytest.fixture(autouse=True)
 def guides(db):
-    for slug, name in [("barclays", "Barclays"), ("scotland", "Bank of Scotland")]:
-        GuideFactory(
-            slug=slug,
-            title="Freeze a lost card",
-            organisation__name=name,
-            keywords=["bank card", "purse"],
-        )
     GuideFactory(slug="bins", title="Find your bin day", keywords=["garbage", "recycling"])
     GuideFactory(slug="car", title="Check a car", keywords=["road tax"])
     GuideFactory(
@@ -71,3 +64,18 @@ def test_edit_applies_to_next_query(api_client):
     Guide.objects.filter(slug="bins").update(keywords=["compost"])
 
     assert fetch_suggested_slugs(api_client, "compost") == ["bins"]
+
+
+def test_adding_query_as_counterexample_stops_suggestion(api_client):
+    query = "renew a student railcard for cheap fares"
+    slugs_before_edit = fetch_suggested_slugs(api_client, query)
+
+    Guide.objects.filter(slug="railcard").update(counterexample_queries=[query])
+
+    assert (slugs_before_edit, fetch_suggested_slugs(api_client, query)) == (["railcard"], [])
+
+
+def test_empty_catalogue_gives_no_suggestion(api_client):
+    Guide.objects.update(status="withdrawn")
+
+    assert fetch_suggested_slugs(api_client, "recycling") == []

@@ -1,9 +1,9 @@
 /**
  * A bank, phone or app that a query names is a condition on the guides offered.
- * The server applies the same rule to its copy of brands.json, in assistant/matcher/.
+ * The server applies the same rule. brands.generated.json is a copy of its brands.json.
  */
 import type { GuideSummary } from '../../types/api';
-import NAMES_BY_BRAND_BY_KIND from './brands.json';
+import NAMES_BY_BRAND_BY_KIND from './brands.generated.json';
 import { splitWords } from './words';
 
 export interface Brand {
