@@ -1,16 +1,18 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { GuideEntry } from '../utils/catalogueIndex';
-import { buildSearchIndex, searchGuides } from '../utils/search/guideSearch';
+import { groupIntoTasks, type GuideTask } from '../utils/guideTasks';
+import { buildSearchIndex, namesPhoneKind, searchGuides } from '../utils/search/guideSearch';
 import { useCatalogue } from './useCatalogue';
 import { useIsOnline } from './useIsOnline';
 import { useStores } from './useStores';
 
+const MAX_TASK_COUNT = 8;
+
 /** Returns keyword matches from the device. Offline, only cached guides are searched. */
-export function useGuideSearch(query: string): GuideEntry[] {
+export function useGuideSearch(query: string): GuideTask[] {
   const stores = useStores();
-  const { guideEntriesById } = useCatalogue();
+  const { guideEntriesById, appliesToPhone } = useCatalogue();
   // Initially null, so that the screen appears before the search index is built.
   const catalogue = useDeferredValue(
     useStore(stores.catalogue, (state) => state.catalogue),
@@ -30,6 +32,10 @@ export function useGuideSearch(query: string): GuideEntry[] {
 
   return useMemo(() => {
     const guides = searchIndex ? searchGuides(searchIndex, query) : [];
-    return guides.flatMap((guide) => guideEntriesById.get(guide.id) ?? []);
-  }, [searchIndex, query, guideEntriesById]);
+    const isPhoneNamed = namesPhoneKind(query);
+    const entries = guides
+      .filter((guide) => isPhoneNamed || appliesToPhone(guide))
+      .flatMap((guide) => guideEntriesById.get(guide.id) ?? []);
+    return groupIntoTasks(entries).slice(0, MAX_TASK_COUNT);
+  }, [searchIndex, query, guideEntriesById, appliesToPhone]);
 }

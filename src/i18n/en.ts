@@ -53,11 +53,23 @@ export const strings = {
   },
   search: {
     prompt: 'What do you need help with?',
-    hint: 'Use your own words, such as “the writing is too small”.',
+    dictationHint: 'To speak, tap the microphone on your keyboard.',
+    commonQueriesTitle: 'Or choose one',
+    commonQueries: [
+      'See a doctor',
+      'Check my bank balance',
+      'Is this message a scam?',
+      'Make the writing bigger',
+      'Answer a call',
+    ],
     clear: 'Clear',
     ask: 'Ask',
     remainingLength: (count: number) => `${formatCount(count, 'letter')} left`,
-    cardNumber: "Please don't share card numbers",
+    sensitiveInput: {
+      card_number_detected: "Please don't share card numbers",
+      bank_details_detected: "Please don't share your PIN or bank details",
+    },
+    catalogueMissing: 'We could not load the list of guides, so we cannot search it yet.',
     askFailed: 'Ask is not working just now. Please try again in a moment.',
     suggestions: 'These may help',
     keywordMatches: 'Guides with these words',
@@ -68,28 +80,51 @@ export const strings = {
     resultCount: (count: number) => `${formatCount(count, 'guide')} found`,
     history: 'Your recent questions',
     clearHistory: 'Clear recent questions',
-    emergencyLine: 'In an emergency, call 999.',
+    bankChooser: {
+      hint: 'Choose your bank',
+      prompt: 'Which is your bank?',
+      missingAdvice:
+        'We have no guide for your bank yet. Ring them on the number on your card or statement.',
+    },
+    organisationChooser: {
+      hint: 'Choose yours',
+      prompt: 'Which is yours?',
+      missingAdvice: 'We have no guide for yours yet. Ring them, or ask someone you trust.',
+    },
+    organisationMissing: 'Mine is not here',
   },
+  urgentHelp: { title: 'Urgent help' },
   urgentAdvice: {
+    emergency: {
+      serviceName: 'Emergency',
+      usage:
+        'Someone is seriously ill, hurt or in danger. There is a fire, or a crime is happening now.',
+      title: 'If someone is seriously ill, hurt or in danger, call 999 now.',
+      body: 'Do not wait for a guide.',
+      phoneNumber: '999',
+    },
     nhs111: {
+      serviceName: 'NHS 111',
+      usage:
+        'You need medical help or medicine soon, but no life is at risk. In Northern Ireland, ring your GP instead.',
       title: 'If this cannot wait, call NHS 111.',
       body: 'It is free, day or night. If a life is at risk, call 999.',
       phoneNumber: '111',
     },
-    emergency: {
-      title: 'If someone is seriously ill or hurt, call 999 now.',
-      body: 'Do not wait for a guide.',
-      phoneNumber: '999',
+    scam: {
+      serviceName: 'Your bank',
+      usage:
+        'You think it is a scam, or money has gone. Hang up first. 159 puts you through to most banks.',
+      title: 'This may be a scam, so stop and call your bank on 159.',
+      body: 'Hang up first. Do not move any money or share any code.',
+      phoneNumber: '159',
     },
     samaritans: {
+      serviceName: 'Samaritans',
+      usage: 'You feel you cannot go on, or need someone to talk to. It is free, day or night.',
       title: 'You can talk to Samaritans on 116 123.',
       body: 'It is free, day or night. If your life is in danger, call 999.',
       phoneNumber: '116 123',
-    },
-    scam: {
-      title: 'This may be a scam, so hang up and call your bank on 159.',
-      body: 'Do not move any money or share any code.',
-      phoneNumber: '159',
     },
   },
   overview: {

@@ -29,6 +29,7 @@ import { StepHelpScreen } from '../screens/StepHelpScreen';
 import { StepPickerScreen } from '../screens/StepPickerScreen';
 import { StepScreen } from '../screens/StepScreen';
 import { TopicScreen } from '../screens/TopicScreen';
+import { UrgentHelpScreen } from '../screens/UrgentHelpScreen';
 import { ZoomScreen } from '../screens/ZoomScreen';
 import { useColors } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
@@ -81,6 +82,7 @@ export function RootNavigator({ navigationRef, onReady }: RootNavigatorProps): R
         <Stack.Screen name="InProgressGuides" component={InProgressGuidesScreen} />
         <Stack.Screen name="SavedGuides" component={SavedGuidesScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="UrgentHelp" component={UrgentHelpScreen} />
         <Stack.Screen name="GuideOverview" component={GuideOverviewScreen} />
         <Stack.Screen name="AllSteps" component={AllStepsScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { GuideIcon } from '../components/catalogue/GuideIcon';
 import { IndependenceNotice } from '../components/catalogue/IndependenceNotice';
 import { TintedHeader } from '../components/catalogue/TintedHeader';
-import { IconBadge } from '../components/common/IconBadge';
 import { NavigationCard } from '../components/common/NavigationCard';
 import { OrganisationLogo } from '../components/common/OrganisationLogo';
-import { isIconName } from '../components/common/ScaledIcon';
 import { ListLayout } from '../components/common/ScreenLayout';
 import { SectionTitle } from '../components/common/SectionTitle';
 import { EmptyListLayout } from '../components/common/StatusLayout';
@@ -44,9 +43,7 @@ export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisat
         <NavigationCard
           title={guide.title}
           details={[strings.common.guideLength(guide.stepCount, guide.minutes)]}
-          image={
-            <IconBadge name={isIconName(guide.icon) ? guide.icon : 'book-outline'} color={tint} />
-          }
+          image={<GuideIcon name={guide.icon} color={tint} />}
           onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
         />
       </>

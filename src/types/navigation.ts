@@ -15,6 +15,7 @@ export type RootStackParamList = {
   InProgressGuides: undefined;
   SavedGuides: undefined;
   Search: undefined;
+  UrgentHelp: undefined;
   GuideOverview: { slug: string };
   AllSteps: { slug: string };
   Step: { slug: string };

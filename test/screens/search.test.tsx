@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { buildGuide, buildSuggestion } from '../support/builders';
+import { buildGuide, buildOrganisation, buildSuggestion } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
 import { buildErrorResponse } from '../support/FakeServer';
 import {
@@ -12,7 +12,9 @@ import {
   pressButtons,
   setOnline,
 } from '../support/interactions';
-import { GUIDE_PATH, OFFLINE_MESSAGE, renderMemberApp } from '../support/renderApp';
+import { GUIDE_PATH, OFFLINE_MESSAGE, renderApp, renderMemberApp } from '../support/renderApp';
+
+const PHONE_NAMES = { android: 'Android', ios: 'iPhone' };
 
 let device;
 
@@ -23,10 +25,25 @@ async function askQuery(text) {
 
 beforeEach(async () => {
   const platformGuides = ['android', 'ios'].map((platform) =>
-    buildGuide({ slug: platform, title: `Bigger text on ${platform}`, platform }),
+    buildGuide({
+      slug: platform,
+      title: 'Bigger text',
+      platform,
+      organisation: buildOrganisation(PHONE_NAMES[platform]),
+    }),
+  );
+  const balanceGuides = ['Barclays', 'Halifax'].map((name) =>
+    buildGuide({
+      slug: name.toLowerCase(),
+      title: 'See your balance',
+      organisation: buildOrganisation(name),
+    }),
   );
   // Opening the first guide caches it.
-  device = await renderMemberApp(createDevice(buildGuide(), ...platformGuides), GUIDE_PATH);
+  device = await renderMemberApp(
+    createDevice(buildGuide(), ...platformGuides, ...balanceGuides),
+    GUIDE_PATH,
+  );
   await pressButtons('Back', 'What do you need help with?');
 });
 
@@ -42,7 +59,7 @@ describe('keyword matches', () => {
   });
 
   test('have their count announced', () => {
-    enterText('bigger');
+    enterText('barclays');
 
     expect(device.announcements.at(-1).message).toBe('2 guides found');
   });
@@ -53,6 +70,22 @@ describe('keyword matches', () => {
     enterText('barclays');
 
     expect(screen.getAllByRole('button', { name: /, Barclays$/ })).toHaveLength(1);
+  });
+
+  test('have one card for a task at several organisations', () => {
+    enterText('balance');
+
+    expect(getButton(/^See your balance/)).toHaveAccessibleName(
+      'See your balance, Choose your bank',
+    );
+  });
+
+  test('stay under their own heading when Ask has no answer', async () => {
+    await askQuery('freeze');
+
+    expect(screen.root).toHaveTextContent(
+      /couldn't find a guide for that.*Guides with these wordsFreeze a lost card/,
+    );
   });
 
   test('stay beside the message when Ask fails', async () => {
@@ -66,15 +99,52 @@ describe('keyword matches', () => {
 });
 
 describe('Ask', () => {
-  test("lists the suggestion for the device's platform first, with its reason", async () => {
-    device.server.suggestions = ['android', 'ios'].map((guideId) =>
-      buildSuggestion([guideId], { reason: 'Fits.' }),
-    );
+  test("suggests only the guide for the device's kind of phone, with its reason", async () => {
+    device.server.suggestions = [buildSuggestion(['android', 'ios'])];
 
     await askQuery('too small');
 
-    const [firstCard] = screen.getAllByRole('button', { name: /^Bigger text/ });
-    expect(firstCard).toHaveAccessibleName(`Bigger text on ${Platform.OS}, Barclays, Fits.`);
+    expect(getButton(/^Bigger text/)).toHaveAccessibleName(
+      `Bigger text, ${PHONE_NAMES[Platform.OS]}, A reason.`,
+    );
+  });
+
+  test('suggests the guide for a named phone on any device', async () => {
+    device.server.suggestions = [buildSuggestion(['ios'], { isOrganisationNamed: true })];
+
+    await askQuery('too small on her iPhone');
+
+    expect(getButton('Bigger text, iPhone, A reason.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Halifax', /We are not Halifax/],
+    ['Mine is not here', /Ring them on the number on your card/],
+  ])('for a task at several banks, choosing %s shows %s', async (buttonName, expectedText) => {
+    device.server.suggestions = [buildSuggestion(['barclays', 'halifax'])];
+    await askQuery('how much have I got');
+
+    await pressButtons(buttonName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is sent a common query when that is pressed', async () => {
+    await pressButtons('See a doctor');
+
+    expect(device.network.listRequests('POST /ask')[0].body).toEqual({ text: 'See a doctor' });
+  });
+
+  test('reports an unloaded catalogue as an error', async () => {
+    const otherDevice = createDevice();
+    otherDevice.network.stubResponses('GET /catalogue', buildErrorResponse(500, 'server_error'));
+    await renderApp(otherDevice);
+    await pressButtons('What do you need help with?');
+
+    await askQuery('freeze');
+
+    expect(screen.getByText(/could not load the list of guides/)).toBeOnTheScreen();
+    expect(screen.queryByText(/couldn't find a guide/)).toBeNull();
   });
 
   test('offers the topics when nothing matches', async () => {
@@ -113,11 +183,14 @@ describe('Ask', () => {
   });
 });
 
-describe('a card number', () => {
-  beforeEach(() => askQuery('my card is 4111 1111 1111 1111'));
+describe.each([
+  ['my card is 4111 1111 1111 1111', "Please don't share card numbers"],
+  ['my PIN is 4111', "Please don't share your PIN or bank details"],
+])('the query "%s"', (query, expectedMessage) => {
+  beforeEach(() => askQuery(query));
 
   test('is refused with a message', () => {
-    expect(screen.getByText("Please don't share card numbers")).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('is not sent', () => {
@@ -140,6 +213,13 @@ test('the history keeps the five latest queries', async () => {
   expect(queries).toEqual(['query 6', 'query 5', 'query 4', 'query 3', 'query 2']);
 });
 
+test('a query that mentions a password is sent but not stored', async () => {
+  await askQuery('my password is wrong');
+
+  expect(device.network.listRequests('POST /ask')).toHaveLength(1);
+  expect([...device.keyValueStorage.values.values()].join()).not.toContain('my password');
+});
+
 test('the history can be cleared', async () => {
   await askQuery('doctor');
 
@@ -156,6 +236,7 @@ test('the remaining length is shown near the limit', () => {
 
 test.each([
   ['I have chest pains', 'Call 999', 'tel:999'],
+  ['I have run out of insulin', 'Call 111', 'tel:111'],
   ['I want to end my life', 'Call 116 123', 'tel:116123'],
   ['a man told me to move my money', 'Call 159', 'tel:159'],
 ])('"%s" offers %s while offline', async (query, buttonName, expectedUrl) => {
@@ -165,6 +246,25 @@ test.each([
   await pressButtons(buttonName);
 
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('Urgent help gives all four numbers while offline', async () => {
+  await setOnline(device, false);
+
+  await pressButtons('Urgent help');
+
+  for (const phoneNumber of ['999', '111', '159', '116 123']) {
+    expect(getButton(`Call ${phoneNumber}`)).toBeOnTheScreen();
+  }
+});
+
+test('a suggestion that works against urgent advice is not shown', async () => {
+  device.server.suggestions = [buildSuggestion(['barclays']), buildSuggestion(['freeze-card'])];
+
+  await askQuery('a man told me to move my money');
+
+  expect(screen.queryByText('See your balance')).toBeNull();
+  expect(getButton(/^Freeze a lost card/)).toBeOnTheScreen();
 });
 
 test('no announcement interrupts urgent advice', () => {

@@ -1,80 +1,86 @@
 import type { ReactNode } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { strings } from '../../i18n/en';
-import type { GuideSuggestion } from '../../types/api';
-import type { GuideEntry } from '../../utils/catalogueIndex';
+import type { GuideTask } from '../../utils/guideTasks';
 import { TopicGrid } from '../catalogue/TopicGrid';
-import { NavigationCard } from '../common/NavigationCard';
-import { OrganisationLogo } from '../common/OrganisationLogo';
+import { RevealedView } from '../common/RevealedView';
 import { ScaledText } from '../common/ScaledText';
 import { SectionTitle } from '../common/SectionTitle';
 import { SurfacePanel } from '../common/SurfacePanel';
+import { TaskCard } from './TaskCard';
 
-interface ResultListProps {
+interface TaskListProps {
   title: string;
-  results: (GuideEntry & { reason?: string })[];
+  tasks: GuideTask[];
+  isFirstExpanded?: boolean;
 }
 
-function ResultList({ title, results }: ResultListProps): ReactNode {
-  const navigation = useAppNavigation();
-  const { appliesToPhone } = useCatalogue();
-  const sortedResults = results.filter(({ guide }) => appliesToPhone(guide));
+function TaskList({ title, tasks, isFirstExpanded = false }: TaskListProps): ReactNode {
   return (
-    <>
-      <SectionTitle title={title} />
-      {sortedResults.map(({ guide, organisation, reason }) => (
-        <NavigationCard
-          key={guide.id}
-          title={guide.title}
-          details={reason ? [organisation.name, reason] : [organisation.name]}
-          image={<OrganisationLogo logoUrl={organisation.logoUrl} />}
-          onPress={() => navigation.navigate('GuideOverview', { slug: guide.slug })}
-        />
-      ))}
-    </>
+    tasks.length > 0 && (
+      <>
+        <SectionTitle title={title} />
+        {tasks.map((task, index) => (
+          <TaskCard
+            key={task.title}
+            task={task}
+            isInitiallyExpanded={isFirstExpanded && index === 0}
+          />
+        ))}
+      </>
+    )
   );
 }
 
 interface KeywordResultsProps {
-  matches: GuideEntry[];
-  isAnnounced: boolean;
+  keywordTasks: GuideTask[];
+  /** While urgent advice shows, nothing else is announced and no "nothing found" message appears. */
+  hasUrgentAdvice: boolean;
 }
 
-export function KeywordResults({ matches, isAnnounced }: KeywordResultsProps): ReactNode {
+export function KeywordResults({ keywordTasks, hasUrgentAdvice }: KeywordResultsProps): ReactNode {
   const isOnline = useIsOnline();
   const { keywordMatches, noKeywordMatches, noCachedMatches, resultCount } = strings.search;
-  useAnnouncement(isAnnounced ? resultCount(matches.length) : null);
-  if (matches.length === 0) {
+  useAnnouncement(hasUrgentAdvice ? null : resultCount(keywordTasks.length));
+  if (keywordTasks.length === 0 && !hasUrgentAdvice) {
     return <ScaledText>{isOnline ? noKeywordMatches : noCachedMatches}</ScaledText>;
   }
-  return <ResultList title={keywordMatches} results={matches} />;
+  return <TaskList title={keywordMatches} tasks={keywordTasks} />;
 }
 
-interface AskResultsProps {
-  suggestions: GuideSuggestion[];
+interface AskResultsProps extends KeywordResultsProps {
+  suggestedTasks: GuideTask[];
 }
 
-export function AskResults({ suggestions }: AskResultsProps): ReactNode {
-  const { guideEntriesById } = useCatalogue();
-  const results = suggestions.flatMap(({ guideId, reason }) => {
-    const entry = guideEntriesById.get(guideId);
-    return entry ? [{ ...entry, reason }] : [];
-  });
-  const { noSuggestions, noSuggestionsHint, resultCount } = strings.search;
-  useAnnouncement(results.length === 0 ? noSuggestions : resultCount(results.length));
+export function AskResults({
+  suggestedTasks,
+  keywordTasks,
+  hasUrgentAdvice,
+}: AskResultsProps): ReactNode {
+  const { suggestions, keywordMatches, noSuggestions, noSuggestionsHint, resultCount } =
+    strings.search;
+  const hasAnswer = suggestedTasks.length > 0;
+  const announcement = hasAnswer ? resultCount(suggestedTasks.length) : noSuggestions;
+  useAnnouncement(hasUrgentAdvice ? null : announcement);
 
-  if (results.length > 0) {
-    return <ResultList title={strings.search.suggestions} results={results} />;
+  const suggestionList = <TaskList title={suggestions} tasks={suggestedTasks} isFirstExpanded />;
+  const keywordList = <TaskList title={keywordMatches} tasks={keywordTasks} />;
+  if (hasUrgentAdvice) {
+    return hasAnswer ? suggestionList : keywordList;
+  }
+  if (hasAnswer) {
+    return <RevealedView>{suggestionList}</RevealedView>;
   }
   return (
     <>
-      <SurfacePanel title={noSuggestions}>
-        <ScaledText>{noSuggestionsHint}</ScaledText>
-      </SurfacePanel>
+      <RevealedView>
+        <SurfacePanel title={noSuggestions}>
+          <ScaledText>{noSuggestionsHint}</ScaledText>
+        </SurfacePanel>
+      </RevealedView>
+      {keywordList}
       <TopicGrid />
     </>
   );

@@ -3,20 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../../hooks/useTextScale';
 import { radii, useColors } from '../../theme';
-import { type IconName, ScaledIcon } from './ScaledIcon';
+import { isIconName, ScaledIcon } from '../common/ScaledIcon';
 
-interface IconBadgeProps {
-  name: IconName;
+interface GuideIconProps {
+  /** An empty or unknown name gives a general icon. */
+  name: string;
   color?: string;
 }
 
-export function IconBadge({ name, color }: IconBadgeProps): ReactNode {
+export function GuideIcon({ name, color }: GuideIconProps): ReactNode {
   const colors = useColors();
   const { hasDecoration } = useTextScale();
   return (
     hasDecoration && (
       <View style={[styles.badge, { backgroundColor: color ?? colors.tint }]}>
-        <ScaledIcon name={name} size={28} />
+        <ScaledIcon name={isIconName(name) ? name : 'book-outline'} size={28} />
       </View>
     )
   );
@@ -24,8 +25,8 @@ export function IconBadge({ name, color }: IconBadgeProps): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
-    width: 52,
-    height: 52,
+    width: 56,
+    height: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
