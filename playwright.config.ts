@@ -23,6 +23,8 @@ export default defineConfig({
       command: 'poetry -C server run python -m dev.run_server --e2e',
       env: { API_HOST: '127.0.0.1', API_PORT },
       url: `${API_ORIGIN}/health`,
+      // The server deletes its database on SIGTERM.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       timeout: 180_000,
     },
     {

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { estimateLongestWordEms } from '../src/utils/fontSize';
+import { getSizingText } from '../src/utils/guideText';
 import {
   fetchJson,
   finishGuide,
@@ -75,7 +77,7 @@ test('acceptance check 5: step layout', async ({ page }) => {
   await pressButtons(page, /Enlarge$/);
   const image = page.getByTestId('zoom-content');
   const initialWidth = (await image.boundingBox()).width;
-  await image.dblclick();
+  await page.getByTestId('zoom-viewport').dblclick();
 
   await expect
     .poll(async () => (await image.boundingBox()).width)
@@ -110,7 +112,13 @@ test('acceptance check 8: text size', async ({ page }) => {
   await pressButtons(page, 'Larger text', 'Even larger text');
 
   const instruction = getVisibleText(page, (await fetchFirstStep()).text);
-  await expect(instruction).toHaveCSS('font-size', '89.6px');
+  const fontSize = await instruction.evaluate((element) =>
+    parseFloat(getComputedStyle(element).fontSize),
+  );
+  const longestWordEms = estimateLongestWordEms(
+    getSizingText(await fetchJson(`/guides/${FREEZE_CARD_SLUG}`)),
+  );
+  expect(fontSize).toBe(Math.floor((390 - 32) / longestWordEms));
   expect(await findUnreachableWords(instruction)).toEqual([]);
   expect(await findLayoutProblems(page)).toEqual([]);
 });

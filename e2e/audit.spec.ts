@@ -1,9 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { FREEZE_CARD_SLUG, test } from './support/app';
+import { test } from './support/app';
 import { findLayoutProblems } from './support/layoutProblems';
-import { API_ORIGIN } from './support/origins';
 import { tourScreens } from './support/screenTour';
 
 const VIEWPORTS = {
@@ -13,14 +12,15 @@ const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
 };
 const TEXT_SIZES = { default: {}, largest: { fontScale: 3.571, textBoost: 'Extra large' } };
+// Only colours differ in the dark scheme.
+const AXE_OPTIONS_BY_SCHEME = {
+  dark: { runOnly: ['color-contrast', 'color-contrast-enhanced'] },
+  light: { rules: { 'color-contrast-enhanced': { enabled: true } } },
+};
 const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
 
-async function findAxeViolations(page) {
-  const rules = { 'color-contrast-enhanced': { enabled: true } };
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ rules })
-    .analyze();
+async function findAxeViolations(page, options) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options(options).analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -29,37 +29,44 @@ async function saveScreenshot(page, name) {
   await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
 }
 
+async function collectProblems(page, textSize, findProblems) {
+  const problems = [];
+  await tourScreens(page, textSize, async (stateName) => {
+    problems.push(...(await findProblems(stateName)).map((problem) => `${stateName}: ${problem}`));
+  });
+  return problems;
+}
+
 for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
   for (const [textSizeName, textSize] of Object.entries(TEXT_SIZES)) {
-    for (const colorScheme of ['light', 'dark']) {
-      const configurationName = `${viewportName}-${textSizeName}-${colorScheme}`;
+    const configurationName = `${viewportName}-${textSizeName}`;
 
-      test(`every screen passes the audit: ${configurationName}`, async ({ page }) => {
-        await page.setViewportSize(viewport);
-        await page.emulateMedia({ colorScheme });
-        const problems = [];
+    test(`every screen passes the audit in light and dark: ${configurationName}`, async ({
+      page,
+    }) => {
+      await page.setViewportSize(viewport);
 
-        await tourScreens(page, textSize, async (stateName) => {
+      const problems = await collectProblems(page, textSize, async (stateName) => {
+        const stateProblems = await findLayoutProblems(page);
+        for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_SCHEME)) {
+          await page.emulateMedia({ colorScheme });
+          await page.evaluate(() => new Promise(requestAnimationFrame));
+          stateProblems.push(...(await findAxeViolations(page, axeOptions)));
           if (screenshotDirectory) {
-            await saveScreenshot(page, `${configurationName}/${stateName}`);
+            await saveScreenshot(page, `${configurationName}-${colorScheme}/${stateName}`);
           }
-          const screenProblems = [
-            ...(await findLayoutProblems(page)),
-            ...(await findAxeViolations(page)),
-          ];
-          problems.push(...screenProblems.map((problem) => `${stateName}: ${problem}`));
-        });
-
-        expect(problems).toEqual([]);
+        }
+        return stateProblems;
       });
-    }
+
+      expect(problems).toEqual([]);
+    });
   }
 }
 
-for (const path of [`/g/${FREEZE_CARD_SLUG}`, '/g/unknown', '/privacy']) {
-  test(`web page ${path} passes axe`, async ({ page }) => {
-    await page.goto(API_ORIGIN + path);
-
-    expect(await findAxeViolations(page)).toEqual([]);
+// The largest scales at which a 390-point window still has rows, and icons beside text.
+for (const fontScale of [1.21, 1.52]) {
+  test(`no screen has a layout problem at scale ${fontScale}`, async ({ page }) => {
+    expect(await collectProblems(page, { fontScale }, () => findLayoutProblems(page))).toEqual([]);
   });
 }

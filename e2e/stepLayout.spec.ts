@@ -10,6 +10,7 @@ import {
   test,
 } from './support/app';
 import { findLayoutProblems, findUnreachableWords } from './support/layoutProblems';
+import { SAFE_AREA_VIEWPORT } from './support/viewports';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -17,8 +18,7 @@ const VIEWPORTS = [
   { width: 844, height: 390 },
   { width: 360, height: 320 },
 ];
-// A 390 by 844 iPhone less its safe-area insets, which the preview lacks.
-const SAFE_AREA_VIEWPORT = { width: 390, height: 844 - 47 - 34 };
+
 const TWENTY_WORDS =
   'Tap “Check for available GP appointments” near the bottom. Your surgery decides which appointments are offered through this particular screen.';
 

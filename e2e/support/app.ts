@@ -70,6 +70,10 @@ export async function signIn(page, phoneNumber = generatePhoneNumber()) {
   await submitReceivedCode(page, phoneNumber);
 }
 
+export function closeFirstStepSheets(page) {
+  return pressButtons(page, 'Show me the step', 'No, I will come back here');
+}
+
 export async function startGuide(
   page,
   { slug = FREEZE_CARD_SLUG, fontScale = 1, phoneNumber } = {},
@@ -77,7 +81,8 @@ export async function startGuide(
   await page.goto(`/g/${slug}?fontScale=${fontScale}`);
   await pressButtons(page, 'Start');
   await signIn(page, phoneNumber);
-  await getHeading(page, /^Step 1 of/).waitFor();
+  await closeFirstStepSheets(page);
+  await getHeading(page, /^Step \d+ of/).waitFor();
 }
 
 export async function finishGuide(page) {

@@ -16,7 +16,7 @@ function collectLayoutProblems() {
     return [...element.childNodes]
       .filter((node) => node.nodeType === Node.TEXT_NODE)
       .flatMap((node) =>
-        [...node.data.matchAll(/[^\s\u200B-]+/g)].map((match) => {
+        [...node.data.matchAll(/[^ \n\u200B-]+/g)].map((match) => {
           const range = new Range();
           range.setStart(node, match.index);
           range.setEnd(node, match.index + match[0].length);
@@ -61,8 +61,9 @@ function collectLayoutProblems() {
     const control = text.closest(controlSelector);
     const bounds = (control ?? document.body).getBoundingClientRect();
     for (const { word, rects } of listWords(text)) {
-      if (rects.length > 1 && (control || text.closest('[role=heading]'))) {
-        problems.push(`Label breaks inside a word: ${word}`);
+      const isWebAddress = /[a-z]\.[a-z]/.test(word);
+      if (rects.length > 1 && !isWebAddress) {
+        problems.push(`Text breaks inside a word: ${word}`);
       }
       const maxRight = Math.min(bounds.right, innerWidth) + TOLERANCE;
       if (rects.some(({ left, right }) => left < bounds.left - TOLERANCE || right > maxRight)) {

@@ -11,12 +11,19 @@ import {
 } from './app';
 import { API_ORIGIN } from './origins';
 
+const MEMBER_GUIDE_SLUGS = [
+  'nhs-111-check-symptoms',
+  'nhs-app-book-gp-appointment',
+  'nhs-app-order-repeat-prescription',
+];
+
 async function addMemberGuides(page) {
   const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
   const headers = { Authorization: `Bearer ${token}` };
   const data = { guideVersion: 1, currentStep: 2, state: 'in_progress', updatedAt: new Date() };
   const { guides } = await fetchJson('/catalogue');
-  for (const { id } of guides.filter(({ topicId }) => topicId === 'health').slice(0, 4)) {
+  for (const slug of MEMBER_GUIDE_SLUGS) {
+    const { id } = guides.find((guide) => guide.slug === slug);
     await page.request.put(`${API_ORIGIN}/saved/${id}`, { headers });
     await page.request.put(`${API_ORIGIN}/progress/${id}`, { headers, data });
   }
@@ -24,6 +31,11 @@ async function addMemberGuides(page) {
 
 async function tourSearch(page, visitState) {
   await pressButtons(page, 'What do you need help with?');
+  await visitState('search', 'Or choose one');
+  await pressButtons(page, 'Urgent help');
+  await visitState('urgent-help', 'Samaritans');
+  await pressButtons(page, 'Back', 'Check my bank balance', 'Mine is not here');
+  await visitState('ask-banks', 'Which is your bank?');
   await page.getByRole('textbox').fill('a man told me to move my money');
   await visitState('search-urgent-advice', 'Call 159');
   await page.getByRole('textbox').fill('knitting patterns');
@@ -62,7 +74,11 @@ async function tourSignIn(page, visitState) {
 }
 
 async function tourGuide(page, visitState) {
-  await visitState('step-password-warning', 'Step 1 of');
+  await visitState('app-switching', 'To come back');
+  await pressButtons(page, 'Show me the step');
+  await visitState('notification-offer', 'Take the steps with you');
+  await pressButtons(page, 'Yes, show the steps');
+  await visitState('step-password-warning', 'Open the Barclays app');
   await pressButtons(page, 'Continue', 'Continue', 'Continue');
   await visitState('step', 'Step 4 of');
   await pressButtons(page, 'Read aloud');
@@ -72,23 +88,29 @@ async function tourGuide(page, visitState) {
   await pressButtons(page, 'Close', 'Explain differently');
   await getVisibleText(page, 'Just a moment').waitFor({ state: 'detached' });
   await visitState('explanation', 'Another way to say it');
-  await pressButtons(page, 'My screen looks different');
-  await visitState('screen-mismatch', 'safe to stop');
+  await pressButtons(page, 'Back to the step', 'I’m stuck');
+  await visitState('step-help', 'Ask someone I trust');
+  await pressButtons(page, /^My screen looks different/);
+  await visitState('step-picker', 'Which looks like your screen?');
+  await pressButtons(page, 'None of these');
+  await visitState('screen-mismatch', 'out of date');
   await pressButtons(page, 'Back to the step');
   await finishGuide(page);
-  await pressButtons(page, 'Yes');
+  await pressButtons(page, 'No');
   await visitState('done', 'You finished');
 }
 
 async function tourMemberLists(page, visitState) {
   await visitState('home-member', 'Works offline');
-  await pressButtons(page, 'See all 4 started guides');
+  await pressButtons(page, 'See all 3 started guides');
   await visitState('in-progress-guides', 'Step 2 of');
-  await pressButtons(page, 'Back', 'See all 4 saved guides');
+  await pressButtons(page, 'Back', 'See all 3 saved guides');
   await visitState('saved-guides', 'Saved guides');
   await pressButtons(page, /^Check your symptoms/, 'Read all the steps');
-  await visitState('all-steps', 'Step 1 of');
+  await visitState('all-steps', 'Read these through');
   await pressButtons(page, 'Back', 'Start again');
+  await visitState('restart-prompt', 'Go back to step 1?');
+  await pressButtons(page, 'Yes, start again');
   await visitState('step-link', 'Open the website');
   await pressButtons(page, 'Stop for now');
 }
