@@ -75,10 +75,13 @@ test('Undo removes only the last redaction', async ({ page }) => {
   await expectStoredColor(page, [400, 900], WHITE);
 });
 
-test('a double-click does not confirm the next image', async ({ page }) => {
+test('the second click of a double-click does not confirm the next image', async ({ page }) => {
   await openRedactionDialog(page, 2);
+  await confirmUpload(page, '1.png');
+  await page.getByText('2.png (2 of 2)').waitFor();
 
-  await page.getByRole('button', { name: 'Upload this picture' }).dblclick({ delay: 300 });
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
 
   await expect(page.getByText('2.png (2 of 2)')).toBeVisible();
 });
