@@ -24,6 +24,12 @@ async function findAxeViolations(page, options) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const expectedColor = colorScheme === 'dark' ? 'rgb(13, 24, 48)' : 'rgb(251, 246, 234)';
+  await expect(page.locator('[role=main]').last()).toHaveCSS('background-color', expectedColor);
+}
+
 async function saveScreenshot(page, name) {
   await page.evaluate(() => document.querySelectorAll('div').forEach((div) => (div.scrollTop = 0)));
   await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
@@ -49,8 +55,7 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
       const problems = await collectProblems(page, textSize, async (stateName) => {
         const stateProblems = await findLayoutProblems(page);
         for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_SCHEME)) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(() => new Promise(requestAnimationFrame));
+          await setColorScheme(page, colorScheme);
           stateProblems.push(...(await findAxeViolations(page, axeOptions)));
           if (screenshotDirectory) {
             await saveScreenshot(page, `${configurationName}-${colorScheme}/${stateName}`);

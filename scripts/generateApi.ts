@@ -1,5 +1,5 @@
 /**
- * Writes the OpenAPI file, the app's API types and the app's copy of the privacy notice.
+ * Writes the OpenAPI file, the app's API types and the app's copies of the server's data files.
  * With --check, fails if any of them is stale.
  */
 import { execFileSync } from 'node:child_process';
@@ -7,6 +7,10 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 const OPENAPI_PATH = 'server/openapi.yaml';
 const TYPES_PATH = 'src/types/api.generated.ts';
+const SOURCE_PATHS_BY_COPY = {
+  'src/i18n/privacyNotice.generated.json': 'server/pages/privacy_notice.json',
+  'src/utils/search/brands.generated.json': 'server/assistant/matcher/brands.json',
+};
 const isCheck = process.argv.includes('--check');
 
 function runCommand(command: string, commandArguments: string): string {
@@ -30,4 +34,7 @@ emitFile(
   runCommand('poetry', '-C server run python manage.py spectacular --validate --fail-on-warn'),
 );
 emitFile(TYPES_PATH, runCommand('openapi-typescript', OPENAPI_PATH));
-emitFile('src/i18n/privacyNotice.generated.json', readFileSync('server/pages/privacy_notice.json', 'utf8'));
+emitFile(
+  'src/i18n/privacyNotice.generated.json',
+  readFileSync('server/pages/privacy_notice.json', 'utf8'),
+);

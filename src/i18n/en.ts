@@ -358,6 +358,7 @@ export const strings = {
     textSize: 'Text size',
     textBoost: { off: 'Off', large: 'Large', xlarge: 'Extra large' },
     textSample: 'Steps will look like this.',
+    speech: 'Reading aloud',
     speechSpeed: 'Speech speed',
     speechRate: { slow: 'Slow', normal: 'Normal' },
     playSample: 'Hear a sample',

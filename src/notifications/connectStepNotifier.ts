@@ -22,7 +22,7 @@ export function connectStepNotifier(
     device,
     stores,
   );
-  let lastButtonPressTime = 0;
+  let lastPressTime = 0;
   let wasLaunchPressRead = false;
   /** A press that arrived before the navigator was ready. */
   let deferredPress: NotificationPress | null = null;
@@ -50,21 +50,15 @@ export function connectStepNotifier(
     }
   }
 
-  async function handleButtonPress(press: NotificationPress): Promise<void> {
-    // The second tap of a double tap can land on the notification that the first one posted.
-    const isRepeat = Math.abs(Date.now() - lastButtonPressTime) < PRESS_LOCK_MS;
-    lastButtonPressTime = Date.now();
-    if (!isRepeat && (await stores.loadStores()) && isMember()) {
-      await applyButtonPress(press);
-    }
-  }
-
   async function handlePress(press: NotificationPress): Promise<void> {
+    // The second tap of a double tap can land on the notification that the first one posted.
+    const isRepeat = Math.abs(Date.now() - lastPressTime) < PRESS_LOCK_MS;
+    lastPressTime = Date.now();
     if (press.action === 'open' || press.action === 'finish') {
-      openPressedScreen(press);
+      openPressedScreen(isRepeat ? { ...press, action: 'open' } : press);
     }
-    if (press.action !== 'open') {
-      await handleButtonPress(press);
+    if (press.action !== 'open' && !isRepeat && (await stores.loadStores()) && isMember()) {
+      await applyButtonPress(press);
     }
   }
 

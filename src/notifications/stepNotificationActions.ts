@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import type { DeviceServices, StepNotifier } from '../services/device/types';
 import type { AppStores } from '../store/createStores';
 import type { Guide, Step } from '../types/api';
@@ -29,6 +31,10 @@ export function createStepNotificationActions(
       await notifier.showNotification(buildStepNotification({ guide, step }));
     } else {
       settings.getState().changeDeviceSettings({ isStepNotificationEnabled: false });
+    }
+    // The app may have returned to the foreground, and cancelled, before the notification showed.
+    if (AppState.currentState === 'active') {
+      await notifier.cancelNotification();
     }
   }
 

@@ -5,6 +5,7 @@ import { BottomSheet } from '../components/common/BottomSheet';
 import { ScaledText } from '../components/common/ScaledText';
 import { SurfacePanel } from '../components/common/SurfacePanel';
 import { HomeGestureFigure } from '../components/step/HomeGestureFigure';
+import { SheetSpeechControl } from '../components/step/SheetSpeechControl';
 import { useDevice } from '../hooks/useDevice';
 import { useRouteStep } from '../hooks/useRouteStep';
 import { strings } from '../i18n/en';
@@ -14,7 +15,14 @@ export function AppSwitchingScreen({ navigation, route }: ScreenProps<'AppSwitch
   const { guide } = useRouteStep(route.params);
   const { phoneKind } = useDevice();
   const copy = strings.appSwitching;
-  const appName = guide.targetApp?.name ?? copy.otherApp;
+  const introduction = copy.introduction(guide.targetApp?.name ?? copy.otherApp);
+  const spokenParts = [
+    introduction,
+    copy.leaveTitle,
+    copy.leave[phoneKind],
+    copy.returnTitle,
+    copy.return,
+  ];
 
   return (
     <BottomSheet
@@ -22,12 +30,13 @@ export function AppSwitchingScreen({ navigation, route }: ScreenProps<'AppSwitch
       footer={<ActionButton variant="primary" label={copy.close} onPress={navigation.goBack} />}
       onClose={navigation.goBack}
     >
-      <ScaledText>{copy.introduction(appName)}</ScaledText>
+      <ScaledText>{introduction}</ScaledText>
       <SurfacePanel>
         <HomeGestureFigure />
         <ScaledText boldPrefix={copy.leaveTitle}>{copy.leave[phoneKind]}</ScaledText>
         <ScaledText boldPrefix={copy.returnTitle}>{copy.return}</ScaledText>
       </SurfacePanel>
+      <SheetSpeechControl text={spokenParts.join(' ')} />
     </BottomSheet>
   );
 }

@@ -4,11 +4,9 @@ import { BottomSheet } from '../components/common/BottomSheet';
 import { ScaledText } from '../components/common/ScaledText';
 import { LoadingView } from '../components/common/StatusView';
 import { ReturnToStepButton } from '../components/step/ReturnToStepButton';
-import { SpeechButton } from '../components/step/SpeechButton';
-import { SpeechStatus } from '../components/step/SpeechStatus';
+import { SheetSpeechControl } from '../components/step/SheetSpeechControl';
 import { useExplanation } from '../hooks/useExplanation';
 import { useRouteStep } from '../hooks/useRouteStep';
-import { useSpeech } from '../hooks/useSpeech';
 import { useUsageEvent } from '../hooks/useUsageEvent';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
@@ -17,7 +15,6 @@ import { getSizingText } from '../utils/guideText';
 export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanation'>): ReactNode {
   const { guide, step } = useRouteStep(route.params);
   const explanation = useExplanation(step, guide.version);
-  const speech = useSpeech(explanation ?? '');
   useUsageEvent('explanation_opened', guide.id, step.index);
 
   return (
@@ -33,8 +30,7 @@ export function ExplanationScreen({ navigation, route }: ScreenProps<'Explanatio
           {explanation}
         </ScaledText>
       )}
-      <SpeechStatus speech={speech} />
-      <SpeechButton speech={speech} disabled={explanation === null} />
+      <SheetSpeechControl text={explanation ?? ''} />
     </BottomSheet>
   );
 }

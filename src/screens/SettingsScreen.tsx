@@ -36,7 +36,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         />
         <ScaledText variant="instruction">{strings.settings.textSample}</ScaledText>
       </SurfacePanel>
-      <SurfacePanel title={strings.settings.speechSpeed}>
+      <SurfacePanel title={strings.settings.speech}>
+        <AutoReadSwitch />
+        <ScaledText variant="label">{strings.settings.speechSpeed}</ScaledText>
         <OptionChips
           groupLabel={strings.settings.speechSpeed}
           values={['slow', 'normal']}
@@ -46,7 +48,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         />
         <SpeechButton speech={speech} startLabel={strings.settings.playSample} />
         <SpeechStatus speech={speech} />
-        <AutoReadSwitch />
       </SurfacePanel>
       {stepNotifier && <StepNotificationPanel />}
       <SurfacePanel title={strings.settings.privacy}>

@@ -8,10 +8,8 @@ import { ScaledText } from '../components/common/ScaledText';
 import { HelpPanel } from '../components/guide/HelpPanel';
 import { HelpRequestCard } from '../components/step/HelpRequestCard';
 import { ReturnToStepButton } from '../components/step/ReturnToStepButton';
-import { SpeechButton } from '../components/step/SpeechButton';
-import { SpeechStatus } from '../components/step/SpeechStatus';
+import { SheetSpeechControl } from '../components/step/SheetSpeechControl';
 import { useRouteStep } from '../hooks/useRouteStep';
-import { useSpeech } from '../hooks/useSpeech';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
 import { getHelpText } from '../utils/guideText';
@@ -19,16 +17,13 @@ import { getHelpText } from '../utils/guideText';
 export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): ReactNode {
   const { guide, step } = useRouteStep(route.params);
   const { title, reassurance, mismatch, askSomeone, anotherWay } = strings.help;
-  const speech = useSpeech(
-    strings.help.spokenText(
-      [mismatch.title, askSomeone.title, strings.appSwitching.title],
-      `${anotherWay}: ${getHelpText(guide)}`,
-    ),
-  );
+  const buttonLabels = [mismatch.title, askSomeone.title, strings.appSwitching.title];
+  const spokenText = strings.help.spokenText(buttonLabels, `${anotherWay}: ${getHelpText(guide)}`);
 
   return (
     <BottomSheet title={title} footer={<ReturnToStepButton />} onClose={navigation.goBack}>
       <ScaledText>{reassurance}</ScaledText>
+      <SheetSpeechControl text={spokenText} />
       <NavigationCard
         title={mismatch.title}
         details={[mismatch.detail]}
@@ -42,8 +37,6 @@ export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): 
         label={strings.appSwitching.title}
         onPress={() => navigation.replace('AppSwitching', route.params)}
       />
-      <SpeechStatus speech={speech} />
-      <SpeechButton speech={speech} />
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createApp } from '../../src/App';
 import { PRESS_LOCK_MS } from '../../src/utils/pressLock';
@@ -156,6 +157,24 @@ describe('once enabled, the notification', () => {
       expect(device.speechEngine.utterance?.text ?? '').toMatch(expectedText);
     },
   );
+
+  test('does not finish the guide on the second tap of a double tap', async () => {
+    await pressButtons('Continue', 'Continue');
+    await setAppState('background');
+    await act(() => notifier.handlePress({ action: 'next', step: notifier.notification.step }));
+
+    await pressNotification('finish');
+
+    expect(getHeading(/^Step 4 of 4/)).toBeOnTheScreen();
+  });
+
+  test('is not left showing after a momentary pause', async () => {
+    act(() => DeviceEventEmitter.emit('change', 'background'));
+
+    await setAppState('active');
+
+    expect(notifier.notification).toBeNull();
+  });
 
   describe('on the last step', () => {
     beforeEach(async () => {

@@ -25,6 +25,21 @@ test('is null without the native module, as in Expo Go', () => {
   expect(createNotifier(null)).toBeNull();
 });
 
+test.each([true, false])(
+  'hasPermission is the opposite of isChannelBlocked %s',
+  async (isBlocked) => {
+    notifee.isChannelBlocked.mockResolvedValueOnce(isBlocked);
+
+    expect(await createNotifier().hasPermission()).toBe(!isBlocked);
+  },
+);
+
+test('ignores a launch intent without a press action', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: step } });
+
+  expect(await createNotifier().getLaunchPress()).toBeNull();
+});
+
 test('hides the notification on a locked screen', async () => {
   expect((await getDisplayedNotification()).android.visibility).toBe(AndroidVisibility.SECRET);
 });

@@ -39,15 +39,18 @@ export function TextScaleProvider({ children }: PropsWithChildren): ReactNode {
 interface TextScaleLimitProps extends PropsWithChildren {
   /** The column width, in points, that the children need at a text scale of 1. */
   unscaledWidth: number;
+  hasDecoration?: boolean;
 }
 
 /** Limits the text scale of a pinned row to the largest at which it fits the column. */
-export function TextScaleLimit({ unscaledWidth, children }: TextScaleLimitProps): ReactNode {
+export function TextScaleLimit({
+  unscaledWidth,
+  hasDecoration = true,
+  children,
+}: TextScaleLimitProps): ReactNode {
   const textLayout = useTextScale();
   const factor = clampNumber(textLayout.columnWidth / unscaledWidth, 1, textLayout.factor);
   return (
-    <TextScaleContext value={{ ...textLayout, factor, hasDecoration: true }}>
-      {children}
-    </TextScaleContext>
+    <TextScaleContext value={{ ...textLayout, factor, hasDecoration }}>{children}</TextScaleContext>
   );
 }

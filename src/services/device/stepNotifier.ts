@@ -1,5 +1,6 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
 import notifee, {
+  AndroidDefaults,
   AndroidImportance,
   AndroidStyle,
   AndroidVisibility,
@@ -53,6 +54,9 @@ async function showNotification({ title, text, buttons, step }: StepNotification
     android: {
       channelId: CHANNEL_ID,
       smallIcon: 'ic_step',
+      // Android 7 has no channels, and takes the importance and the lack of sound from these two.
+      importance: AndroidImportance.HIGH,
+      defaults: [AndroidDefaults.LIGHTS],
       autoCancel: false,
       timeoutAfter: NOTIFICATION_LIFETIME_MS,
       visibility: AndroidVisibility.SECRET,
@@ -66,17 +70,22 @@ async function showNotification({ title, text, buttons, step }: StepNotification
   });
 }
 
+async function hasPermission(): Promise<boolean> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return (
+    authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL_ID))
+  );
+}
+
 /** Returns null where the native module is absent, because its methods then throw. */
 export function createStepNotifier(): StepNotifier | null {
   if (Platform.OS !== 'android' || TurboModuleRegistry.get('NotifeeApiModule') === null) {
     return null;
   }
   return {
-    requestPermission: async () =>
-      (await notifee.requestPermission()).authorizationStatus === AuthorizationStatus.AUTHORIZED,
-    hasPermission: async () =>
-      (await notifee.getNotificationSettings()).authorizationStatus ===
-      AuthorizationStatus.AUTHORIZED,
+    requestPermission: () => notifee.requestPermission().then(hasPermission),
+    hasPermission,
     showNotification,
     cancelNotification: () => notifee.cancelDisplayedNotification(NOTIFICATION_ID),
 
@@ -93,7 +102,8 @@ export function createStepNotifier(): StepNotifier | null {
 
     async getLaunchPress() {
       const initialNotification = await notifee.getInitialNotification();
-      return initialNotification && parsePress(initialNotification);
+      // The intent of a restored task has the notification but no press action.
+      return initialNotification?.pressAction ? parsePress(initialNotification) : null;
     },
   };
 }

@@ -12,6 +12,12 @@ test('prints on A4', async () => {
   );
 });
 
+test('prints at a text size that ignores the system font size', async () => {
+  await printHtml('');
+
+  expect(printAsync.mock.lastCall[0].textZoom).toBe(100);
+});
+
 test('a cancelled dialog is not an error', async () => {
   printAsync.mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_PRINT_INCOMPLETE' }));
 
