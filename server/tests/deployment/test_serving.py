@@ -25,7 +25,7 @@ def test_serves_step_image_as_immutable(client, guide):
 
 
 def test_serves_admin_static_files(client):
-    assert client.get("/static/catalogue/admin.css").status_code == 200
+    assert client.get("/static/catalogue/admin/forms.css").status_code == 200
 
 
 @pytest.mark.parametrize(
