@@ -34,7 +34,6 @@ emitFile(
   runCommand('poetry', '-C server run python manage.py spectacular --validate --fail-on-warn'),
 );
 emitFile(TYPES_PATH, runCommand('openapi-typescript', OPENAPI_PATH));
-emitFile(
-  'src/i18n/privacyNotice.generated.json',
-  readFileSync('server/pages/privacy_notice.json', 'utf8'),
-);
+for (const [copyPath, sourcePath] of Object.entries(SOURCE_PATHS_BY_COPY)) {
+  emitFile(copyPath, readFileSync(sourcePath, 'utf8'));
+}

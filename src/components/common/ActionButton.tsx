@@ -50,6 +50,7 @@ export function ActionButton({
         variant === 'primary' && styles.primary,
         /pill$/i.test(variant) && styles.pill,
         styles[iconPosition],
+        isLabelSplit && styles.split,
         style,
       ]}
       {...targetProps}
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
   start: { flexDirection: 'row' },
   end: { flexDirection: 'row-reverse' },
   top: { flexGrow: 1, gap: 2, paddingHorizontal: 0 },
+  split: { gap: 2, paddingHorizontal: 0, paddingVertical: spacing.xs },
   label: { flexShrink: 1, paddingHorizontal: 2 },
   labelBelowIcon: { alignSelf: 'stretch' },
 });

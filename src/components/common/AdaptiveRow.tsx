@@ -4,14 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/useTextScale';
 import { spacing } from '../../theme';
 
-/** Equal columns at normal text sizes, and one column at large ones. */
-export function AdaptiveRow({ children }: PropsWithChildren): ReactNode {
+interface AdaptiveRowProps extends PropsWithChildren {
+  /** Relative widths, each 1 by default. */
+  columnWeights?: number[];
+}
+
+/** One column a child at normal text sizes, and a single column at large ones. */
+export function AdaptiveRow({ columnWeights = [], children }: AdaptiveRowProps): ReactNode {
   const { isStacked } = useTextScale();
   return (
     <View style={[styles.container, !isStacked && styles.row]}>
       {Children.map(
         children,
-        (child) => child && <View style={!isStacked && styles.cell}>{child}</View>,
+        (child, index) =>
+          child && <View style={!isStacked && { flex: columnWeights[index] ?? 1 }}>{child}</View>,
       )}
     </View>
   );
@@ -20,5 +26,4 @@ export function AdaptiveRow({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
 });

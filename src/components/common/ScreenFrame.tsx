@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   footer: { borderTopWidth: 1 },
-  footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
+  footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useOpenableApp } from '../../hooks/useOpenableApp';
+import { useStepLayout } from '../../hooks/useStepLayout';
 import { type StepModals, useModalButton } from '../../hooks/useStepModals';
-import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
+import { spacing } from '../../theme';
 import type { GuideStep } from '../../types/guideProps';
 import { getFullStepText, getSizingText } from '../../utils/guideText';
 import { ProgressBar } from '../common/ProgressBar';
@@ -18,10 +19,6 @@ import { StepImage } from './StepImage';
 import { StepToolbar } from './StepToolbar';
 import { TargetAppButton } from './TargetAppButton';
 import { WebsiteButton } from './WebsiteButton';
-
-// Window heights below which the image would push the instruction out of view.
-const MIN_HEIGHT_FOR_IMAGE_FIRST = 620;
-const MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST = 740;
 
 interface StepHeadingProps extends GuideStep {
   takesFocus: boolean;
@@ -44,19 +41,13 @@ interface StepContentProps extends GuideStep {
 }
 
 export function StepContent({ guide, step, notice, modals }: StepContentProps): ReactNode {
-  const { isStacked } = useTextScale();
-  const { height } = useWindowDimensions();
+  const layout = useStepLayout(step.passwordWarning || Boolean(notice));
+  const { isImageFirst } = layout;
   const imageButtonProps = useModalButton(modals, 'Zoom');
   const openableApp = useOpenableApp(guide);
   const [returnedStepId, setReturnedStepId] = useState<string | null>(null);
   const isFocused = useIsFocused();
   useAppStateListener('active', () => setReturnedStepId(isFocused ? step.id : null));
-
-  const minHeight =
-    step.passwordWarning || notice
-      ? MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST
-      : MIN_HEIGHT_FOR_IMAGE_FIRST;
-  const isImageFirst = !isStacked && height >= minHeight;
 
   const title = (
     <ScaledText variant="detail" color="mutedText">
@@ -101,11 +92,11 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
         {openableApp && step.linkUrl === null && step.branch === null && (
           <TargetAppButton app={openableApp} />
         )}
-        <StepToolbar step={step} modals={modals} isStatusAbove={isImageFirst} />
+        <StepToolbar step={step} modals={modals} {...layout} />
       </Fragment>
       {!isImageFirst && title}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 10 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.sm } });

@@ -13,7 +13,7 @@ import { TouchTarget } from '../common/TouchTarget';
 import { ImageCaption } from './ImageCaption';
 import { ImageViewport } from './ImageViewport';
 
-const MIN_FLEXIBLE_HEIGHT = 150;
+const MIN_FLEXIBLE_HEIGHT = 140;
 const FIXED_HEIGHT = 280;
 // In a short window, the image and its caption must fit between the pinned bars.
 const MAX_WINDOW_HEIGHT_RATIO = 0.45;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAnchoredPress } from '../../hooks/useScrollControls';
 import { useSettings } from '../../hooks/useSettings';
+import type { StepLayout } from '../../hooks/useStepLayout';
 import { type StepModals, useModalButton } from '../../hooks/useStepModals';
 import { useStepSpeech } from '../../hooks/useStepSpeech';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -14,14 +15,20 @@ import { AutoReadSwitch } from '../settings/AutoReadSwitch';
 import { SpeechButton } from './SpeechButton';
 import { SpeechStatus } from './SpeechStatus';
 
-interface StepToolbarProps {
+// "Explain differently" needs more width than the other labels when its icon is beside it.
+const SIDE_ICON_COLUMN_WEIGHTS = [1.05, 1.28, 0.95];
+
+interface StepToolbarProps extends StepLayout {
   step: Step;
   modals: StepModals;
-  /** True when the image above can shrink to make room for the speech status. */
-  isStatusAbove: boolean;
 }
 
-export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): ReactNode {
+export function StepToolbar({
+  step,
+  modals,
+  isImageFirst,
+  hasSideIcons,
+}: StepToolbarProps): ReactNode {
   const { speech, isAutoReadOffered } = useStepSpeech(step);
   const { textBoost, isAutoReadEnabled, changeAccountSettings } = useSettings();
   const { isStacked } = useTextScale();
@@ -29,7 +36,10 @@ export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): 
   const boostButtonProps = useAnchoredPress(() =>
     changeAccountSettings({ textBoost: NEXT_TEXT_BOOST[textBoost] }),
   );
-  const layoutProps = isStacked ? {} : ({ iconPosition: 'top', isLabelSplit: true } as const);
+  const layoutProps = {
+    iconPosition: hasSideIcons ? 'start' : 'top',
+    isLabelSplit: !isStacked,
+  } as const;
   const status = (
     <>
       {/* The volume hint would shrink the image at every step that is read automatically. */}
@@ -40,8 +50,9 @@ export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): 
 
   return (
     <>
-      {isStatusAbove && status}
-      <AdaptiveRow>
+      {/* A flexible image shrinks to make room above the buttons, so that they do not move. */}
+      {isImageFirst && status}
+      <AdaptiveRow columnWeights={hasSideIcons ? SIDE_ICON_COLUMN_WEIGHTS : []}>
         <SpeechButton speech={speech} {...layoutProps} />
         <ActionButton
           icon="bulb-outline"
@@ -57,7 +68,7 @@ export function StepToolbar({ step, modals, isStatusAbove }: StepToolbarProps): 
           {...boostButtonProps}
         />
       </AdaptiveRow>
-      {!isStatusAbove && status}
+      {!isImageFirst && status}
     </>
   );
 }
