@@ -7,7 +7,7 @@ const PRINT_FREE_PORT_SCRIPT = `
   });`;
 
 // In a child process, because Playwright loads its configuration synchronously.
-function findFreePort() {
+export function findFreePort() {
   return execFileSync(process.execPath, ['--eval', PRINT_FREE_PORT_SCRIPT], { encoding: 'utf8' });
 }
 
