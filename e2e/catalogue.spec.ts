@@ -30,6 +30,8 @@ async function dispatchPress(page, label) {
 function waitForStep(page, step) {
   return page.waitForFunction(({ text, imageWidth }) => {
     const image = [...document.querySelectorAll('[data-testid=step-image] img')].at(-1);
+    // The browser does not load an image that is far below the window.
+    image?.scrollIntoView();
     return (
       image?.naturalWidth === imageWidth &&
       document.body.textContent.replaceAll('\u00A0', ' ').includes(text)

@@ -45,7 +45,7 @@ function estimateCharacterEms(character: string): number {
 export function estimateLongestWordEms(text: string): number {
   const words = joinPhoneNumberGroups(text).split(/[ \n]|(?<=-)/);
   const widths = words
-    .filter((word) => !/[a-z]\.[a-z]|[@/]/.test(word))
+    .filter((word) => !/[a-z]\.[a-z]/.test(word))
     .map((word) =>
       [...word].reduce((total, character) => total + estimateCharacterEms(character), 0),
     );
