@@ -8,7 +8,8 @@ icon: call-outline
 minutes: 3
 summary: Learn what to do when your phone rings.
 warningText: Learn these steps before anyone rings. Your phone will only look like the pictures during a call.
-helpText: Ask someone you trust to sit with you and ring your phone a few times. Your mobile network’s shop can also show you.
+helpText: Ask someone you trust to sit with you and ring your phone a few times. Your mobile network’s shop can also show you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An Android phone. Samsung phones have their own guide
 completionText: Now ask someone to ring you for practice, once with the screen dark and once with it on. A missed call does no harm, because you can ring back.

@@ -9,7 +9,7 @@ targetApp: android-phone
 minutes: 4
 summary: Stop a number from ringing your phone again.
 warningText: Do not ring the number back. If you gave a caller money or bank details, ring 159 now to reach your bank.
-helpText: Ask your mobile network for help with nuisance calls. If a caller asked for money or bank details, ring 159 to reach your bank. You may be charged for the call.
+helpText: Ask your mobile network for help with nuisance calls. If a caller asked for money or bank details, ring 159 to reach your bank. Call charges apply.
 helpPhoneNumber: '159'
 prerequisites:
   - An Android phone. Samsung phones have their own guide

@@ -8,7 +8,8 @@ icon: wifi-outline
 targetApp: android-settings
 minutes: 5
 summary: Connect your phone to the internet at home or away.
-helpText: At home, ring your broadband company on the number on your bill. Anywhere else, ask the staff or your host to help you join.
+helpText: At home, ring your broadband company on the number on your bill. Anywhere else, ask the staff or your host to help you join. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An Android phone that is not a Samsung
   - The Wi-Fi name and password, often on a label on the internet box

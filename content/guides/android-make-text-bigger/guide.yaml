@@ -8,7 +8,8 @@ icon: text-outline
 targetApp: android-settings
 minutes: 3
 summary: Make the words on your phone easier to read.
-helpText: Ask someone you trust to move the slider while you watch the words. Staff at a library or phone shop can often help too.
+helpText: Ask someone you trust to move the slider while you watch the words. Staff at a library or phone shop can often help too. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An Android phone that is not a Samsung
   - These steps are for a Google Pixel. Other makes may use different words

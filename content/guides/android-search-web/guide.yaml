@@ -9,7 +9,8 @@ targetApp: android-chrome
 minutes: 4
 summary: Look something up on the internet.
 warningText: The first results can be adverts or copycat sites. For your bank’s number, use your card, never a search.
-helpText: Staff at your library can look things up with you, usually for free. Or ask someone you trust.
+helpText: Staff at your library can look things up with you, usually for free. Or ask someone you trust. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An Android phone with Chrome
   - An internet connection

@@ -8,7 +8,8 @@ icon: camera-outline
 targetApp: android-camera
 minutes: 3
 summary: Take a photo with your phone and look at it.
-helpText: Ask someone you trust to take a few practice photos with you. Many libraries also run free sessions on using a phone.
+helpText: Ask someone you trust to take a few practice photos with you. Many libraries also run free sessions on using a phone. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An Android phone that is not a Samsung
 completionText: If you can see your photo, it is saved with the others on your phone. If it is blurred, wipe the lenses on the back and take another.

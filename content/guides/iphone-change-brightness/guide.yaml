@@ -7,7 +7,8 @@ sortOrder: 33
 icon: sunny-outline
 minutes: 2
 summary: Turn up the light of a screen that is too dim.
-helpText: A dim screen is easier to see in a dark room, so try there. Or ask someone you trust, or staff at a phone shop, to turn it up.
+helpText: A dim screen is easier to see in a dark room, so try there. Or ask someone you trust, or staff at a phone shop, to turn it up. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
 completionText: The screen should look brighter at once. Your phone may still adjust itself to suit the light in the room. Drag the bar the other way if it dazzles you.

@@ -7,7 +7,8 @@ sortOrder: 32
 icon: notifications-outline
 minutes: 4
 summary: Check the settings that stop your phone from ringing.
-helpText: Ask someone you trust to ring you while they check the phone with you. If it still makes no sound, take it to a phone shop.
+helpText: Ask someone you trust to ring you while they check the phone with you. If it still makes no sound, take it to a phone shop. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
 completionText: Ask someone to ring you, to check that you hear it. If it rings too softly, follow “Make the ringer louder”.

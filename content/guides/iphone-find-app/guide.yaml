@@ -7,7 +7,8 @@ sortOrder: 60
 icon: apps-outline
 minutes: 2
 summary: Find and open an app that is already on your phone.
-helpText: Ask someone you trust to find the app and put it on your home screen. Staff at a library or phone shop can often help too.
+helpText: Ask someone you trust to find the app and put it on your home screen. Staff at a library or phone shop can often help too. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
   - The name of the app

@@ -9,11 +9,14 @@ targetApp: iphone-app-store
 minutes: 6
 summary: Put a new app on your phone from its app shop.
 warningText: If a caller told you to get an app, hang up. Criminals use apps to see your screen and take your money.
-helpText: Ask someone you trust, or staff at a library or phone shop, to sit with you. If a caller had you install an app, ring the number on your bank card from another phone.
+helpText: If a caller had you install an app, ring the number on your bank card from another phone. Otherwise, ask someone you trust to sit with you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
   - The name of the app that you want
   - Your Apple password, or Face ID or Touch ID
+prerequisiteGuides:
+  - apple-reset-password
 completionText: The app is now on your iPhone. Look for its picture on your home screen. You may need to slide sideways to another page of apps.
 keywords:
   - download

@@ -8,11 +8,13 @@ icon: recording-outline
 targetApp: iphone-phone
 minutes: 4
 summary: Hear a message that a caller left for you.
-warningText: Some networks charge for ringing voicemail. Read all the steps first, and have a pen and paper ready.
-helpText: Ring your mobile network or visit its shop. They can switch voicemail on, or reset its PIN. Their number is on your bill or top-up card.
+warningText: If a message asks for money or bank details, do not ring its number. Some networks charge for voicemail. Read all the steps first.
+helpText: Ask your mobile network to switch voicemail on, or reset its PIN. Their number is on your bill or top-up card. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone. These steps are not for Android phones
   - Voicemail switched on by your mobile network
+  - Pen and paper
 completionText: You can check for messages this way after any missed call. If a message asks for money or bank details, do not ring the number that it gives.
 keywords:
   - voicemail

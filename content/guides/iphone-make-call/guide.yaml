@@ -8,8 +8,9 @@ icon: keypad-outline
 targetApp: iphone-phone
 minutes: 4
 summary: Dial a number, use the loudspeaker and hang up.
-warningText: Read all the steps before you ring. They are hard to read during a call. In an emergency, ring 999 straight away.
-helpText: Ask someone you trust to let you ring their phone for practice. If no call will connect, ask at your mobile network’s shop.
+warningText: In an emergency, ring 999 straight away. For other calls, read all the steps first, as they are hard to read during a call.
+helpText: Ask someone you trust to let you ring their phone for practice. If no call will connect, ask at your mobile network’s shop. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone. These steps are not for Android phones
   - The phone number, with its area code

@@ -9,7 +9,8 @@ targetApp: iphone-facetime
 minutes: 4
 summary: See and talk to someone who has an iPhone or iPad.
 warningText: Read all the steps before you ring. Away from Wi-Fi, a video call uses your mobile data, which may cost money.
-helpText: Ring the person in the usual way, and ask them to FaceTime you instead. Then you only need to answer.
+helpText: Ring the person in the usual way, and ask them to FaceTime you instead. Then you only need to answer. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone. These steps are not for Android phones
   - Someone with an iPhone, iPad or Mac, saved in your contacts

@@ -8,7 +8,8 @@ icon: text-outline
 targetApp: iphone-settings
 minutes: 2
 summary: Make the words on your phone easier to read.
-helpText: Ask someone you trust to move the slider while you watch the words. Staff at a library or phone shop can often help too.
+helpText: Ask someone you trust to move the slider while you watch the words. Staff at a library or phone shop can often help too. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
 completionText: Words should now be bigger in most apps. For even larger sizes, open “Settings”, then “Accessibility”, “Display & Text Size” and “Larger Text”.

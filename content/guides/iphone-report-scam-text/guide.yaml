@@ -9,7 +9,7 @@ targetApp: iphone-messages
 minutes: 6
 summary: Send a suspicious text to 7726, for free.
 warningText: Do not reply, pay or tap any link. If you already paid or gave bank details, ring 159 now to reach your bank.
-helpText: Ask someone you trust to forward the text to 7726 with you. If you paid or gave bank details, ring 159 now to reach your bank. You may be charged for the call.
+helpText: Ask someone you trust to forward the text to 7726 with you. If you paid or gave bank details, ring 159 now to reach your bank. Call charges apply.
 helpPhoneNumber: '159'
 prerequisites:
   - An iPhone. There is a separate guide for Android phones

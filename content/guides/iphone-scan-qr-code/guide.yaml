@@ -9,7 +9,8 @@ targetApp: iphone-camera
 minutes: 3
 summary: Use the camera to open the web page behind a square code.
 warningText: Criminals stick false codes over real ones. Never pay through a code on a sticker, above all in a car park.
-helpText: Ask the staff for a paper copy, or another way to order or pay. If you paid through a code that you now doubt, ring the number on your bank card.
+helpText: Ask the staff for a paper copy, or another way to order or pay. If you paid through a code that you now doubt, ring 159 to reach your bank. Call charges apply.
+helpPhoneNumber: '159'
 prerequisites:
   - An iPhone
 completionText: The web page should now be open. Check that it belongs to the place you expected before you type anything into it.

@@ -7,11 +7,12 @@ sortOrder: 61
 icon: swap-horizontal-outline
 minutes: 3
 summary: Go to another app and come back to Tapalong.
-helpText: You can always go to your home screen and tap Tapalong, which keeps your place. Or ask someone you trust to practise the movement with you.
+warningText: Read all the steps before you try. Tapalong will go out of view, but it keeps your place.
+helpText: You can always go to your home screen and tap Tapalong, which keeps your place. Or ask someone you trust to practise the movement with you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
   - Another app that you opened recently
-  - Read all the steps before you try, as Tapalong will go out of view
 completionText: You can now go to another app and come back. Use this with every guide. Read a step here, do it there, then return for the next one.
 keywords:
   - swap apps

@@ -8,7 +8,8 @@ icon: volume-high-outline
 targetApp: iphone-settings
 minutes: 3
 summary: Hear your phone when somebody rings.
-helpText: Ask someone you trust to turn the ringer up with you, then ring you as a test. Your mobile network’s shop can also help.
+helpText: Ask someone you trust to turn the ringer up with you, then ring you as a test. Your mobile network’s shop can also help. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone. These steps are not for Android phones
 completionText: Ask someone to ring you as a test. If there is still no sound, follow the guide “Turn off silent mode”.

@@ -9,7 +9,8 @@ targetApp: iphone-settings
 minutes: 30
 summary: Install the latest software, which helps to keep your phone safe.
 warningText: You cannot ring anyone, even 999, while it installs. Only update in Settings, never from a link or a pop-up.
-helpText: Staff at your mobile network’s shop can help you back up and update the phone. Or ask someone you trust to sit with you.
+helpText: Staff at your mobile network’s shop can help you back up and update the phone. Or ask someone you trust to sit with you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
   - Wi-Fi, and the charger or a battery at least half full

@@ -9,7 +9,8 @@ targetApp: iphone-magnifier
 minutes: 4
 summary: Use your phone’s camera to read small print on paper and packets.
 warningText: Never guess at a medicine label. If any word or number is unclear, ask your pharmacist.
-helpText: Ask someone you trust to read it to you. A pharmacy, bank or council can usually give you large print if you ask.
+helpText: Ask someone you trust to read it to you. A pharmacy, bank or council can usually give you large print if you ask. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - An iPhone
 completionText: The print should now be large enough to read. If your hand shakes, tap the large round button to hold the picture still. Next time, you can ask Siri to open Magnifier.

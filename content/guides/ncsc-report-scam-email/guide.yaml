@@ -9,7 +9,7 @@ targetApp: gmail
 minutes: 4
 summary: Pass a suspicious email to the National Cyber Security Centre.
 warningText: Do not reply, pay or tap its links. If you already paid or gave bank details, ring your bank now on 159.
-helpText: Ask someone you trust to forward it with you. If you paid or gave bank details, ring 159 to reach your bank.
+helpText: Ask someone you trust to forward it with you. If you paid or gave bank details, ring 159 to reach your bank. Call charges apply.
 helpPhoneNumber: '159'
 prerequisites:
   - The email, in Gmail (other email apps are similar)

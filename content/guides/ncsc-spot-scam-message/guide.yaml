@@ -8,7 +8,7 @@ icon: shield-checkmark-outline
 minutes: 5
 summary: Look for the warning signs in a text or email.
 warningText: Already paid, or given bank details? Ring your bank now, on 159 or the number on your card.
-helpText: Show the message to someone you trust before you do anything. If it is about your money, ring 159 to reach your bank.
+helpText: Show the message to someone you trust before you do anything. If it is about your money, ring 159 to reach your bank. Call charges apply.
 helpPhoneNumber: '159'
 prerequisites:
   - The text or email

@@ -8,7 +8,8 @@ icon: person-add-outline
 targetApp: samsung-contacts
 minutes: 4
 summary: Save someone’s name and number in your phone.
-helpText: Write the name and number on paper. Ask someone you trust, or your mobile network’s shop, to save it with you.
+helpText: Write the name and number on paper. Ask someone you trust, or your mobile network’s shop, to save it with you. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - A Samsung phone. These steps are not for other makes
   - The person’s name and phone number

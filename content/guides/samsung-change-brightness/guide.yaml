@@ -8,7 +8,8 @@ icon: sunny-outline
 targetApp: android-settings
 minutes: 2
 summary: Turn up the light of a screen that is too dim.
-helpText: A dim screen is easier to see in a dark room, so try there. Or ask someone you trust, or staff at a phone shop, to turn it up.
+helpText: A dim screen is easier to see in a dark room, so try there. Or ask someone you trust, or staff at a phone shop, to turn it up. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - A Samsung phone
 completionText: The screen should look brighter at once. If it keeps dimming by itself, turn off “Adaptive brightness” under the bar. Drag the handle left if it dazzles you.

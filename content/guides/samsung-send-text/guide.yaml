@@ -8,7 +8,8 @@ icon: chatbubble-outline
 targetApp: android-messages
 minutes: 4
 summary: Write a text message, or reply to one.
-helpText: Ring the person instead, or ask someone you trust to send a text with you. If no text will send, ask your mobile network.
+helpText: Ring the person instead, or ask someone you trust to send a text with you. If no text will send, ask your mobile network. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - A Samsung phone. These steps are not for other makes
   - Their mobile number, or their name saved in your phone

@@ -9,7 +9,8 @@ targetApp: android-settings
 minutes: 6
 summary: Use your phone’s camera to read small print on paper and packets.
 warningText: Never guess at a medicine label. If any word or number is unclear, ask your pharmacist.
-helpText: Ask someone you trust to read it to you. A pharmacy, bank or council can usually give you large print if you ask.
+helpText: Ask someone you trust to read it to you. A pharmacy, bank or council can usually give you large print if you ask. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - A Samsung phone
 completionText: The print should now look larger on your screen. You only need to set this up once. Next time, just tap the little figure, or press the buttons that you chose.

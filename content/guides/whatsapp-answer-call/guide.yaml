@@ -7,11 +7,15 @@ sortOrder: 20
 icon: call-outline
 minutes: 3
 summary: Learn what to do before the next WhatsApp call comes.
+warningText: Learn these steps before anyone rings. Your phone will only look like the pictures during a call.
 helpText: Ask someone you trust to sit with you and make a practice call. To ask about help near you, ring Age UK’s free Advice Line.
 helpPhoneNumber: 0800 678 1602
 prerequisites:
   - WhatsApp on your phone
   - An internet connection
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Now ask someone to ring you on WhatsApp, so that you can practise. A video caller cannot see you until you answer. If you miss a call, you can ring them back.
 keywords:
   - answer

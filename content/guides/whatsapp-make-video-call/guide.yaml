@@ -8,11 +8,18 @@ icon: videocam-outline
 targetApp: whatsapp
 minutes: 3
 summary: See your family or friends while you talk to them.
+warningText: Read all the steps before you ring. Away from Wi-Fi, a video call uses your mobile data, which may cost money.
 helpText: Ring them in the usual way and ask them to video call you instead. To ask about help near you, ring Age UK’s free Advice Line.
 helpPhoneNumber: 0800 678 1602
 prerequisites:
   - WhatsApp on your phone and on theirs
   - A good internet connection, such as your home Wi-Fi
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
+  - iphone-join-wifi
+  - android-join-wifi
+  - samsung-join-wifi
 completionText: The call has ended when you can see your messages again. To call another time, open the same name and tap the video camera.
 keywords:
   - video call

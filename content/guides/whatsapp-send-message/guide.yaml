@@ -14,6 +14,9 @@ helpPhoneNumber: 0800 678 1602
 prerequisites:
   - WhatsApp on your phone and on theirs
   - An internet connection
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Their reply will appear under your message. If you see a small clock instead of a tick, the message is waiting for an internet connection.
 keywords:
   - message

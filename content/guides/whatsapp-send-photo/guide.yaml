@@ -14,6 +14,9 @@ prerequisites:
   - WhatsApp on your phone and on theirs
   - A photo that is already on your phone
   - An internet connection
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: Your photo now appears among your messages with that person. It also stays on your phone. You can send another in the same way.
 keywords:
   - send photo

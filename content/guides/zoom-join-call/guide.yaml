@@ -8,13 +8,18 @@ icon: people-outline
 minutes: 6
 summary: Join a meeting, class or family call from its invitation.
 warningText: Only join a call that you expect. Never share your screen with someone who rang you out of the blue.
-helpText: Ring the person who invited you. Ask them to talk you through it, or whether you can join by an ordinary phone call.
+helpText: Ring the person who invited you. Ask them to talk you through it, or whether you can join by an ordinary phone call. To ask about help near you, ring Age UK’s free Advice Line.
+helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - The Zoom Workplace app
   - An invitation by email or text
+  - Wi-Fi, as mobile data may cost money
 prerequisiteGuides:
   - iphone-install-app
   - android-install-app
+  - iphone-join-wifi
+  - android-join-wifi
+  - samsung-join-wifi
 completionText: You have left when you can no longer see the others. If you leave by mistake, tap the link in your invitation again.
 keywords:
   - Zoom
