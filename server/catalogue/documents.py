@@ -8,8 +8,9 @@ from uuid import UUID
 from rest_framework.renderers import JSONRenderer
 
 from catalogue.models import Organisation, Topic
-from catalogue.selectors import GuideNotFoundError, find_guide_by_slug, get_document_guides
+from catalogue.selectors import find_guide_by_slug, get_document_guides
 from catalogue.serializers import CatalogueSerializer, GuideSerializer
+from core.errors import ApiError, ErrorCode
 
 MAX_CACHED_GUIDE_COUNT = 1000
 
@@ -42,5 +43,5 @@ def render_guide(revision: UUID | None, slug: str) -> Document:
     """`revision` is part of the cache key."""
     guide = find_guide_by_slug(get_document_guides(), slug)
     if guide is None:
-        raise GuideNotFoundError("slug", slug)
+        raise ApiError(ErrorCode.GUIDE_NOT_FOUND, f"No published guide has slug={slug!r}.")
     return build_document(GuideSerializer(guide).data)

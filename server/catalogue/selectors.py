@@ -10,7 +10,6 @@ from django.forms.models import model_to_dict
 from django_stubs_ext import WithAnnotations
 
 from catalogue.models import ContentRevision, Guide, GuideStatus, Organisation, Step, Topic
-from core.errors import ApiError, ErrorCode
 
 
 class GuideAnnotations(TypedDict):
@@ -18,11 +17,6 @@ class GuideAnnotations(TypedDict):
 
 
 PublishedGuide = WithAnnotations[Guide, GuideAnnotations]
-
-
-class GuideNotFoundError(ApiError):
-    def __init__(self, field: str, value: str) -> None:
-        super().__init__(ErrorCode.GUIDE_NOT_FOUND, f"No published guide has {field}={value!r}.")
 
 
 def get_content_revision() -> UUID | None:
@@ -51,11 +45,13 @@ def get_document_guides() -> QuerySet[Guide]:
     )
 
 
-def get_published_guide(guide_id: UUID) -> PublishedGuide:
-    guide = get_published_guides().filter(pk=guide_id).first()
-    if guide is None:
-        raise GuideNotFoundError("id", str(guide_id))
-    return guide
+def is_guide_published(guide_id: UUID) -> bool:
+    return Guide.objects.filter(pk=guide_id, status=GuideStatus.PUBLISHED).exists()
+
+
+def find_published_step_id(guide_id: UUID | None, index: int) -> UUID | None:
+    steps = Step.objects.filter(guide=guide_id, guide__status=GuideStatus.PUBLISHED, index=index)
+    return steps.values_list("pk", flat=True).first()
 
 
 def get_published_prerequisite_guides(guide: Guide) -> QuerySet[Guide]:

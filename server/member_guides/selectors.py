@@ -10,9 +10,11 @@ from member_guides.models import Progress, SavedGuide
 
 def get_ever_published_guide(guide_id: UUID) -> Guide:
     """Ignores the current status, so that no write is lost while a guide is briefly a draft."""
-    guides = Guide.objects.filter(has_been_published=True).select_related("organisation")
+    guides = Guide.objects.select_related("organisation").only(
+        "title", "version", "organisation__name"
+    )
     try:
-        return guides.get(pk=guide_id)
+        return guides.get(pk=guide_id, has_been_published=True)
     except Guide.DoesNotExist as error:
         detail = f"No guide with id={guide_id} has been published."
         raise ApiError(ErrorCode.GUIDE_NOT_FOUND, detail) from error
