@@ -52,17 +52,17 @@ steps:
   - text: Go to your home screen and tap “Phone”, the picture of a telephone.
     altText: It is the app you use to make calls, often in the bottom row with no name under it. Touch it once. Opening it does not ring anyone.
     imageAlt: An Android home screen. The “Phone” icon is marked, at the bottom left.
-    branch: { label: My phone is a Samsung, guide: samsung-add-contact }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.8009, w: 0.2384, h: 0.0924 }
   - text: Tap “Keypad” at the bottom. On some phones it is a round button with a grid of dots.
     altText: The dots stand for the buttons of a telephone. Touch them once, and large number buttons appear. If they are already there, go on to the next step.
     imageAlt: The Phone app. “Keypad” is marked, in the bar along the bottom.
+    branch: { label: My phone is a Samsung, guide: samsung-add-contact }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.4047, y: 0.8991, w: 0.1846, h: 0.0724 }
-  - text: Tap the numbers to type their phone number. Do not tap the green telephone button, which would ring them.
+  - text: Type their number. Do not tap the green telephone, which would ring them.
     altText: For a landline, start with the area code. What you type appears above the buttons. To rub out a mistake, touch the small arrow with a cross in it.
     imageAlt: The keypad, with an example number above it. The number buttons are marked.
     image: step-3.webp

@@ -49,7 +49,7 @@ sourceReferences:
   - https://navbharattimes24x7.in/google-phone-apps-new-interface-users-shocked
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
 steps:
-  - text: Learn this before anyone rings. When a call fills the screen, drag the round telephone button upwards. If your screen shows another way, follow that.
+  - text: Learn this before anyone rings. If a call fills the screen, drag the telephone up, or as the screen shows.
     altText: You see this when the phone was locked. Rest your finger on the telephone, and keep it on the glass as you move. Newer phones may want a different swipe or a tap, and dragging down turns the call away.
     imageAlt: A locked Android phone ringing. A round telephone button with arrows pointing up is marked, near the bottom.
     branch: { label: My phone is a Samsung, guide: samsung-answer-call }

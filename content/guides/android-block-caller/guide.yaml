@@ -50,14 +50,13 @@ steps:
   - text: Go to your home screen and tap “Phone”, the picture of a telephone.
     altText: It is the app you use to make calls, often in the bottom row with no name under it. Touch it once. Opening it does not ring anyone.
     imageAlt: An Android home screen. The “Phone” icon is marked, at the bottom left.
-    branch: { label: My phone is a Samsung, guide: samsung-block-caller }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.8009, w: 0.2384, h: 0.0924 }
-  - text: Tap the button for your list of recent calls. Its name and picture differ between phones.
-    altText: You want the page that shows who rang, and when. Try each button in the bar along the edge of the screen. Keep away from names and numbers, which may start a call.
+  - text: Tap the button for recent calls, unless they are already showing.
+    altText: You want the page that shows who rang, and when. Its button differs between phones, so try each one in the bar along the edge. Keep away from names and numbers, which may start a call.
     imageAlt: The Phone app. An example button for recent calls, with a clock, is marked in the bottom bar.
-    branch: { label: The list is already showing, stepIndex: 3 }
+    branch: { label: My phone is a Samsung, guide: samsung-block-caller }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0935, y: 0.8991, w: 0.1846, h: 0.0724 }

@@ -67,7 +67,7 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3125, w: 0.4666, h: 0.0971 }
-  - text: Check that “Do Not Disturb” is now dim.
+  - text: Open the controls once more. Check that “Do Not Disturb” is now dim.
     altText: A dim button means that it is off, so calls can reach you. Do not touch it again, as that turns it back on.
     imageAlt: The quick settings panel. The “Do Not Disturb” button is marked, and is dim.
     image: step-3.webp
@@ -76,6 +76,7 @@ steps:
   - text: Find “Settings” among your apps and tap it.
     altText: Its picture is a cog, like a wheel with teeth. If it is not on your home screen, slide a finger up to show all your apps.
     imageAlt: An Android screen full of apps. The “Settings” icon with a cog is marked.
+    branch: { label: I can’t find it, guide: android-find-app }
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.5176, w: 0.2384, h: 0.1198 }

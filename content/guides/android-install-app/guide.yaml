@@ -71,9 +71,6 @@ steps:
   - text: Go to your home screen and tap “Play Store”.
     altText: Look for a coloured triangle. It is Google’s shop for all apps, not just games. Opening it costs nothing.
     imageAlt: An Android screen full of apps. The “Play Store” icon, a triangle, is marked.
-    branch:
-      label: I can’t find it
-      guide: android-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.6446, w: 0.2384, h: 0.1198 }
@@ -95,13 +92,13 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.8384, y: 0.8898, w: 0.1461, h: 0.0604 }
-  - text: Tap the app that you want. Check its name and who made it.
+  - text: Check each name and who made it, as the first may be an advert. Then tap your app.
     altText: The first result is not always the right one. Those marked “Sponsored” or “Ad” have paid to be there. The maker’s name is under each app’s name.
     imageAlt: A list of example apps. The right one is marked, below a sponsored one.
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2182, w: 0.9384, h: 0.0891 }
-  - text: Tap “Install”. If the button shows a price instead, the app costs money.
+  - text: If the button shows a price, the app costs money. If it says “Install”, tap it.
     altText: Install means put it on your phone. Touch the wide button once and wait. You can remove the app later if you do not like it.
     imageAlt: An example app’s page. The wide “Install” button is marked.
     image: step-6.webp

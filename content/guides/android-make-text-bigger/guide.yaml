@@ -49,9 +49,6 @@ steps:
   - text: Find “Settings” among your apps and tap it.
     altText: Its picture is a cog, like a wheel with teeth. If it is not on your home screen, slide a finger up to show all your apps.
     imageAlt: An Android screen full of apps. The “Settings” icon with a cog is marked.
-    branch:
-      label: I can’t find it
-      guide: android-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.5176, w: 0.2384, h: 0.1198 }

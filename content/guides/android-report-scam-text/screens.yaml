@@ -1,5 +1,7 @@
 defaults: { theme: android, device: android }
 screens:
+  - extends: android-home
+    mark: [Messages]
   - extends: texts-android-conversations
     mark: [sample: 07700 900456]
   - header: { title: 07700 900456, back: true, icons: [call-outline, ellipsis-vertical] }

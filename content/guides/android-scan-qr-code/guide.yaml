@@ -56,7 +56,7 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.8009, w: 0.2384, h: 0.0924 }
-  - text: Point the back of the phone at the code, with all four corners in view. Hold it steady, without taking a photo.
+  - text: Point the back of the phone at the code, with all four corners in view. Do not tap anything yet.
     altText: A QR code is a square of black and white dots. Start with the phone about a hand’s length away. If the code looks blurred, move further back.
     imageAlt: The camera, pointed at a cafe’s menu card. The square black and white code is marked.
     image: step-2.webp

@@ -58,9 +58,6 @@ steps:
   - text: Find “Chrome” among your apps and tap it.
     altText: Chrome is the app that shows websites. Look for a red, yellow and green circle with a blue centre. If it is not on your home screen, slide a finger up to show all your apps.
     imageAlt: The list of all apps. The round “Chrome” icon is marked, in the top row.
-    branch:
-      label: I can’t find it
-      guide: android-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.1398, w: 0.2384, h: 0.1198 }
@@ -82,7 +79,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.8384, y: 0.8898, w: 0.1461, h: 0.0604 }
-  - text: Tap a heading in the list to open that page. Pass over any that are marked as sponsored or adverts.
+  - text: Skip any sponsored results, which are adverts. Tap a heading to open its page.
     altText: Each result shows a website’s name and a larger heading. Slide the list upwards to see more. If a page is no use, go back and try another.
     imageAlt: A list of example search results. The second is marked, below a sponsored one.
     image: step-5.webp

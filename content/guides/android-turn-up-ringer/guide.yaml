@@ -45,10 +45,9 @@ sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://www.techbone.net/android/user-manual/allow-deny-calls-do-not-disturb
 steps:
-  - text: Swipe up on your home screen to see your apps. Tap “Settings”, the picture of a cog.
+  - text: Slide a finger up your home screen to see all your apps. Tap “Settings”.
     altText: Put a finger in the middle of the home screen and slide it upwards. Your apps are listed from A to Z, so look near the end.
     imageAlt: An Android list of apps. The “Settings” icon with a cog is marked.
-    branch: { label: I can’t find it, guide: android-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.6476, w: 0.2384, h: 0.1198 }

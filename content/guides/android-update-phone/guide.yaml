@@ -55,9 +55,6 @@ steps:
   - text: Find “Settings” among your apps and tap it.
     altText: Its picture is a cog, like a wheel with teeth. If it is not on your home screen, slide a finger up to show all your apps.
     imageAlt: An Android screen full of apps. The “Settings” icon with a cog is marked.
-    branch:
-      label: I can’t find it
-      guide: android-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.5176, w: 0.2384, h: 0.1198 }
@@ -85,7 +82,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.5358, w: 0.9384, h: 0.0687 }
-  - text: Tap “Download and install”. An update cannot be undone.
+  - text: An update cannot be undone. When you are ready, tap “Download and install”.
     altText: Plug in the charger and stay near your Wi-Fi. You can use the phone while the update arrives. Your photos, messages and apps should stay as they are.
     imageAlt: The update screen, offering an update. “Download and install” is marked.
     branch:
@@ -94,7 +91,7 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4815, w: 0.9384, h: 0.0687 }
-  - text: Wait for “Restart now”, then tap it. Leave the phone alone until it has started again.
+  - text: Wait for “Restart now”, then tap it. The screen will go dark for a while, so leave the phone alone.
     altText: The screen goes dark for a while, which is normal. Do not switch the phone off. Unlock it as usual afterwards, and Tapalong will have kept your place.
     imageAlt: The update screen, with a full progress bar. “Restart now” is marked.
     image: step-6.webp

@@ -78,9 +78,10 @@ sourceReferences:
   - https://support.apple.com/en-sg/120340
   - https://service-play.ru/have-forgotten-iphone-password
 steps:
-  - text: Go to your home screen and tap “Settings”. Do this at home, or your iPhone may make you wait an hour.
+  - text: Away from home, your iPhone may make you wait an hour. Go to your home screen and tap “Settings”.
     altText: Look for a grey picture of a cog, and touch it once. The wait away from home is there to stop a thief changing your password.
     imageAlt: An iPhone home screen. The grey “Settings” icon is marked.
+    branch: { label: I can’t find it, guide: iphone-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.3321, w: 0.2384, h: 0.1198 }

@@ -12,6 +12,8 @@ screens:
       - text: Would you like to come to lunch on Sunday? We are having a roast, and Tom has promised to make a crumble.
       - text: David can pick you up at twelve and take you home before it gets dark.
       - text: Bring your coat, in case it is fine enough for a walk by the river afterwards.
+      - text: The children have made you a card, and they want to show you the new rabbit.
+      - text: I have finished the book that you lent me, so you can have it back.
       - text: Let me know by Friday if you can.
       - text: "Lots of love,\nSusan"
     mark: [sample: Reply]

@@ -98,8 +98,8 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1836, w: 0.9384, h: 0.1398 }
-  - text: Tap the paperclip at the top.
-    altText: The paperclip fastens something to your email, as it would to a letter. Take care to miss the arrow beside it, which sends the email.
+  - text: Tap the paperclip at the top. Keep away from the arrow beside it, which sends the email.
+    altText: The paperclip fastens something to your email, as it would to a letter. Touching it opens a small menu. Nothing is sent yet.
     imageAlt: An email with its address and subject filled in. The paperclip is marked, at the top.
     branch:
       label: I have no photo

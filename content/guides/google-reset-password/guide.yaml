@@ -84,7 +84,7 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3024, w: 0.9384, h: 0.177 }
-  - text: Choose to have a code sent to your phone or other email. If Google asks something you cannot answer, look for another way.
+  - text: Choose to get a code by text or email. If you cannot do what Google asks, look for another way.
     altText: Google is checking that the account is yours, and its questions differ for each person. It hides most of your number, so check the last digits.
     imageAlt: Google offers ways to check who you are. The choice to get a code by text is marked.
     branch:
@@ -107,8 +107,8 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3687, w: 0.9384, h: 0.177 }
-  - text: Type a new password in both boxes. Then tap the button under them, which may say “Change Password”.
-    altText: Three unrelated words with a number make a strong password. The letters may show as dots, so type slowly. Both boxes must match.
+  - text: Type a new password in both boxes. Then tap the button under them.
+    altText: Three unrelated words with a number make a strong password. The letters may show as dots, so type slowly, because both boxes must match. The button may say “Change Password”.
     imageAlt: Two boxes for the new password. They are marked with the “Change Password” button.
     passwordWarning: true
     image: step-5.webp

@@ -40,4 +40,4 @@ screens:
       - field: Confirm
       - button: Change Password
     footer: [keyboard: letters]
-    mark: [sample: New password, Change Password]
+    mark: [sample: New password, sample: Change Password]

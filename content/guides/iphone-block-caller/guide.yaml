@@ -85,7 +85,7 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.2344, y: 0.8991, w: 0.1846, h: 0.0724 }
-  - text: Look beside the number. If there is a small i in a circle, tap only the i. If there is a telephone, tap the number, because the telephone rings the caller.
+  - text: Look beside the number, as a wrong tap rings the caller. If there is an i in a circle, tap only the i. If there is a telephone, tap only the number.
     altText: There are two kinds of list. Where rows end in an i, the i opens the details and the number rings back. Where rows end in a telephone, it is the other way round.
     imageAlt: A list of recent calls. The circled letter i at the right of the top call is marked.
     image: step-3.webp

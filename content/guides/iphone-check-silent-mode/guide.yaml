@@ -51,8 +51,8 @@ sourceReferences:
   - https://insiderexpect.com/2024/08/12/do-not-disturb-vs-silent-mode-on-iphone-the-difference-and-when-to-opt-for-each-setting/
   - https://www.iloveinfo.net/2026/04/how-to-turn-off-do-not-disturb-iphone.html
 steps:
-  - text: Find the small switch on the left edge, above the volume buttons. If orange shows, move the switch to hide it. If there is a button instead, go to the next step.
-    altText: Orange means silent. Push the switch towards the screen with a fingernail. You may need to take the phone out of its case.
+  - text: Look at the small switch on the left edge. If orange shows, move the switch to hide it. With no switch, go to the next step.
+    altText: The switch is above the volume buttons, and orange means silent. Push it towards the screen with a fingernail. You may need to take the phone out of its case.
     imageAlt: The left edge of an iPhone. The small switch above the two volume buttons is marked, and shows orange.
     branch:
       label: I have checked the switch
@@ -78,7 +78,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0564, y: 0.4478, w: 0.4358, h: 0.0971 }
-  - text: Check that the button is now dim and says “Focus”.
+  - text: Open the controls once more. Check that the button is now dim and says “Focus”.
     altText: That word on a dim button means that nothing is holding back your calls. Do not touch the moon again, as that turns it back on.
     imageAlt: The iPhone Control Centre. The marked button is dim and says “Focus”.
     image: step-5.webp

@@ -99,13 +99,13 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.0781, w: 0.9384, h: 0.1421 }
-  - text: Check the app’s name, then tap “Get” beside it. A price there means it costs money.
+  - text: Check the app’s name. A price beside it means that it costs money. If it says “Get”, tap that.
     altText: The first result may be an advert for a different app. Read the name and who made it. “Get” means it is free to download.
     imageAlt: A list of example apps. The “Get” button beside the right one is marked.
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.7474, y: 0.2454, w: 0.2064, h: 0.0502 }
-  - text: Prove it is you, if your iPhone asks.
+  - text: Prove it is you, if asked. It may want your Apple password, or two presses of the side button.
     altText: Follow the words on the screen. It may check your face or fingerprint, or ask for your Apple password. Only type that in the App Store, never here.
     imageAlt: An example check at the bottom of the screen. Its password box is marked.
     passwordWarning: true

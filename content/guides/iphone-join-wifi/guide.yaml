@@ -95,7 +95,7 @@ steps:
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2612, w: 0.9384, h: 0.0663 }
   - text: Type the Wi-Fi password. Then tap “Join” at the top right.
-    altText: Copy it exactly, with the same capital and small letters. It shows as dots to keep it private. If it is refused, you can simply try again.
+    altText: Copy it exactly, with the same capital and small letters. It shows as dots, and you can try again if it is refused. Newer iPhones may show a tick instead of “Join”.
     imageAlt: The password screen. The password box is marked, together with “Join” at the top right.
     passwordWarning: true
     image: step-4.webp

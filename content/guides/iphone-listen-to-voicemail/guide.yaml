@@ -56,15 +56,15 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.041, y: 0.8649, w: 0.2333, h: 0.0924 }
-  - text: Tap “Voicemail” at the bottom right, or “Calls” if it is not there. If a recorded voice speaks, follow it.
+  - text: Tap “Voicemail” at the bottom right. If it is not there, tap “Calls”.
     altText: Its symbol is two small circles joined by a line, like a tape. Some networks show a list of messages. Others start a call, so hold the phone to your ear.
     imageAlt: The Phone app. “Voicemail” is marked, at the right of the bar along the bottom.
-    branch: { label: I don’t see either, stepIndex: 5 }
+    branch: { label: A recorded voice is speaking, stepIndex: 7 }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.7718, y: 0.8991, w: 0.2011, h: 0.0724 }
-  - text: Tap the voicemail message that you want to hear.
-    altText: Each row shows who rang, and when. The newest is at the top. Keep away from any telephone picture, which rings the person back.
+  - text: Keep away from any telephone picture, which rings them back. Tap the message that you want.
+    altText: Each row shows who rang, and when. The newest is at the top. One light touch on the row opens it.
     imageAlt: A list of voicemail messages. The top one, from Susan, is marked.
     branch: { label: There is no list, stepIndex: 5 }
     image: step-3.webp
@@ -73,12 +73,33 @@ steps:
   - text: Tap the play button, a small triangle. Then hold the phone to your ear.
     altText: If you see two upright lines instead, it is already playing. The loudspeaker button plays it out loud. You can play a message as often as you like.
     imageAlt: An open voicemail message. The triangular play button is marked, on the left.
+    branch: { label: I heard my message, stepIndex: 8 }
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0461, y: 0.2941, w: 0.123, h: 0.0568 }
-  - text: If you heard your message, you have finished. If not, press and hold “1” on the “Keypad” page to ring your voicemail. Follow the voice, then hang up.
-    altText: “Keypad” is in the bar along the bottom. Rest your finger on the 1 and count to three, until a call starts. The round red button ends it.
-    imageAlt: The Keypad page of the Phone app. The “1” button is marked, at the top left.
+  - text: No message to play? Tap “Keypad” at the bottom, to ring your voicemail instead.
+    altText: Some networks keep your messages for you to ring, and show no list. Look along the bottom edge for a small grid of dots, and touch it once.
+    imageAlt: The Phone app. “Keypad” is marked, in the bar along the bottom.
+    branch: { label: I heard my message, stepIndex: 8 }
     image: step-5.webp
     imageKind: illustration
+    highlight: { x: 0.5946, y: 0.8991, w: 0.1846, h: 0.0724 }
+  - text: Press and hold “1” until the phone rings your voicemail. A recorded voice will tell you what to do.
+    altText: Rest your finger on the 1 and count to three, until a call starts. If it only types a 1, rub that out and hold for longer.
+    imageAlt: The Keypad page of the Phone app. The “1” button is marked, at the top left.
+    image: step-6.webp
+    imageKind: illustration
     highlight: { x: 0.123, y: 0.4287, w: 0.1897, h: 0.0876 }
+  - text: Follow the voice. If it asks for a number or your voicemail PIN, tap the button with a grid of dots.
+    altText: Take the phone from your ear to see the buttons. Hear all the choices first, because one of them deletes the message. A voicemail PIN is not your bank PIN, and your network can reset it.
+    imageAlt: A call to voicemail. The keypad button, a grid of dots, is marked.
+    passwordWarning: true
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.6692, y: 0.7993, w: 0.2461, h: 0.1367 }
+  - text: Tap the round red button to hang up, if there is one. Otherwise you have finished.
+    altText: The red button only shows during a call, which can cost money until you end it. A message played from the list stops by itself.
+    imageAlt: A call to voicemail. The round red button with a telephone is marked, near the bottom.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.3769, y: 0.7993, w: 0.2461, h: 0.1367 }

@@ -70,7 +70,7 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0743, y: 0.4287, w: 0.8512, h: 0.3436 }
-  - text: Tap the green telephone button under the 0, then hold the phone to your ear. A red button will appear, for hanging up.
+  - text: Tap the green telephone under the 0, then hold the phone to your ear. The red button hangs up.
     altText: This starts the call straight away, so read the number through first. You will hear it ringing. The screen goes dark against your face, which is normal.
     imageAlt: The keypad, with a number typed. The green telephone button below the 0 is marked.
     image: step-4.webp

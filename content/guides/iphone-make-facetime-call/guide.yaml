@@ -89,8 +89,8 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.0781, w: 0.2384, h: 0.1198 }
-  - text: Tap “New FaceTime” at the top. On newer iPhones, the button for a new call may be at the bottom.
-    altText: This lets you choose whom to ring. Keep away from the names of earlier calls, because touching one may ring that person.
+  - text: Keep away from the names, which may start a call. Tap “New FaceTime”. On newer iPhones, the new call button may be at the bottom.
+    altText: This button lets you choose whom to ring, and does not ring anyone yet. It shows a video camera. The names in the list are your earlier calls.
     imageAlt: The FaceTime app. The green “New FaceTime” button is marked, at the top right.
     image: step-2.webp
     imageKind: illustration

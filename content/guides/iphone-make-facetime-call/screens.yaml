@@ -18,7 +18,14 @@ screens:
     footer: [keyboard: letters]
     mark: ['To:', sample: Susan]
   - header: *header
-    body: [inputRows: [{ label: 'To:', value: 'To: Susan' }]]
+    body:
+      - inputRows: [{ label: 'To:', value: 'To: Susan' }]
+      - caption: SUGGESTED
+      - list:
+          - { label: David, detail: mobile, initials: D, background: '#2a86c8' }
+          - { label: Priya, detail: home, initials: P, background: '#c8622a' }
+          - { label: Alan, detail: mobile, initials: A, background: '#c2508e' }
+          - { label: Brenda, detail: home, initials: B, background: '#5a66c4' }
     footer:
       - button: { label: FaceTime, icon: videocam }
       - keyboard: letters

@@ -84,7 +84,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4265, w: 0.6358, h: 0.0734 }
-  - text: Tap the curved arrow at the bottom right.
+  - text: Tap the curved arrow at the bottom right, not the bin.
     altText: The arrow means forward, or pass on. It copies the scam into a new text. Nothing goes back to the scammer.
     imageAlt: The message has a tick beside it. The curved arrow at the bottom right is marked.
     image: step-5.webp

@@ -24,10 +24,10 @@ screens:
             - { label: More, endIcons: [ellipsis-horizontal-circle-outline] }
     mark: [More]
   - header: { title: 07700 900456, endLabel: Cancel }
-    body:
+    footer:
       - caption: Today 10:02
       - message: { text: *scam, link: *link, isSelected: true }
-    footer: [toolbar: [trash-outline, arrow-redo-outline]]
+      - toolbar: [trash-outline, arrow-redo-outline]
     mark: [control: arrow-redo-outline]
   - header: { title: New Message, endLabel: Cancel }
     body: [field: { value: 'To: 7726' }]

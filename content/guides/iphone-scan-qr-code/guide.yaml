@@ -56,14 +56,14 @@ steps:
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.0781, w: 0.2384, h: 0.1198 }
-  - text: Point the back of the phone at the code, with all four corners in view. Hold it steady, without taking a photo.
+  - text: Point the back of the phone at the code, with all four corners in view. Do not tap anything yet.
     altText: A QR code is a square of black and white dots. Start with the phone about a hand’s length away. If the code looks blurred, move further back.
     imageAlt: The camera, pointed at a cafe’s menu card. The square black and white code is marked.
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.2743, y: 0.353, w: 0.4512, h: 0.2085 }
-  - text: Keep the code in view until a yellow label shows a web address. Tap it only if it is the address you expect. If nothing appears, search the web instead.
-    altText: The address tells you whose website will open. It should match the name on the sign or letter. If it looks odd or is misspelt, leave it alone.
+  - text: Keep the code in view until a web address appears. Tap it only if it is the address you expect. If nothing appears, search the web instead.
+    altText: The address is on a yellow label, and tells you whose website will open. It should match the name on the sign or letter. If it looks odd or is misspelt, leave it alone.
     imageAlt: The camera, pointed at the code. A yellow label with an example web address is marked, below the code.
     branch:
       label: Nothing appears

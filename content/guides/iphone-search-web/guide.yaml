@@ -81,7 +81,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.7435, y: 0.8898, w: 0.241, h: 0.0604 }
-  - text: Tap a heading in the list to open that page. Pass over any that are marked as sponsored or adverts.
+  - text: Skip any sponsored results, which are adverts. Tap a heading to open its page.
     altText: Each result shows a website’s name and a larger heading. Slide the list upwards to see more. If a page is no use, go back and try another.
     imageAlt: A list of example search results. The second is marked, below a sponsored one.
     image: step-5.webp

@@ -70,7 +70,7 @@ sourceReferences:
   - https://macdailynews.com/2021/04/15/switching-apps-and-using-background-app-refresh-on-your-iphone-and-ipad/
   - https://www.sammobile.com/news/how-do-i-switch-between-open-apps-on-my-phone
 steps:
-  - text: Slide a finger from the bottom edge to the middle, and hold. With a round Home button, press that twice instead. Tap Tapalong’s picture to come back.
+  - text: Slide up from the bottom edge and hold. With a round Home button, press it twice instead. Tap Tapalong’s picture to come back.
     altText: Move slowly, stop halfway up, count to one and let go. Your apps appear as large cards. If you reach the home screen instead, tap Tapalong there and try again.
     imageAlt: An open app. A marked arrow runs upwards from the bottom edge of the screen.
     image: step-1.webp

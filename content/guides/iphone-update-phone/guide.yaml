@@ -73,7 +73,7 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1966, w: 0.9384, h: 0.0663 }
-  - text: Tap “Update Now” or “Download and Install”, whichever you see. The phone will later go dark and restart by itself. An update cannot be undone.
+  - text: This cannot be undone, and the phone will go dark for a while. Tap “Update Now” or “Download and Install”.
     altText: Choose a time when you are not waiting for a call, and plug in the charger. Your photos, messages and apps should stay as they are.
     imageAlt: The Software Update screen, offering an update. The “Update Now” button is marked.
     branch:

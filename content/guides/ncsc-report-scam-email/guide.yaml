@@ -89,7 +89,7 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1616, w: 0.9384, h: 0.1114 }
-  - text: Slide to the very end of the email and tap “Forward”.
+  - text: Slide to the very end of the email, avoiding its links. Tap “Forward”.
     altText: Forward means pass on, and its arrow points to the right. It is also under the three dots beside the sender’s name. Nothing goes back to the scammer.
     imageAlt: An example scam email. “Forward” is marked, at the bottom right.
     image: step-3.webp

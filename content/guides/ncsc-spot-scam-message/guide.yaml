@@ -105,15 +105,15 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0666, y: 0.2835, w: 0.6666, h: 0.0626 }
-  - text: Ask the real person or company, on a number that you already have. For your bank, ring 159 or the number on your card.
-    altText: Use your own address book, a bill or an old letter. Never use a number from the message, because the scammer would answer it.
-    imageAlt: A phone keypad with 159 typed in. The number is marked.
+  - text: Ask the real person or firm, on a number you know. For a bank, ring 159 or the number on your card.
+    altText: Ask the real person or company, using your own address book, a bill or an old letter. Never use a number from the message, because the scammer would answer it.
+    imageAlt: A phone keypad with 159 typed in. The number and the buttons under it are marked.
     branch:
       label: Help me ring 159
       guide: any-bank-call-159
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.3891, y: 0.4763, w: 0.2217, h: 0.0639 }
+    highlight: { x: 0.0743, y: 0.4763, w: 0.8512, h: 0.308 }
   - text: Report the message if you still doubt it. Forward a text to 7726, or an email to report@phishing.gov.uk.
     altText: Forward means pass on. It is free, and nothing goes back to the scammer. You do not have to be sure. Our guide “Report a scam text” shows each tap.
     imageAlt: An email being forwarded. The address report@phishing.gov.uk is marked.

@@ -14,6 +14,6 @@ screens:
     footer: [composer: { placeholder: Text message, innerIcons: [image-outline], submitIcon: mic }]
     mark: [sample: *request]
   - footer: [dialPad: { phoneNumber: '159' }]
-    mark: [control: dial-number]
+    mark: [control: dial-number, sample: '1', sample: '9']
   - extends: gmail-scam-report
     mark: [sample: To]

@@ -48,10 +48,9 @@ sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl
 steps:
-  - text: Swipe up on your home screen to see your apps. Tap “Contacts”, the orange square with a person.
+  - text: Slide a finger up your home screen to see all your apps. Tap “Contacts”, the orange square with a person.
     altText: Put a finger in the middle of the home screen and slide it upwards. Slide sideways for more apps. This one is your phone’s address book.
     imageAlt: The Samsung Apps screen. The orange “Contacts” icon is marked.
-    branch: { label: I can’t find it, guide: samsung-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.4974, y: 0.2596, w: 0.2384, h: 0.1198 }

@@ -74,15 +74,15 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0846, y: 0.6339, w: 0.2461, h: 0.1367 }
-  - text: When the voice asks for a number, tap “Keypad” to show the number buttons. It may ask for a voicemail PIN.
-    altText: Each network uses different numbers to repeat, keep or delete a message, so hear all the choices first. A voicemail PIN is not your bank PIN. Your network can reset it.
+  - text: Tap “Keypad” if the voice asks for a number or your voicemail PIN.
+    altText: This shows the number buttons. Hear all the choices first, because one of them deletes the message. A voicemail PIN is not your bank PIN, and your network can reset it.
     imageAlt: A call to voicemail. The “Keypad” button is marked.
     passwordWarning: true
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.6692, y: 0.6339, w: 0.2461, h: 0.1367 }
   - text: Tap the round red telephone button when you have heard your messages.
-    altText: Take the phone from your ear, and the screen lights up again. The button is near the bottom, and shows a telephone lying flat. If the other end hangs up first, the call ends by itself.
+    altText: The button is near the bottom, and shows a telephone lying flat. The call can carry on, and may cost money, until you touch it.
     imageAlt: A call in progress. The round red button with a telephone is marked, near the bottom.
     image: step-6.webp
     imageKind: illustration

@@ -47,9 +47,6 @@ steps:
   - text: Slide a finger up your home screen to see all your apps. Tap “Settings”.
     altText: Start from the middle of the screen, not its edge. Then look for a white cog, like a wheel with teeth. Slide sideways if it is on another page.
     imageAlt: The Samsung Apps screen. The “Settings” icon with a cog is marked.
-    branch:
-      label: I can’t find it
-      guide: samsung-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.2596, w: 0.2384, h: 0.1198 }

@@ -50,14 +50,11 @@ steps:
   - text: Go to your home screen and tap “Camera”.
     altText: Look for a white camera on red, often in the bottom row. If it is not there, slide a finger up to show all your apps.
     imageAlt: A Samsung home screen. The red “Camera” icon is marked, in the bottom row.
-    branch:
-      label: I can’t find it
-      guide: samsung-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.8317, w: 0.2384, h: 0.0924 }
-  - text: Point the back of the phone at the code, with all four corners in view. Hold it steady, without taking a photo. If it looks blurred, move further away.
-    altText: A QR code is a square of black and white dots. Touch it on the screen to make it sharp. In the camera’s own settings, “Scan QR codes” must be on.
+  - text: Point the back of the phone at the code, with all four corners in view. Do not tap anything yet.
+    altText: A QR code is a square of black and white dots. If it looks blurred, move further back. In the camera’s own settings, “Scan QR codes” must be on.
     imageAlt: The camera, pointed at a cafe’s menu card. The square black and white code is marked.
     image: step-2.webp
     imageKind: illustration

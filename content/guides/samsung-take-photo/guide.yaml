@@ -48,9 +48,6 @@ steps:
   - text: Go to your home screen and tap “Camera”.
     altText: Look for a white camera on red, often in the bottom row. If it is not there, slide a finger up to show all your apps.
     imageAlt: A Samsung home screen. The red “Camera” icon is marked, in the bottom row.
-    branch:
-      label: I can’t find it
-      guide: samsung-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.8317, w: 0.2384, h: 0.0924 }

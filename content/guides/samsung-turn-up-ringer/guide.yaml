@@ -46,10 +46,9 @@ sourceReferences:
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
 steps:
-  - text: Swipe up on your home screen to see your apps. Tap “Settings”, the picture of a cog.
+  - text: Slide a finger up your home screen to see all your apps. Tap “Settings”.
     altText: Put a finger in the middle of the home screen and slide it upwards. Slide sideways for more apps. Look for a white cog on a blue-grey square.
     imageAlt: The Samsung Apps screen. The “Settings” icon with a cog is marked.
-    branch: { label: I can’t find it, guide: samsung-find-app }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.2596, w: 0.2384, h: 0.1198 }

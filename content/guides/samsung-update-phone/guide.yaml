@@ -54,9 +54,6 @@ steps:
   - text: Slide a finger up your home screen to see all your apps. Tap “Settings”.
     altText: Start from the middle of the screen, not its edge. Then look for a white cog, like a wheel with teeth. Slide sideways if it is on another page.
     imageAlt: The Samsung Apps screen. The “Settings” icon with a cog is marked.
-    branch:
-      label: I can’t find it
-      guide: samsung-find-app
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.7307, y: 0.2596, w: 0.2384, h: 0.1198 }
@@ -72,7 +69,7 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0256, y: 0.1208, w: 0.9487, h: 0.0879 }
-  - text: Wait for “Install now”, then tap it. The screen will go dark for a while, so leave the phone alone. An update cannot be undone.
+  - text: This cannot be undone, and the phone will go dark for a while. Wait for “Install now”, then tap it.
     altText: Choose a time when you are not waiting for a call, and plug in the charger. Your photos, messages and apps should stay as they are. “Schedule install” lets you pick a later time.
     imageAlt: A screen headed Update ready to install. The blue “Install now” button at the bottom is marked.
     branch:

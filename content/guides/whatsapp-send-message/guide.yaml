@@ -105,7 +105,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.8307, y: 0.6137, w: 0.1384, h: 0.0639 }
-  - text: Look for ticks on your message. One means sent, and two mean delivered. They turn blue once it has been read.
+  - text: Look for ticks on your message. One means sent, two mean delivered, and blue ticks mean read.
     altText: The ticks are tiny, at the bottom right of your words. One tick can mean that their phone is off. You do not need to send it again.
     imageAlt: A WhatsApp chat. The new message is marked, with two ticks in its corner.
     image: step-5.webp

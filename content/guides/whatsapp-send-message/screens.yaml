@@ -7,6 +7,13 @@ screens:
   - extends: whatsapp-conversation
     mark: [control: composer]
   - extends: whatsapp-conversation
+    body:
+      - message: { text: Please thank him for me., isOutgoing: true }
+      - message: { text: 'I will. Night night!' }
+      - caption: Today
+      - message: { text: 'Morning, Mum. Did you sleep well?' }
+      - message: { text: 'Very well, thank you. The sun is out here.', isOutgoing: true }
+      - message: { text: 'How is the garden looking?' }
     footer:
       - composer: { value: &reply The tulips are out!, innerIcons: [attach], submitIcon: send }
       - keyboard: letters

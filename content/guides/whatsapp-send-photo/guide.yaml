@@ -111,7 +111,7 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.3401, y: 0.1797, w: 0.3196, h: 0.1477 }
-  - text: Check that it is the right photo. Then tap the send button, shaped like a paper aeroplane.
+  - text: Check the photo. Then tap the send button, shaped like a paper aeroplane.
     altText: The button is round and at the bottom right. On an iPhone it looks like an arrow. The photo goes as soon as you touch it.
     imageAlt: The chosen photo fills the screen. The round send button is marked, at the bottom right.
     image: step-6.webp

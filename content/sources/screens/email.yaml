@@ -42,6 +42,10 @@ gmail-scam-message:
     - text: Act within 24 hours or your account will be closed.
     - text: 'Confirm your card number and password here:'
     - link: unlock-account.example
+    - text: We noticed unusual activity, and have stopped all payments for your protection.
+    - text: Your cards will not work until you have confirmed your details.
+    - text: This is our final reminder.
+    - text: "Yours faithfully,\nThe Security Team"
 
 gmail-draft:
   theme: gmail

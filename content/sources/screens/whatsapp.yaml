@@ -25,6 +25,12 @@ whatsapp-conversation:
     back: true
     icons: [videocam-outline, call-outline, ellipsis-vertical]
   body:
+    - caption: Yesterday
+    - message: { text: 'Did the parcel come?' }
+    - message: { text: 'Yes, and the slippers are just the right size.', isOutgoing: true }
+    - message: { text: 'Good. Tom chose the colour.' }
+    - message: { text: Please thank him for me., isOutgoing: true }
+    - message: { text: 'I will. Night night!' }
     - caption: Today
     - message: { text: 'Morning, Mum. Did you sleep well?' }
     - message: { text: 'Very well, thank you. The sun is out here.', isOutgoing: true }
