@@ -45,6 +45,18 @@ test('a later offline Continue does not undo further progress', async () => {
   expect(await fetchCurrentStep()).toBe(4);
 });
 
+test('a Step that stayed open during a sync does not undo further progress', async () => {
+  await pressButtons(firstPage, 'Continue', 'Continue', 'Continue');
+  await syncPage(firstPage);
+  await pressButtons(secondPage, 'Continue');
+  await syncPage(secondPage);
+
+  await pressButtons(secondPage, 'Continue');
+  await syncPage(secondPage);
+
+  expect(await fetchCurrentStep()).toBe(4);
+});
+
 test('Start again wins over further progress that was made before it', async () => {
   await pressButtons(secondPage, 'Continue', 'Continue', 'Continue');
   await pressButtons(firstPage, 'Back', 'Start again', 'Yes, start again');

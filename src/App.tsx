@@ -29,6 +29,7 @@ import type { RootStackParamList } from './types/navigation';
 function AppLoader({ children }: PropsWithChildren): ReactNode {
   const { loadStores, startSync } = useStores();
   const { logError } = useDevice();
+  // Null until loading has either succeeded or failed.
   const [isLoaded, setIsLoaded] = useState<boolean | null>(null);
 
   useEffect(() => {

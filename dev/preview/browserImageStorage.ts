@@ -1,6 +1,7 @@
+import { ApiError } from '../../src/services/apiError';
 import type { ImageStorage } from '../../src/services/device/types';
+import { assertWebp } from '../../src/services/webp';
 import { getImageFileName } from '../../src/utils/imageNames';
-import { assertWebp } from '../../src/utils/webp';
 
 /** Keeps images in the browser's Cache Storage, and serves them as object URLs. */
 export function createBrowserImageStorage(): ImageStorage {
@@ -21,8 +22,8 @@ export function createBrowserImageStorage(): ImageStorage {
     },
 
     async downloadFile(url, fileName) {
-      const response = await fetch(url);
-      assertWebp(new Uint8Array(await response.clone().arrayBuffer()), url);
+      const response = await fetch(url).catch(() => Promise.reject(new ApiError('offline')));
+      assertWebp(new Uint8Array(await response.clone().arrayBuffer()));
       await (await cachePromise).put(`/${fileName}`, response.clone());
       objectUrlsByFileName.set(fileName, URL.createObjectURL(await response.blob()));
     },

@@ -70,7 +70,7 @@ export async function signIn(page, phoneNumber = generatePhoneNumber()) {
   await submitReceivedCode(page, phoneNumber);
 }
 
-export function closeFirstStepSheets(page) {
+function closeFirstStepSheets(page) {
   return pressButtons(page, 'Show me the step', 'No, I will come back here');
 }
 

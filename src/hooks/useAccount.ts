@@ -1,4 +1,5 @@
 import { ApiError } from '../services/apiError';
+import { DELETION_SETTLE_MS } from '../store/session.store';
 import { useStores } from './useStores';
 
 interface AccountActions {
@@ -12,7 +13,12 @@ interface AccountActions {
 /** Returns the session actions that also need a sync. */
 export function useAccount(): AccountActions {
   const { connection, session, memberGuides } = useStores();
-  const { markStale, syncAccount } = memberGuides.getState();
+  const { markAccountStale, syncAccount } = memberGuides.getState();
+
+  function refreshAccount(): void {
+    markAccountStale();
+    void syncAccount();
+  }
 
   return {
     async signIn(phoneE164, code) {
@@ -20,7 +26,7 @@ export function useAccount(): AccountActions {
         await session.getState().signIn(phoneE164, code);
       }
       await syncAccount();
-      if (memberGuides.getState().isStale) {
+      if (memberGuides.getState().isAccountStale) {
         throw new ApiError('offline');
       }
     },
@@ -33,14 +39,14 @@ export function useAccount(): AccountActions {
       if (!connection.getState().isOnline) {
         throw new ApiError('offline');
       }
-      // After a lost response, fetching the account shows whether it was deleted.
-      await session
-        .getState()
-        .deleteMember()
-        .finally(() => {
-          markStale();
-          void syncAccount();
-        });
+      try {
+        await session.getState().deleteMember();
+      } catch (error) {
+        // Fetching the account shows whether it was deleted all the same.
+        refreshAccount();
+        setTimeout(refreshAccount, DELETION_SETTLE_MS);
+        throw error;
+      }
     },
   };
 }

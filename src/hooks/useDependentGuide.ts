@@ -1,20 +1,22 @@
 import { useStore } from 'zustand';
 
 import type { GuideSummary } from '../types/api';
-import { findGuideRecord } from '../utils/progress';
+import { useAppNavigation } from './useAppNavigation';
 import { useCatalogue } from './useCatalogue';
-import { useMemberGuides } from './useMemberGuides';
 import { useStores } from './useStores';
 
-/** Returns the most recently opened unfinished guide that has `guideId` as a prerequisite. */
-export function useDependentGuide(guideId: string): GuideSummary | undefined {
-  const { entries, recentSlugs } = useStore(useStores().guides);
-  const { progressRecords } = useMemberGuides();
-  const { guideEntriesById } = useCatalogue();
+/** Returns a function that opens a prerequisite of the guide `dependentId`. */
+export function usePrerequisiteOpener(dependentId: string): (prerequisite: GuideSummary) => void {
+  const navigation = useAppNavigation();
+  const { setDependentGuide } = useStores().guides.getState();
+  return ({ id, slug }) => {
+    setDependentGuide(id, dependentId);
+    navigation.push('GuideOverview', { slug });
+  };
+}
 
-  const entry = recentSlugs
-    .flatMap((slug) => entries.find((candidate) => candidate.slug === slug) ?? [])
-    .filter(({ id }) => findGuideRecord(progressRecords, id)?.state !== 'finished')
-    .find(({ prerequisiteGuideIds }) => prerequisiteGuideIds.includes(guideId));
-  return entry && guideEntriesById.get(entry.id)?.guide;
+/** Returns the guide from which `guideId` was last opened as a prerequisite. */
+export function useDependentGuide(guideId: string): GuideSummary | undefined {
+  const dependentId = useStore(useStores().guides, (state) => state.dependentIdsByGuideId[guideId]);
+  return useCatalogue().guideEntriesById.get(dependentId ?? '')?.guide;
 }

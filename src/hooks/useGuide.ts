@@ -41,10 +41,10 @@ export function useGuide(slug: string): GuideRequest {
   return { ...result, isRevalidated, retryLoad };
 }
 
-/** Returns the latest copy until its first revalidation ends, and that same copy from then on. */
-export function usePinnedGuide({ guide, isRevalidated }: GuideRequest): Guide | undefined {
+/** Returns `guide`, and ignores its changes once `shouldPin` has been true. */
+export function usePinnedGuide(guide: Guide | undefined, shouldPin: boolean): Guide | undefined {
   const [pinnedGuide, setPinnedGuide] = useState<Guide>();
-  if (pinnedGuide === undefined && guide !== undefined && isRevalidated) {
+  if (pinnedGuide === undefined && guide !== undefined && shouldPin) {
     setPinnedGuide(guide);
   }
   return pinnedGuide ?? guide;
@@ -53,12 +53,12 @@ export function usePinnedGuide({ guide, isRevalidated }: GuideRequest): Guide | 
 /** Returns the copy that an open Step screen shows, or else the latest loaded copy. */
 export function useLoadedGuide(slug: string): Guide | undefined {
   const { guides, memberGuides } = useStores();
-  const openGuide = useStore(
+  const pinnedGuide = useStore(
     memberGuides,
     ({ openSteps }) => openSteps.find(({ guide }) => guide.slug === slug)?.guide,
   );
   const latestGuide = useStore(guides, (state) => state.resultsBySlug.get(slug)?.guide);
-  return openGuide ?? latestGuide;
+  return pinnedGuide ?? latestGuide;
 }
 
 /** Returns the loaded guide's entry, or the catalogue's while the guide is not loaded. */

@@ -14,17 +14,19 @@ export interface StepModals {
 
 export function useStepModals(slug: string, stepIndex: number): StepModals {
   const navigation = useAppNavigation();
-  const [last, setLast] = useState<{ stepIndex: number; name: StepModalName } | null>(null);
-  if (last !== null && last.stepIndex !== stepIndex) {
-    setLast(null);
+  const [lastModal, setLastModal] = useState<{ stepIndex: number; name: StepModalName } | null>(
+    null,
+  );
+  if (lastModal !== null && lastModal.stepIndex !== stepIndex) {
+    setLastModal(null);
   }
 
   function openModal(name: StepModalName): void {
-    setLast({ stepIndex, name });
+    setLastModal({ stepIndex, name });
     navigation.navigate(name, { slug, stepIndex });
   }
 
-  return { lastModalName: last?.name ?? null, openModal };
+  return { lastModalName: lastModal?.name ?? null, openModal };
 }
 
 /** Returns the props of the control that opens a modal, and regains screen-reader focus after it. */

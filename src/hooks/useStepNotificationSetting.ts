@@ -5,7 +5,7 @@ import { useSettings } from './useSettings';
 
 interface StepNotificationSetting {
   isEnabled: boolean;
-  wasPermissionRefused: boolean;
+  wasPermissionDenied: boolean;
   /** Requests the system's permission before enabling. Resolves to the resulting `isEnabled`. */
   setEnabled(isEnabled: boolean): Promise<boolean>;
 }
@@ -13,7 +13,7 @@ interface StepNotificationSetting {
 export function useStepNotificationSetting(): StepNotificationSetting {
   const { stepNotifier } = useDevice();
   const { isStepNotificationEnabled, changeDeviceSettings } = useSettings();
-  const [wasPermissionRefused, setWasPermissionRefused] = useState(false);
+  const [wasPermissionDenied, setWasPermissionDenied] = useState(false);
 
   async function setEnabled(isRequested: boolean): Promise<boolean> {
     const isEnabled =
@@ -22,9 +22,9 @@ export function useStepNotificationSetting(): StepNotificationSetting {
       isStepNotificationEnabled: isEnabled,
       wasStepNotificationOffered: true,
     });
-    setWasPermissionRefused(isRequested && !isEnabled);
+    setWasPermissionDenied(isRequested && !isEnabled);
     return isEnabled;
   }
 
-  return { isEnabled: isStepNotificationEnabled, wasPermissionRefused, setEnabled };
+  return { isEnabled: isStepNotificationEnabled, wasPermissionDenied, setEnabled };
 }

@@ -9,11 +9,11 @@ import { type Speech, useSpeech } from './useSpeech';
 
 interface StepSpeech {
   speech: Speech;
-  /** True from the device's first speech until the step changes. */
+  /** True from the first Read aloud press until the step changes. */
   isAutoReadOffered: boolean;
 }
 
-/** For a component that is mounted once a step. Reads the step on mount if the setting is on. */
+/** Reads the step on mount if the setting is on, so the caller must be keyed by `step.id`. */
 export function useStepSpeech(step: Step): StepSpeech {
   const { isScreenReaderEnabled } = useDevice();
   const { isAutoReadEnabled, wasAutoReadOffered, changeDeviceSettings } = useSettings();

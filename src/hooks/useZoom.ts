@@ -92,7 +92,7 @@ export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
     setSettledScale(nextTransform.scale);
   }
 
-  function scaleBy(factor: number): void {
+  function scaleImage(factor: number): void {
     applyTransform(scaleAboutHighlight(transform.get(), factor, target, bounds));
   }
 
@@ -108,8 +108,8 @@ export function useZoom(bounds: ZoomBounds, highlight: Highlight | null): Zoom {
     transform,
     canZoomIn: settledScale < bounds.maxScale,
     isZoomed: settledScale > MIN_ZOOM_SCALE,
-    zoomIn: () => scaleBy(BUTTON_ZOOM_FACTOR),
-    zoomOut: () => scaleBy(1 / BUTTON_ZOOM_FACTOR),
+    zoomIn: () => scaleImage(BUTTON_ZOOM_FACTOR),
+    zoomOut: () => scaleImage(1 / BUTTON_ZOOM_FACTOR),
     panTowards,
   };
 }

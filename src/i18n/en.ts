@@ -91,6 +91,7 @@ export const strings = {
       prompt: 'Which is yours?',
       missingAdvice: 'We have no guide for yours yet. Ring them, or ask someone you trust.',
     },
+    organisationNotCached: 'That guide is not on your phone. Connect and try again, or ring them.',
     organisationMissing: 'Mine is not here',
   },
   urgentHelp: { title: 'Urgent help' },
@@ -185,8 +186,7 @@ export const strings = {
     },
     anotherWay: 'Another way to do it',
     defaultHelp: 'Ask someone you trust to go through it with you.',
-    spokenText: (buttonLabels: string[], help: string) =>
-      `You have done nothing wrong. You can press “${buttonLabels.join('”, or “')}”. ${help}`,
+    spokenChoices: (buttonLabels: string[]) => `You can press “${buttonLabels.join('”, or “')}”.`,
   },
   step: {
     help: 'I’m stuck',
@@ -337,7 +337,7 @@ export const strings = {
       'If nothing comes this time, the fault may be ours. Try again later, or go back and look for “Another way to do it”.',
     changeNumber: 'Change number',
     invalidNumber: 'Please enter a UK mobile number starting 07',
-    numberFaults: {
+    numberErrors: {
       character: (character: string) =>
         `This one has ${formatCharacterName(character)}. Use only digits and spaces.`,
       zeroAfterCountryCode: 'Leave out the 0 after +44.',

@@ -17,7 +17,7 @@ export function connectStepNotifier(
   stores: NotificationStores,
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>,
 ): () => void {
-  const { showOpenStep, applyButtonPress } = createStepNotificationActions(
+  const { showOpenStep, applyButtonPress, dismissStep } = createStepNotificationActions(
     notifier,
     device,
     stores,
@@ -35,6 +35,14 @@ export function connectStepNotifier(
     return stores.session.getState().member !== null;
   }
 
+  /** False while a branch's guide covers the Step screen, which stays mounted beneath it. */
+  function isFollowingStep(): boolean {
+    const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];
+    return (
+      routes.findLast(({ name }) => name === 'Step' || name === 'GuideOverview')?.name === 'Step'
+    );
+  }
+
   function openPressedScreen(press: NotificationPress): void {
     deferredPress = navigationRef.isReady() ? null : press;
     if (deferredPress || !isMember()) {
@@ -43,7 +51,7 @@ export function connectStepNotifier(
     const params = { slug: press.step.slug };
     if (press.action === 'finish') {
       navigationRef.reset({ routes: [{ name: 'Home' }, { name: 'Done', params }] });
-    } else if (stores.memberGuides.getState().openSteps.length > 0) {
+    } else if (isFollowingStep()) {
       navigationRef.dispatch(StackActions.popTo('Step', params));
     } else {
       navigationRef.navigate('Step', params);
@@ -70,18 +78,22 @@ export function connectStepNotifier(
     if (press) {
       openPressedScreen(press);
     }
-    await notifier.cancelNotification();
+    if (launchPress?.action === 'finish') {
+      await applyButtonPress(launchPress);
+    }
+    await dismissStep();
   }
 
   notifier.setPressHandler((press) => handlePress(press).catch(logFailure));
 
   AppState.addEventListener('change', (appState) => {
-    (appState === 'background' ? showOpenStep() : notifier.cancelNotification()).catch(logFailure);
+    const shouldShow = appState === 'background' && isFollowingStep();
+    (shouldShow ? showOpenStep() : dismissStep()).catch(logFailure);
   });
 
   stores.session.subscribe(({ member }, previousState) => {
     if (member === null && previousState.member !== null) {
-      notifier.cancelNotification().catch(logFailure);
+      dismissStep().catch(logFailure);
     }
   });
 

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { DeviceServices, StepNotifier } from '../services/device/types';
+import type { DeviceServices, StepNotifier, Utterance } from '../services/device/types';
 import type { AppStores } from '../store/createStores';
 import type { Guide, Step } from '../types/api';
 import type { NotificationPress, NotifiedStep } from '../types/stepNotification';
@@ -17,7 +17,9 @@ export type NotificationStores = Pick<
 interface StepNotificationActions {
   /** Shows the topmost open step, if there is one and the setting is on. */
   showOpenStep(): Promise<void>;
-  /** Saves the progress that a button of the notification stands for, and shows the new step. */
+  /** Removes the notification, and stops the speech that a press of it started. */
+  dismissStep(): Promise<void>;
+  /** Moves or finishes the saved progress, and shows the new step. */
   applyButtonPress(press: NotificationPress): Promise<void>;
 }
 
@@ -26,6 +28,8 @@ export function createStepNotificationActions(
   device: DeviceServices,
   { settings, guides, memberGuides }: NotificationStores,
 ): StepNotificationActions {
+  let utterance: Utterance | null = null;
+
   async function showStep(guide: Guide, step: Step): Promise<void> {
     if (await notifier.hasPermission()) {
       await notifier.showNotification(buildStepNotification({ guide, step }));
@@ -41,10 +45,8 @@ export function createStepNotificationActions(
   async function readStep(step: Step): Promise<void> {
     const { isAutoReadEnabled, speechRate } = settings.getState();
     if (isAutoReadEnabled && !(await device.isScreenReaderEnabled())) {
-      await device.speechEngine.startSpeech({
-        text: formatForSpeech(getFullStepText(step)),
-        rate: speechRate,
-      });
+      utterance = { text: formatForSpeech(getFullStepText(step)), rate: speechRate };
+      await device.speechEngine.startSpeech(utterance);
     }
   }
 
@@ -61,6 +63,13 @@ export function createStepNotificationActions(
       const step = openStep?.guide.steps[openStep.stepIndex - 1];
       if (openStep && step && settings.getState().isStepNotificationEnabled) {
         await showStep(openStep.guide, step);
+      }
+    },
+
+    async dismissStep() {
+      await notifier.cancelNotification();
+      if (utterance) {
+        await device.speechEngine.stopSpeech(utterance);
       }
     },
 

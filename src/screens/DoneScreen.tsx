@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '../components/common/ActionButton';
@@ -11,15 +11,20 @@ import { CompletionBadge } from '../components/guide/CompletionBadge';
 import { FeedbackPanel } from '../components/guide/FeedbackPanel';
 import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
 import { GuideToolbar } from '../components/guide/GuideToolbar';
+import { GuideChangeNotice } from '../components/step/GuideChangeNotice';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useDependentGuide } from '../hooks/useDependentGuide';
-import { useGuide } from '../hooks/useGuide';
+import { useGuide, useLoadedGuide } from '../hooks/useGuide';
 import { useMemberGuideActions } from '../hooks/useMemberGuides';
 import { strings } from '../i18n/en';
 import type { GuideProps } from '../types/guideProps';
 import type { ScreenProps } from '../types/navigation';
 
-function GuideCompletion({ guide }: GuideProps): ReactNode {
+interface GuideCompletionProps extends GuideProps {
+  isWithdrawn: boolean;
+}
+
+function GuideCompletion({ guide, isWithdrawn }: GuideCompletionProps): ReactNode {
   const navigation = useAppNavigation();
   const { moveToStep } = useMemberGuideActions();
   const dependentGuide = useDependentGuide(guide.id);
@@ -61,12 +66,16 @@ function GuideCompletion({ guide }: GuideProps): ReactNode {
           />
         )}
       </SurfacePanel>
-      <GuideToolbar
-        guide={guide}
-        organisation={guide.organisation}
-        spokenText={`${strings.done.title}. ${guide.completionText}`}
-        saveLabel={strings.done.save}
-      />
+      {isWithdrawn ? (
+        <GuideChangeNotice slug={guide.slug} change="withdrawn" />
+      ) : (
+        <GuideToolbar
+          guide={guide}
+          organisation={guide.organisation}
+          spokenText={`${strings.done.title}. ${guide.completionText}`}
+          saveLabel={strings.done.save}
+        />
+      )}
       <FeedbackPanel guide={guide} />
     </ScreenLayout>
   );
@@ -74,8 +83,11 @@ function GuideCompletion({ guide }: GuideProps): ReactNode {
 
 export function DoneScreen({ route }: ScreenProps<'Done'>): ReactNode {
   const request = useGuide(route.params.slug);
-  return request.guide ? (
-    <GuideCompletion guide={request.guide} />
+  // On the first render this is still the copy that Step showed.
+  const [finishedGuide] = useState(useLoadedGuide(route.params.slug));
+  const guide = finishedGuide ?? request.guide;
+  return guide ? (
+    <GuideCompletion guide={guide} isWithdrawn={request.isUnavailable ?? false} />
   ) : (
     <GuideStatusLayout {...request} />
   );

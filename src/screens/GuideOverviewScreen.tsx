@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../components/common/ActionButton';
 import { NoticeBanner } from '../components/common/NoticeBanner';
+import { RetryButton } from '../components/common/RetryButton';
 import { getErrorStatus } from '../components/common/StatusView';
 import { GuideOverview } from '../components/guide/GuideOverview';
 import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
 import { useGuide, useGuideEntry } from '../hooks/useGuide';
-import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
 
 export function GuideOverviewScreen({ route }: ScreenProps<'GuideOverview'>): ReactNode {
@@ -20,7 +19,7 @@ export function GuideOverviewScreen({ route }: ScreenProps<'GuideOverview'>): Re
   const status = !request.guide && request.failure && getErrorStatus(request.failure.code);
   const errorNotice = status && (
     <NoticeBanner isWarning isAnnounced icon={status.icon} text={status.message}>
-      <ActionButton icon="refresh" label={strings.common.retry} onPress={request.retryLoad} />
+      <RetryButton variant="secondary" onPress={request.retryLoad} />
     </NoticeBanner>
   );
   return <GuideOverview {...entry} loadedGuide={request.guide} errorNotice={errorNotice} />;

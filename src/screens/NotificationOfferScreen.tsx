@@ -15,7 +15,7 @@ export function NotificationOfferScreen({
   route,
 }: ScreenProps<'NotificationOffer'>): ReactNode {
   const { guide } = useRouteStep(route.params);
-  const { wasPermissionRefused, setEnabled } = useStepNotificationSetting();
+  const { wasPermissionDenied, setEnabled } = useStepNotificationSetting();
   const copy = strings.notification;
 
   async function acceptOffer(): Promise<void> {
@@ -24,7 +24,7 @@ export function NotificationOfferScreen({
     }
   }
 
-  if (wasPermissionRefused) {
+  if (wasPermissionDenied) {
     return (
       <BottomSheet title={copy.title} footer={<ReturnToStepButton />} onClose={navigation.goBack}>
         <NoticeBanner isAnnounced icon="information-circle-outline" text={copy.refused} />

@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react';
 
+import { ListLayout } from '../components/common/ScreenLayout';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { EmptyListLayout } from '../components/common/StatusLayout';
 import { SavedGuideCard } from '../components/guide/MemberGuideCards';
-import { MemberGuideList } from '../components/guide/MemberGuideList';
 import { useMemberGuideLists } from '../hooks/useMemberGuides';
 import { strings } from '../i18n/en';
 
 export function SavedGuidesScreen(): ReactNode {
   const { savedGuides } = useMemberGuideLists();
+  if (savedGuides.length === 0) {
+    return <EmptyListLayout />;
+  }
   return (
-    <MemberGuideList
-      title={strings.home.saved}
-      records={savedGuides}
-      CardComponent={SavedGuideCard}
-    />
+    <ListLayout
+      items={savedGuides}
+      getKey={(record) => record.guideId}
+      renderItem={(record) => <SavedGuideCard record={record} />}
+    >
+      <ScreenTitle title={strings.home.saved} isCompact />
+    </ListLayout>
   );
 }

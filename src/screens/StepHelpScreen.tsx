@@ -12,13 +12,13 @@ import { SheetSpeechControl } from '../components/step/SheetSpeechControl';
 import { useRouteStep } from '../hooks/useRouteStep';
 import { strings } from '../i18n/en';
 import type { ScreenProps } from '../types/navigation';
-import { getHelpText } from '../utils/guideText';
+import { getSpokenHelp } from '../utils/guideText';
 
 export function StepHelpScreen({ navigation, route }: ScreenProps<'StepHelp'>): ReactNode {
   const { guide, step } = useRouteStep(route.params);
-  const { title, reassurance, mismatch, askSomeone, anotherWay } = strings.help;
+  const { title, reassurance, mismatch, askSomeone } = strings.help;
   const buttonLabels = [mismatch.title, askSomeone.title, strings.appSwitching.title];
-  const spokenText = strings.help.spokenText(buttonLabels, `${anotherWay}: ${getHelpText(guide)}`);
+  const spokenText = `${reassurance} ${strings.help.spokenChoices(buttonLabels)} ${getSpokenHelp(guide)}`;
 
   return (
     <BottomSheet title={title} footer={<ReturnToStepButton />} onClose={navigation.goBack}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { GuideStatusLayout } from '../components/guide/GuideStatusLayout';
@@ -8,8 +9,9 @@ import type { ScreenProps } from '../types/navigation';
 
 export function StepScreen({ route }: ScreenProps<'Step'>): ReactNode {
   const request = useGuide(route.params.slug);
+  const isFocused = useIsFocused();
   // Steps must not change while they are being followed, so a later change only adds a notice.
-  const guide = usePinnedGuide(request);
+  const guide = usePinnedGuide(request.guide, request.isRevalidated || !isFocused);
   if (guide === undefined) {
     return <GuideStatusLayout {...request} />;
   }

@@ -53,7 +53,7 @@ export function fetchAccount(http: HttpClient): Promise<Member> {
   return http({ url: '/account' }, expectBody(memberSchema));
 }
 
-export async function fetchIsAccountOpen(http: HttpClient, memberId: string): Promise<boolean> {
+export async function fetchAccountExists(http: HttpClient, memberId: string): Promise<boolean> {
   const config = { method: 'POST', url: '/account/status', data: { memberId } };
   return (await http(config, expectBody(v.object({ isOpen: v.boolean() })))).isOpen;
 }

@@ -3,18 +3,18 @@ import * as v from 'valibot';
 import type { Guide } from '../types/api';
 import { guideSchema } from '../types/apiSchemas';
 import { getImageFileName, resolveImageUrl } from '../utils/imageNames';
-import { ApiError } from './apiError';
+import { getFormatVersion, migrateValue, type Migration } from '../utils/migrateValue';
 import type { DeviceServices } from './device/types';
 import type { RetryingStorage } from './retryingStorage';
 
 // Each guide has its own key, because Android cannot read back a value over about 2 MB.
 const KEY_PREFIX = 'guide:';
-const FORMAT_VERSION = 1;
+const GUIDE_MIGRATIONS: Migration[] = [];
 
 const storedGuideSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.literal(FORMAT_VERSION), guide: guideSchema }),
+  v.object({ version: v.number(), guide: v.unknown() }),
 );
 
 /** The guides and images that are stored on the device. */
@@ -25,7 +25,7 @@ export interface GuideCache {
   writeGuide(guide: Guide): void;
   deleteGuide(slug: string): void;
   listImageNames(): Promise<string[]>;
-  /** Simultaneous calls for one URL share a download. Rejects with an `offline` ApiError. */
+  /** Simultaneous calls for one URL share a download. */
   downloadImage(imageUrl: string): Promise<void>;
   deleteImage(fileName: string): Promise<void>;
 }
@@ -37,8 +37,6 @@ export function createGuideCache(device: DeviceServices, storage: RetryingStorag
     const url = resolveImageUrl(imageUrl, device.config.apiOrigin);
     try {
       await device.imageStorage.downloadFile(url, getImageFileName(imageUrl));
-    } catch {
-      throw new ApiError('offline');
     } finally {
       downloadsByUrl.delete(imageUrl);
     }
@@ -55,7 +53,11 @@ export function createGuideCache(device: DeviceServices, storage: RetryingStorag
     async readGuide(slug) {
       try {
         const value = await storage.readValue(KEY_PREFIX + slug);
-        return value === null ? undefined : v.parse(storedGuideSchema, value).guide;
+        if (value === null) {
+          return undefined;
+        }
+        const { guide, version } = v.parse(storedGuideSchema, value);
+        return v.parse(guideSchema, await migrateValue(guide, version, GUIDE_MIGRATIONS));
       } catch (error) {
         device.logError(`Reading cached guide ${slug} failed`, error);
         return undefined;
@@ -65,7 +67,7 @@ export function createGuideCache(device: DeviceServices, storage: RetryingStorag
     writeGuide(guide) {
       storage.writeValue(
         KEY_PREFIX + guide.slug,
-        JSON.stringify({ version: FORMAT_VERSION, guide }),
+        JSON.stringify({ version: getFormatVersion(GUIDE_MIGRATIONS), guide }),
       );
     },
 

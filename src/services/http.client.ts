@@ -60,6 +60,13 @@ export function createHttpClient(device: DeviceServices, onApiResponse: () => vo
     if (response.status >= 400 && errorBody.success) {
       throw new ApiError(errorBody.output.code, Number(response.headers['retry-after'] ?? 0));
     }
+    if (response.status < 300 && typeof response.data === 'object') {
+      const issuePaths = result.issues.map((issue) => v.getDotPath(issue));
+      device.logError(
+        `The JSON response to url=${config.url} does not match its schema`,
+        issuePaths,
+      );
+    }
     throw new ApiError('offline');
   };
 }

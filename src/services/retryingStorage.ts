@@ -1,5 +1,5 @@
 import { createRetryingTask, type RetryingTask } from '../utils/retryingTask';
-import { runEach } from '../utils/runEach';
+import { runSequentially } from '../utils/runSequentially';
 import type { KeyValueStorage, LogError } from './device/types';
 
 const READ_ATTEMPT_COUNT = 3;
@@ -29,7 +29,7 @@ export function createRetryingStorage(
   }
 
   const flushWrites = createRetryingTask(
-    () => runEach([...unwrittenValues], commitValue),
+    () => runSequentially([...unwrittenValues], commitValue),
     (error) => logError(`Writing storage keys ${[...unwrittenValues.keys()]} failed`, error),
   );
 

@@ -108,13 +108,13 @@ export function createStores(device: DeviceServices): AppStores {
     // A member may have switched statistics off on another device since the last fetch.
     canSend: () =>
       connection.getState().isOnline &&
-      (session.getState().member === null || !memberGuides.getState().isStale),
+      (session.getState().member === null || !memberGuides.getState().isAccountStale),
   });
 
   const askHistory = createAskHistoryStore({ storage, logError });
 
   function refreshStores(): void {
-    memberGuides.getState().markStale();
+    memberGuides.getState().markAccountStale();
     void memberGuides.getState().syncAccount();
     void catalogue.getState().refreshCatalogue();
     void session.getState().revokeOrphanedToken();
@@ -128,11 +128,11 @@ export function createStores(device: DeviceServices): AppStores {
         usageEvents.getState().clearEvents();
       }
     });
-    memberGuides.subscribe(({ savedGuides, isStale }, previousState) => {
+    memberGuides.subscribe(({ savedGuides, isAccountStale }, previousState) => {
       if (savedGuides !== previousState.savedGuides) {
         void guides.getState().updateCache();
       }
-      if (previousState.isStale && !isStale) {
+      if (previousState.isAccountStale && !isAccountStale) {
         void usageEvents.getState().sendEvents();
       }
     });

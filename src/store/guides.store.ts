@@ -14,7 +14,7 @@ import {
 } from '../utils/guideRetention';
 import { getCatalogueImageUrls, getGuideImageUrls, getImageFileName } from '../utils/imageNames';
 import { createRetryingTask, type RetryingTask } from '../utils/retryingTask';
-import { runEach } from '../utils/runEach';
+import { runSequentially } from '../utils/runSequentially';
 import { createPersistedStore, type PersistedStore, type StorageDependencies } from './persistence';
 
 const MAX_RECENT_GUIDE_COUNT = 20;
@@ -23,9 +23,11 @@ const schema = v.object({
   entries: v.array(cacheEntrySchema),
   /** Most recently opened first. */
   recentSlugs: v.array(v.string()),
+  /** For each guide that was opened as a prerequisite, the guide that needed it. */
+  dependentIdsByGuideId: v.optional(v.record(v.string(), v.string()), {}),
 });
 
-/** Empty while the guide is loading. */
+/** All fields are undefined while the guide loads. */
 export interface GuideResult {
   guide?: Guide;
   /** The server has no published guide with this slug. */
@@ -45,6 +47,7 @@ export interface GuidesState extends StoredState {
   loadCachedGuide(slug: string): Promise<Guide | undefined>;
   /** Loads the guide from the device, then revalidates it. Never rejects. */
   openGuide(slug: string): Promise<void>;
+  setDependentGuide(prerequisiteId: string, dependentId: string): void;
   /** Makes the device hold exactly the retained guides and their images. */
   updateCache: RetryingTask;
   clearCache(): void;
@@ -93,6 +96,15 @@ export function createGuidesStore(dependencies: GuidesDependencies): PersistedSt
 
     function listRetainedSlugs(): Set<string> {
       return getRetainedSlugs(get(), getMemberGuides(), getCatalogue());
+    }
+
+    /** Stops a corrupt `entries` value from causing the eviction of every stored guide. */
+    async function rebuildEntries(): Promise<void> {
+      for (const slug of await cache.listSlugs()) {
+        const guide = await cache.readGuide(slug);
+        setEntry(slug, guide && buildCacheEntry(guide, ''));
+        markRecent(slug);
+      }
     }
 
     async function downloadGuide(slug: string, etag = ''): Promise<void> {
@@ -155,8 +167,8 @@ export function createGuidesStore(dependencies: GuidesDependencies): PersistedSt
       }
       const slugs = listRetainedSlugs();
       await Promise.all([
-        runEach(getCatalogueImageUrls(getCatalogue()), downloadImage),
-        runEach(slugs, downloadMissingFiles),
+        runSequentially(getCatalogueImageUrls(getCatalogue()), downloadImage),
+        runSequentially(slugs, downloadMissingFiles),
       ]);
       // A downloaded guide can link to further guides.
       if (listRetainedSlugs().size > slugs.size) {
@@ -167,22 +179,20 @@ export function createGuidesStore(dependencies: GuidesDependencies): PersistedSt
     return {
       entries: [],
       recentSlugs: [],
+      dependentIdsByGuideId: {},
       resultsBySlug: new Map(),
       storedImageNames: new Set(),
 
       async loadCacheIndex() {
         set({ storedImageNames: new Set(await cache.listImageNames()) });
-        // Rebuilds `entries` after a corrupt value, so that eviction keeps the stored guides.
-        for (const slug of get().entries.length === 0 ? await cache.listSlugs() : []) {
-          const guide = await cache.readGuide(slug);
-          setEntry(slug, guide && buildCacheEntry(guide, ''));
-          markRecent(slug);
+        if (get().entries.length === 0) {
+          await rebuildEntries();
         }
       },
 
       async loadCachedGuide(slug) {
         const guide = get().resultsBySlug.get(slug)?.guide ?? (await cache.readGuide(slug));
-        setResult(slug, { guide });
+        setResult(slug, { guide, isUnavailable: get().resultsBySlug.get(slug)?.isUnavailable });
         return guide;
       },
 
@@ -207,12 +217,17 @@ export function createGuidesStore(dependencies: GuidesDependencies): PersistedSt
         void get().updateCache();
       },
 
+      setDependentGuide: (prerequisiteId, dependentId) =>
+        set({
+          dependentIdsByGuideId: { ...get().dependentIdsByGuideId, [prerequisiteId]: dependentId },
+        }),
+
       updateCache: createRetryingTask(evictAndDownload, (error) =>
         reportFailure(logError, 'Updating the guide cache', error),
       ),
 
       clearCache() {
-        set({ entries: [], recentSlugs: [], resultsBySlug: new Map() });
+        set({ entries: [], recentSlugs: [], dependentIdsByGuideId: {}, resultsBySlug: new Map() });
         void get().updateCache();
       },
     };

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isApiError, reportFailure } from '../services/apiError';
 import { fetchMemberGuides, sendChange } from '../services/memberGuides.service';
-import type { AccountSettings, Guide, Progress } from '../types/api';
+import type { AccountSettings, Guide } from '../types/api';
 import { progressSchema, savedGuideSchema } from '../types/apiSchemas';
 import { type PendingChange, pendingChangeSchema } from '../types/pendingChange';
 import type { GuideEntry } from '../utils/catalogueIndex';
@@ -13,8 +13,9 @@ import {
   applySettingsChanges,
   buildProgressChange,
   buildSettingsChanges,
+  findResumableProgress,
 } from '../utils/pendingChanges';
-import { findGuideRecord, isResumable } from '../utils/progress';
+import { findGuideRecord } from '../utils/progress';
 import { createRetryingTask, type RetryingTask } from '../utils/retryingTask';
 import { migrateMemberGuidesToVersion2 } from './migrations';
 import { createPersistedStore, type PersistedStore, type StorageDependencies } from './persistence';
@@ -38,10 +39,10 @@ export interface MemberGuidesState extends StoredState {
   /** The last is the topmost Step screen. */
   openSteps: OpenStep[];
   /** The next sync must fetch the account's state. */
-  isStale: boolean;
+  isAccountStale: boolean;
   /** Sends the pending changes, then fetches the account's state if it is stale. */
   syncAccount: RetryingTask;
-  markStale(): void;
+  markAccountStale(): void;
   /** Resumes `guide`, or starts it if it has no progress in this version. */
   openStep(guide: Guide): void;
   closeStep(guide: GuideVersion): void;
@@ -82,6 +83,8 @@ export function createMemberGuidesStore(
   const format = { key: 'memberGuides', schema, migrations };
 
   return createPersistedStore<MemberGuidesState>(dependencies, format, (set, get) => {
+    let invalidationCount = 0;
+
     function recordChange(change: PendingChange): void {
       const { member } = getSession();
       if (member !== null) {
@@ -106,46 +109,47 @@ export function createMemberGuidesStore(
 
     async function pullAccount(): Promise<void> {
       const { memberHttp, refreshMember } = getSession();
+      const initialInvalidationCount = invalidationCount;
       const [records, member] = await Promise.all([fetchMemberGuides(memberHttp), refreshMember()]);
       onSettingsFetch(applySettingsChanges(member, get().pendingChanges));
-      set({ ...records, isStale: false });
+      // A response can be older than an invalidation that happened during its request.
+      set({ ...records, isAccountStale: invalidationCount !== initialInvalidationCount });
     }
 
     async function pushAndPull(): Promise<void> {
       const pushes = getSession().member ? get().pendingChanges.map(pushChange) : [];
       // A failed push blocks neither the other pushes nor the pull. It is rethrown last.
       await Promise.allSettled(pushes);
-      if (getSession().member && get().isStale) {
+      if (getSession().member && get().isAccountStale) {
         await pullAccount();
       }
       await Promise.all(pushes);
     }
 
-    /** Returns the progress in `guide`, unless it is finished or for another version. */
-    function findResumableProgress(guide: Guide): Progress | undefined {
-      const { progressRecords } = applyGuideChanges(get(), get().pendingChanges);
-      const progress = findGuideRecord(progressRecords, guide.id);
-      return isResumable(guide, progress) ? progress : undefined;
-    }
-
     return {
       ...EMPTY_STATE,
       memberId: null,
-      isStale: true,
+      isAccountStale: true,
 
       syncAccount: createRetryingTask(pushAndPull, (error) =>
         reportFailure(logError, 'Syncing the account', error),
       ),
 
-      markStale: () => set({ isStale: true }),
+      markAccountStale() {
+        invalidationCount += 1;
+        set({ isAccountStale: true });
+      },
 
       openStep(guide) {
-        const stepIndex =
-          findOpenStep(get().openSteps, guide)?.stepIndex ??
-          findResumableProgress(guide)?.currentStep;
-        const otherSteps = removeOpenStep(get().openSteps, guide);
-        set({ openSteps: [...otherSteps, { guide, stepIndex: stepIndex ?? 1 }] });
-        if (stepIndex === undefined) {
+        const progress = findResumableProgress(guide, get());
+        const existingStep = findOpenStep(get().openSteps, guide);
+        const openStep = existingStep ?? {
+          guide,
+          stepIndex: progress?.currentStep ?? 1,
+          baseUpdatedAt: findGuideRecord(get().progressRecords, guide.id)?.updatedAt,
+        };
+        set({ openSteps: [...removeOpenStep(get().openSteps, guide), openStep] });
+        if (!existingStep && !progress) {
           get().moveToStep(guide, 1);
         }
       },
@@ -153,11 +157,11 @@ export function createMemberGuidesStore(
       closeStep: (guide) => set({ openSteps: removeOpenStep(get().openSteps, guide) }),
 
       moveToStep(guide, stepIndex) {
-        if (findResumableProgress(guide) === undefined) {
+        if (findResumableProgress(guide, get()) === undefined) {
           recordEvent({ name: 'guide_started', guideId: guide.id });
         }
         const openSteps = get().openSteps.map((step) =>
-          step.guide.id === guide.id ? { guide, stepIndex } : step,
+          step.guide.id === guide.id ? { ...step, guide, stepIndex } : step,
         );
         const stepId = guide.steps[stepIndex - 1]?.id;
         set({ openSteps, branchedStepIds: get().branchedStepIds.filter((id) => id !== stepId) });
@@ -169,14 +173,18 @@ export function createMemberGuidesStore(
       markBranched: (stepId) => set({ branchedStepIds: [...get().branchedStepIds, stepId] }),
 
       finishGuide(guide) {
-        recordEvent({ name: 'guide_finished', guideId: guide.id });
+        if (findResumableProgress(guide, get())) {
+          recordEvent({ name: 'guide_finished', guideId: guide.id });
+        }
         recordChange(
           buildProgressChange(guide, { currentStep: guide.stepCount, state: 'finished' }, get()),
         );
       },
 
-      removeProgress: (guideId) =>
-        recordChange({ kind: 'progress', changedAt: Date.now(), guideId, record: null }),
+      removeProgress(guideId) {
+        set({ openSteps: get().openSteps.filter(({ guide }) => guide.id !== guideId) });
+        recordChange({ kind: 'progress', changedAt: Date.now(), guideId, record: null });
+      },
 
       saveGuide({ guide, organisation }) {
         const record = {
@@ -200,7 +208,7 @@ export function createMemberGuidesStore(
         if (memberId === null || memberId !== get().memberId) {
           set({ ...EMPTY_STATE, memberId });
         }
-        get().markStale();
+        get().markAccountStale();
       },
 
       clearServerRecords: () => set({ progressRecords: [], savedGuides: [], openSteps: [] }),

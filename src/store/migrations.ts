@@ -1,4 +1,4 @@
-/** Converts the values of device storage 1. The current schema then validates each result. */
+/** Converts the values of storage format version 1. The current schema then validates each result. */
 import * as v from 'valibot';
 
 import type { RetryingStorage } from '../services/retryingStorage';

@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { LogError } from '../services/device/types';
 import { type RetryingStorage, StorageReadError } from '../services/retryingStorage';
+import { getFormatVersion, migrateValue, type Migration } from '../utils/migrateValue';
 
 export interface StorageDependencies {
   storage: RetryingStorage;
@@ -20,8 +21,7 @@ interface StoredFormat<Stored> {
   key: string;
   /** Its keys are the fields that are stored. */
   schema: v.GenericSchema<unknown, Stored> & { entries: object };
-  /** `migrations[0]` converts version 1 to 2, and so on. Appending one raises the version. */
-  migrations?: ((storedState: unknown) => unknown)[];
+  migrations?: Migration[];
   /** Overrides the initial state if the stored value is corrupt. */
   fallbackState?: Partial<Stored>;
 }
@@ -48,21 +48,13 @@ export function createPersistedStore<State extends object>(
 ): PersistedStore<State> {
   let loadError: unknown;
 
-  async function migrateState(storedState: unknown, storedVersion: number): Promise<unknown> {
-    let state = storedState;
-    for (const migration of migrations.slice(storedVersion - 1)) {
-      state = await migration(state);
-    }
-    return state;
-  }
-
   const store = createStore<State>()(
     persist(createState, {
       name: key,
-      version: migrations.length + 1,
+      version: getFormatVersion(migrations),
       storage: createStateStorage(storage),
       skipHydration: true,
-      migrate: migrateState,
+      migrate: (storedState, version) => migrateValue(storedState, version, migrations),
       partialize: (state) =>
         Object.fromEntries(Object.entries(state).filter(([name]) => name in schema.entries)),
       merge: (storedState, state) =>

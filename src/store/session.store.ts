@@ -1,7 +1,7 @@
 import {
   deleteAccount,
   fetchAccount,
-  fetchIsAccountOpen,
+  fetchAccountExists,
   postCodeRequest,
   postLogout,
   postLogoutOthers,
@@ -24,6 +24,9 @@ import { createPersistedStore, type PersistedStore, type StorageDependencies } f
 const TOKEN_KEY = 'sessionToken';
 // Longer than a code's lifetime, so that a user who returns late can request a new code.
 const MAX_ATTEMPT_AGE_MS = 60 * 60 * 1000;
+
+/** The server can still commit a deletion for this long after its request failed. */
+export const DELETION_SETTLE_MS = 10_000;
 
 const VISITOR_STATE = {
   member: null,
@@ -69,6 +72,8 @@ export function createSessionStore(
   };
 
   return createPersistedStore<SessionState>(dependencies, format, (set, get) => {
+    let deletionSettleTime = 0;
+
     function endSession(endReason: SessionEndReason): void {
       set({ ...VISITOR_STATE, endReason });
       onSessionEnd(endReason);
@@ -76,7 +81,7 @@ export function createSessionStore(
     }
 
     async function endRejectedSession(memberId: string): Promise<void> {
-      const isAccountOpen = await fetchIsAccountOpen(http, memberId);
+      const isAccountOpen = await fetchAccountExists(http, memberId);
       if (get().member?.id === memberId) {
         endSession(isAccountOpen ? 'revoked' : 'deleted');
       }
@@ -137,8 +142,12 @@ export function createSessionStore(
       },
 
       async refreshMember() {
+        const startTime = Date.now();
         const member = await fetchAccount(get().memberHttp);
-        set({ otherSessionCount: member.otherSessionCount, isDeletionUnconfirmed: false });
+        set({ otherSessionCount: member.otherSessionCount });
+        if (startTime >= deletionSettleTime) {
+          set({ isDeletionUnconfirmed: false });
+        }
         return member;
       },
 
@@ -151,7 +160,10 @@ export function createSessionStore(
 
       async deleteMember() {
         set({ isDeletionUnconfirmed: true });
-        await deleteAccount(get().memberHttp);
+        deletionSettleTime = Infinity;
+        await deleteAccount(get().memberHttp).finally(() => {
+          deletionSettleTime = Date.now() + DELETION_SETTLE_MS;
+        });
         endSession('deleted');
       },
 

@@ -17,6 +17,8 @@ const deviceSettingsSchema = v.object({
   isStepNotificationEnabled: v.optional(v.boolean(), false),
   wasStepNotificationOffered: v.optional(v.boolean(), false),
   wasAppSwitchingShown: v.optional(v.boolean(), false),
+  /** The `textBoost` that the last session left. It does not count as a visitor's choice. */
+  defaultTextBoost: v.optional(accountSettingsSchema.entries.textBoost, 'off'),
 });
 
 type DeviceSettings = v.InferOutput<typeof deviceSettingsSchema>;
@@ -61,14 +63,15 @@ export function createSettingsStore(
       set({ statsEnabled, textBoost, speechRate }),
 
     sendNonDefaultSettings() {
+      const defaults = { ...DEFAULT_ACCOUNT_SETTINGS, textBoost: get().defaultTextBoost };
       for (const name of v.keyof(accountSettingsSchema).options) {
-        if (get()[name] !== DEFAULT_ACCOUNT_SETTINGS[name]) {
+        if (get()[name] !== defaults[name]) {
           dependencies.sendSettings({ [name]: get()[name] });
         }
       }
     },
 
     resetSettings: () =>
-      set({ ...DEFAULT_DEVICE_SETTINGS, speechRate: DEFAULT_ACCOUNT_SETTINGS.speechRate }),
+      set({ defaultTextBoost: get().textBoost, speechRate: DEFAULT_ACCOUNT_SETTINGS.speechRate }),
   }));
 }

@@ -1,5 +1,5 @@
 /**
- * Validates API records, both in responses and in device storage. A field that device storage 1
+ * Validates API records, both in responses and in device storage. A field that storage format version 1
  * lacks has a default, so that a record stored without it is still valid.
  */
 import * as v from 'valibot';
@@ -64,7 +64,11 @@ const stepSchema = v.object({
   branch: v.nullish(branchSchema, null),
 });
 
-const targetAppSchema = v.object({ name: v.string(), androidPackage: v.string(), iosUrl: v.string() });
+const targetAppSchema = v.object({
+  name: v.string(),
+  androidPackage: v.string(),
+  iosUrl: v.string(),
+});
 
 export const guideSchema: RecordSchema<api.Guide> = v.object({
   ...guideSummarySchema.entries,
@@ -86,7 +90,11 @@ export const catalogueSchema: RecordSchema<api.Catalogue> = v.object({
   guides: v.array(guideSummarySchema),
 });
 
-const guideRecordEntries = { guideId: v.string(), guideTitle: v.string(), organisationName: optionalTextSchema };
+const guideRecordEntries = {
+  guideId: v.string(),
+  guideTitle: v.string(),
+  organisationName: optionalTextSchema,
+};
 
 export const progressSchema: RecordSchema<api.Progress> = v.object({
   ...guideRecordEntries,

@@ -9,7 +9,7 @@ export const pendingChangeSchema = v.variant('kind', [
     changedAt: v.number(),
     guideId: v.string(),
     record: v.nullable(progressSchema),
-    /** `updatedAt` of the server's record as last fetched. The server detects conflicts by it. */
+    /** `updatedAt` of the server's record that the user saw. The server detects conflicts by it. */
     baseUpdatedAt: v.optional(v.string()),
     /** The time of a restart that the server has not acknowledged. */
     restartedAt: v.optional(v.number()),

@@ -1,6 +1,6 @@
 import type { Catalogue, GuideSummary, Organisation, Topic } from '../types/api';
 import type { PhoneKind } from '../types/phoneKind';
-import { groupBy } from './groupBy';
+import { groupItems } from './groupItems';
 
 const SAMSUNG_ORGANISATION_ID = 'samsung';
 
@@ -50,12 +50,12 @@ function createPhoneFilter(
 /** Each section takes the position of its guide with the lowest `sortOrder`. */
 function sortBySection(guides: GuideSummary[]): GuideSummary[] {
   const sortedGuides = [...guides].sort((first, second) => first.sortOrder - second.sortOrder);
-  return [...groupBy(sortedGuides, (guide) => guide.section).values()].flat();
+  return [...groupItems(sortedGuides, (guide) => guide.section).values()].flat();
 }
 
 export function buildCatalogueIndex(catalogue: Catalogue, phoneKind: PhoneKind): CatalogueIndex {
   const appliesToPhone = createPhoneFilter(catalogue.guides, phoneKind);
-  const guidesByOrganisationId = groupBy(catalogue.guides, (guide) => guide.organisationId);
+  const guidesByOrganisationId = groupItems(catalogue.guides, (guide) => guide.organisationId);
 
   const organisationEntries = catalogue.organisations
     .map((organisation) => {

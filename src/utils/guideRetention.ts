@@ -10,8 +10,8 @@ export const cacheEntrySchema = v.object({
   etag: v.string(),
   updatedAt: v.string(),
   imageUrls: v.array(v.string()),
-  prerequisiteGuideIds: v.optional(v.array(v.string()), []),
-  branchGuideIds: v.optional(v.array(v.string()), []),
+  /** The prerequisite guides and the guides that branches lead to. */
+  linkedGuideIds: v.optional(v.array(v.string()), []),
 });
 
 /** Describes a cached guide, so that start-up and eviction need not read the guide itself. */
@@ -21,7 +21,14 @@ export function buildCacheEntry(guide: Guide, etag: string): CacheEntry {
   const { id, slug, updatedAt, prerequisiteGuideIds } = guide;
   const imageUrls = getGuideImageUrls(guide);
   const branchGuideIds = guide.steps.flatMap((step) => step.branch?.guideId ?? []);
-  return { id, slug, etag, updatedAt, imageUrls, prerequisiteGuideIds, branchGuideIds };
+  return {
+    id,
+    slug,
+    etag,
+    updatedAt,
+    imageUrls,
+    linkedGuideIds: [...prerequisiteGuideIds, ...branchGuideIds],
+  };
 }
 
 /**
@@ -44,7 +51,7 @@ export function getRetainedSlugs(
   const rootSlugs = new Set([...recentSlugs, ...memberSlugs]);
   const linkedSlugs = entries
     .filter((entry) => rootSlugs.has(entry.slug))
-    .flatMap((entry) => [...entry.prerequisiteGuideIds, ...entry.branchGuideIds])
+    .flatMap((entry) => entry.linkedGuideIds)
     .flatMap((guideId) => slugsById.get(guideId) ?? []);
   return new Set([...rootSlugs, ...linkedSlugs]);
 }

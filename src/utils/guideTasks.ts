@@ -1,6 +1,6 @@
 import type { GuideSuggestion } from '../types/api';
 import type { CatalogueIndex, GuideEntry } from './catalogueIndex';
-import { groupBy } from './groupBy';
+import { groupItems } from './groupItems';
 import { isGuideSafeWithAdvice, type UrgentAdviceKind } from './search/urgentAdvice';
 
 /** One task, with its guide at each organisation that has one. */
@@ -12,7 +12,7 @@ export interface GuideTask {
 
 /** Groups `entries` by title, keeping their order. */
 export function groupIntoTasks(entries: GuideEntry[], reason?: string): GuideTask[] {
-  return [...groupBy(entries, ({ guide }) => guide.title)].map(([title, taskEntries]) => ({
+  return [...groupItems(entries, ({ guide }) => guide.title)].map(([title, taskEntries]) => ({
     title,
     reason,
     entries: taskEntries,

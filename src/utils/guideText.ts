@@ -6,6 +6,11 @@ export function getHelpText(guide: Guide): string {
   return guide.helpText || strings.help.defaultHelp;
 }
 
+export function getSpokenHelp(guide: Guide): string {
+  const callText = guide.helpPhoneNumber && ` ${strings.common.call(guide.helpPhoneNumber)}.`;
+  return `${strings.help.anotherWay}: ${getHelpText(guide)}${callText}`;
+}
+
 /** Returns the instruction, preceded by the password warning if the step has one. */
 export function getFullStepText(step: Step): string {
   const { passwordWarningTitle, passwordWarning } = strings.step;

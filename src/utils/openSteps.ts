@@ -4,6 +4,8 @@ import type { Guide } from '../types/api';
 export interface OpenStep {
   guide: Guide;
   stepIndex: number;
+  /** `updatedAt` of the server's record when the screen opened. Later records are never shown. */
+  baseUpdatedAt: string | undefined;
 }
 
 export type GuideVersion = Pick<Guide, 'id' | 'version'>;

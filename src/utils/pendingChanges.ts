@@ -1,9 +1,10 @@
 import type { AccountSettings, Guide, Progress } from '../types/api';
 import type { MemberGuides, PendingChange, ProgressChange } from '../types/pendingChange';
-import { computeUpdatedAt, findGuideRecord } from './progress';
+import { findOpenStep, type OpenStep } from './openSteps';
+import { computeUpdatedAt, findGuideRecord, isResumable } from './progress';
 
 function getChangeKey(change: PendingChange): string {
-  const subject = change.kind === 'settings' ? Object.keys(change.settings) : change.guideId;
+  const subject = change.kind === 'settings' ? Object.keys(change.settings)[0] : change.guideId;
   return `${change.kind}:${subject}`;
 }
 
@@ -52,15 +53,44 @@ export function applyGuideChanges(
   return { progressRecords, savedGuides };
 }
 
-/** `progressRecords` are the server's records, without `pendingChanges` applied. */
+interface LocalProgress {
+  /** The server's records, without `pendingChanges` applied. */
+  progressRecords: Progress[];
+  pendingChanges: PendingChange[];
+  openSteps: OpenStep[];
+}
+
+function findProgressChange(changes: PendingChange[], guideId: string): ProgressChange | undefined {
+  return findGuideRecord(
+    changes.filter((change) => change.kind === 'progress'),
+    guideId,
+  );
+}
+
+/** Returns the unfinished progress in this version of `guide`, whether pending or on the server. */
+export function findResumableProgress(
+  guide: Guide,
+  { progressRecords, pendingChanges }: LocalProgress,
+): Progress | undefined {
+  const pendingRecord = findProgressChange(pendingChanges, guide.id)?.record;
+  if (pendingRecord === null) {
+    return undefined;
+  }
+  const progress =
+    pendingRecord?.guideVersion === guide.version
+      ? pendingRecord
+      : findGuideRecord(progressRecords, guide.id);
+  return isResumable(guide, progress) ? progress : undefined;
+}
+
 export function buildProgressChange(
   guide: Guide,
   position: Pick<Progress, 'currentStep' | 'state'>,
-  { progressRecords, pendingChanges }: MemberGuides & { pendingChanges: PendingChange[] },
+  { progressRecords, pendingChanges, openSteps }: LocalProgress,
 ): ProgressChange {
   const serverRecord = findGuideRecord(progressRecords, guide.id);
-  const progressChanges = pendingChanges.filter((change) => change.kind === 'progress');
-  const replacedChange = findGuideRecord(progressChanges, guide.id);
+  const replacedChange = findProgressChange(pendingChanges, guide.id);
+  const openStep = findOpenStep(openSteps, guide);
   const record = {
     ...position,
     guideId: guide.id,
@@ -74,7 +104,7 @@ export function buildProgressChange(
     changedAt: Date.now(),
     guideId: guide.id,
     record,
-    baseUpdatedAt: serverRecord?.updatedAt,
+    baseUpdatedAt: openStep ? openStep.baseUpdatedAt : serverRecord?.updatedAt,
     // A deletion followed by new progress is a restart.
     restartedAt:
       replacedChange?.record === null ? replacedChange.changedAt : replacedChange?.restartedAt,

@@ -10,8 +10,8 @@ export function parseUkMobile(input: string): string | null {
 }
 
 /** Returns why `parseUkMobile` refuses `input`, or null if the only cause is a missing 07 prefix. */
-export function describePhoneNumberFault(input: string): string | null {
-  const { character, zeroAfterCountryCode, tooShort, tooLong } = strings.signIn.numberFaults;
+export function describePhoneNumberError(input: string): string | null {
+  const { character, zeroAfterCountryCode, tooShort, tooLong } = strings.signIn.numberErrors;
   const nationalNumber = removeBlankCharacters(input).replace(/^\+44/, '0');
   const invalidCharacter = /[^0-9+]/u.exec(nationalNumber)?.[0];
   if (invalidCharacter !== undefined) {

@@ -24,7 +24,10 @@ export function createSerialTask<Result>(task: () => Promise<Result>): () => Pro
 /** Resolves to whether the run succeeded. A failed run is retried with exponential backoff. */
 export type RetryingTask = () => Promise<boolean>;
 
-export function createRetryingTask(task: () => Promise<void>, onError: (error: unknown) => void): RetryingTask {
+export function createRetryingTask(
+  task: () => Promise<void>,
+  onError: (error: unknown) => void,
+): RetryingTask {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 

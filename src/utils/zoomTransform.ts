@@ -75,7 +75,7 @@ export function scaleAboutPoint(
 }
 
 /** Centres `highlight`. If it is larger than the viewport, shows its top left, where text starts. */
-export function centreOnHighlight(
+function centreOnHighlight(
   requestedScale: number,
   highlight: Highlight,
   bounds: ZoomBounds,
@@ -98,7 +98,7 @@ export function computeOpeningTransform(highlight: Highlight, bounds: ZoomBounds
   return centreOnHighlight(width / bounds.content.width, highlight, bounds);
 }
 
-export function isHighlightInView(
+function isHighlightInView(
   transform: ZoomTransform,
   highlight: Highlight,
   bounds: ZoomBounds,

@@ -1,5 +1,4 @@
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 
 import { createApp } from '../../src/App';
 import { PRESS_LOCK_MS } from '../../src/utils/pressLock';
@@ -40,8 +39,11 @@ beforeEach(async () => {
   const guide = buildGuide({ stepCount: 4 });
   guide.steps[1].passwordWarning = true;
   guide.steps[1].branch = { label: 'Already done', stepIndex: 4, guideId: null };
+  guide.steps[0].branch = { label: 'It is a scam', stepIndex: null, guideId: 'other' };
   notifier = new FakeStepNotifier();
-  device = Object.assign(createDevice(guide), { stepNotifier: notifier });
+  device = Object.assign(createDevice(guide, buildGuide({ slug: 'other', title: 'Other' })), {
+    stepNotifier: notifier,
+  });
   await renderMemberApp(device, GUIDE_PATH);
   await pressButtons('Start');
 });
@@ -115,6 +117,7 @@ describe('once enabled, the notification', () => {
 
   test.each([
     ['stopped', ['Stop for now']],
+    ['left by a branch to another guide', ['It is a scam']],
     ['finished', ['Continue', 'Already done', 'Finish']],
   ])('is not shown after the guide is %s', async (_description, buttonNames) => {
     await pressButtons(...buttonNames);
@@ -169,11 +172,23 @@ describe('once enabled, the notification', () => {
   });
 
   test('is not left showing after a momentary pause', async () => {
-    act(() => DeviceEventEmitter.emit('change', 'background'));
-
+    notifier.hasPermission = () => new Promise((resolve) => setTimeout(resolve, 5_000, true));
+    await setAppState('background');
     await setAppState('active');
 
+    await advanceTime(5_000);
+
     expect(notifier.notification).toBeNull();
+  });
+
+  test('finishes the guide when only the launch intent reports Finish', async () => {
+    await pressButtons('Continue', 'Already done');
+    await setAppState('background');
+    notifier.launchPress = { action: 'finish', step: notifier.notification.step };
+
+    await renderApp(device);
+
+    expect(getServerProgress().state).toBe('finished');
   });
 
   describe('on the last step', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DELETION_SETTLE_MS } from '../../src/store/session.store';
 import { FakeDevice } from '../support/FakeDevice';
 import { buildErrorResponse } from '../support/FakeServer';
 import {
@@ -110,7 +111,19 @@ test('says that nothing was deleted after a server error', async () => {
 
   await submitDeletion();
 
+  await advanceTime(DELETION_SETTLE_MS);
+
   expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
+});
+
+test('reports a deletion that commits after its request timed out', async () => {
+  device.network.stubResponses('DELETE /account', buildErrorResponse(503, 'service_unavailable'));
+  await submitDeletion();
+  device.network.forwardRequest(device.network.listRequests('DELETE /account')[0]);
+
+  await advanceTime(DELETION_SETTLE_MS);
+
+  expect(screen.getByText(/Your account is closed/)).toBeOnTheScreen();
 });
 
 describe('on a second device', () => {

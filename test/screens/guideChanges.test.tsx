@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGuide } from '../support/builders';
-import { getHeading, pressButtons, setAppState, setOnline } from '../support/interactions';
+import { buildGuide, buildProgress } from '../support/builders';
+import {
+  advanceTime,
+  getButton,
+  getHeading,
+  pressButtons,
+  setAppState,
+  setOnline,
+} from '../support/interactions';
 import { renderApp, renderStepScreen } from '../support/renderApp';
 
 const updatedGuide = buildGuide({
@@ -27,6 +34,33 @@ describe('a card on a Home that was open before the change', () => {
     await pressButtons(/^Freeze a lost card/);
 
     expect(getHeading('This guide is no longer available')).toBeOnTheScreen();
+  });
+
+  test('keeps its sheets working if the withdrawal arrives while one is open', async () => {
+    device.server.guides = [otherGuide];
+    device.network.delayResponses('GET /guides', 3_000);
+    await pressButtons(/^Freeze a lost card/, 'I’m stuck');
+    await advanceTime(3_000);
+
+    await pressButtons(/^My screen looks different/);
+
+    expect(getButton('None of these')).toBeOnTheScreen();
+  });
+
+  test("resumes another device's progress in a version that is still downloading", async () => {
+    device.server.guides = [updatedGuide];
+    device.server.getAccount().progress['freeze-card'] = buildProgress({
+      guideVersion: 2,
+      currentStep: 6,
+    });
+    device.network.delayResponses('GET /guides', 3_000);
+    device.network.delayResponses('PUT /progress', 6_000);
+    await setAppState('active');
+
+    await pressButtons(/^Freeze a lost card/);
+    await advanceTime(3_000);
+
+    expect(getHeading('Step 6 of 6. New.')).toBeOnTheScreen();
   });
 
   test('opens the new steps of an updated guide, with a notice', async () => {
@@ -58,6 +92,21 @@ describe.each([
     expect(device.imageStorage.countStepImages('freeze-card')).toBe(6);
   });
 
+  test('keeps its notice after a failed revalidation', async () => {
+    device.network.dropResponses('');
+    await setOnline(device, false);
+
+    await setOnline(device, true);
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
+
+  test('shows its completionText on Done', async () => {
+    await pressButtons('Continue', 'Continue', 'Continue', 'Continue', 'Finish');
+
+    expect(screen.getByText('Your card is frozen.')).toBeOnTheScreen();
+  });
+
   test('shows a notice', () => {
     expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
   });
@@ -75,6 +124,7 @@ test('the update notice leads to the new steps', async () => {
 test('a cached guide is replaced by an older version after a backup is restored', async () => {
   device.server.guides = [updatedGuide];
   await renderApp(device);
+  expect(device.keyValueStorage.values.get('guide:freeze-card')).toContain('New.');
   device.server.guides = [buildGuide()];
   await renderApp(device);
   await setOnline(device, false);

@@ -213,11 +213,16 @@ test('the history keeps the five latest queries', async () => {
   expect(queries).toEqual(['query 6', 'query 5', 'query 4', 'query 3', 'query 2']);
 });
 
-test('a query that mentions a password is sent but not stored', async () => {
-  await askQuery('my password is wrong');
+describe.each(['my password is wrong', 'I want to end my life'])('the query "%s"', (query) => {
+  beforeEach(() => askQuery(query));
 
-  expect(device.network.listRequests('POST /ask')).toHaveLength(1);
-  expect([...device.keyValueStorage.values.values()].join()).not.toContain('my password');
+  test('is sent', () => {
+    expect(device.network.listRequests('POST /ask')).toHaveLength(1);
+  });
+
+  test('is not stored', () => {
+    expect([...device.keyValueStorage.values.values()].join()).not.toContain(query);
+  });
 });
 
 test('the history can be cleared', async () => {

@@ -117,6 +117,7 @@ describe('Sign out', () => {
     await pressButtons('Sign out');
 
     expect(getButton('Stay signed in')).toBeOnTheScreen();
+    expect(device.getStoredToken()).not.toBeNull();
   });
 
   test('discards unsent changes after confirmation', async () => {

@@ -193,7 +193,7 @@ test('a retry after a failed first download does not resend the consumed code', 
   expect(device.network.listRequests('POST /auth/verify')).toHaveLength(1);
 });
 
-test('Start after a failed first download sends no baseUpdatedAt, so further progress wins', async () => {
+test('Start after a failed first download sends no baseUpdatedAt', async () => {
   device.server.getAccount().progress['freeze-card'] = buildProgress({ currentStep: 4 });
   device.network.dropResponses('GET /progress');
   await completeSignIn();

@@ -30,7 +30,7 @@ beforeEach(() => {
   device.network.setOnline(false);
 });
 
-describe.each([1, 2])('device storage 1, offline at launch %d,', (launchCount) => {
+describe.each([1, 2])('storage format version 1, offline at launch %d,', (launchCount) => {
   beforeEach(async () => {
     for (let count = 0; count < launchCount; count += 1) {
       await renderApp(device);

@@ -96,6 +96,29 @@ test('a token that survived a reinstall is deleted', async () => {
   expect(device.getStoredToken()).toBeNull();
 });
 
+test("a text size kept from the last session does not replace the account's", async () => {
+  stores.settings.getState().changeAccountSettings({ textBoost: 'large' });
+  await flushPromises();
+  stores.session.getState().signOut();
+  await flushPromises();
+  server.getAccount().member.textBoost = 'xlarge';
+
+  const { settings } = await launchMemberStores(device);
+
+  expect(settings.getState().textBoost).toBe('xlarge');
+});
+
+test('a reconnect during a fetch causes another fetch', async () => {
+  device.network.delayResponses('GET /account', 1_000);
+  const { settings } = await launchStores(device);
+  server.getAccount().member.statsEnabled = false;
+
+  await reconnectDevice(device);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(settings.getState().statsEnabled).toBe(false);
+});
+
 test("at sign-in, non-default device settings win and the account's fill the rest", async () => {
   Object.assign(server.getAccount().member, { statsEnabled: false, textBoost: 'large' });
   const otherDevice = new FakeDevice(server);

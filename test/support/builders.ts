@@ -79,7 +79,13 @@ export function buildGuides(count) {
 
 export function buildSuggestion(candidateGuideIds, overrides = {}) {
   const [guideId] = candidateGuideIds;
-  return { guideId, candidateGuideIds, reason: 'A reason.', isOrganisationNamed: false, ...overrides };
+  return {
+    guideId,
+    candidateGuideIds,
+    reason: 'A reason.',
+    isOrganisationNamed: false,
+    ...overrides,
+  };
 }
 
 export function buildProgress(overrides = {}) {

@@ -1,3 +1,5 @@
+import { ApiError } from '../../src/services/apiError';
+
 export class FakeKeyValueStorage {
   values = new Map();
   isFull = false;
@@ -45,7 +47,7 @@ export class FakeImageStorage {
 
   async downloadFile(url, fileName) {
     if (!this.network.isOnline || this.failingFileNames.has(fileName)) {
-      throw new Error(`Downloading ${url} failed`);
+      throw new ApiError('offline');
     }
     this.downloadCount += 1;
     this.fileNames.add(fileName);

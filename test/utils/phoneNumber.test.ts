@@ -1,4 +1,4 @@
-import { describePhoneNumberFault, parseUkMobile } from '../../src/utils/phoneNumber';
+import { describePhoneNumberError, parseUkMobile } from '../../src/utils/phoneNumber';
 
 test.each([
   '07700 900123',
@@ -27,9 +27,9 @@ test.each([
   ['(07700) 900202', /has a bracket/],
   ['+44 07700 900202', /0 after \+44/],
 ])('describes the fault in %s as %s', (input, expected) => {
-  expect(describePhoneNumberFault(input)).toMatch(expected);
+  expect(describePhoneNumberError(input)).toMatch(expected);
 });
 
 test.each(['', '0161 555 0000'])('adds no fault for %j, which does not start with 07', (input) => {
-  expect(describePhoneNumberFault(input)).toBeNull();
+  expect(describePhoneNumberError(input)).toBeNull();
 });

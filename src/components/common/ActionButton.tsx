@@ -6,23 +6,29 @@ import { type IconName, ScaledIcon } from './ScaledIcon';
 import { ScaledText } from './ScaledText';
 import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
+type ColorsByVariant = Record<string, Record<'background' | 'border' | 'text', ColorName>>;
+
+const PILL_COLORS = {
+  pill: { background: 'tint', border: 'tint', text: 'text' },
+  surfacePill: { background: 'surface', border: 'surface', text: 'text' },
+  warningPill: { background: 'warning', border: 'onWarning', text: 'onWarning' },
+  headerPill: { background: 'headerControl', border: 'headerControl', text: 'onHeader' },
+} satisfies ColorsByVariant;
+
 const VARIANT_COLORS = {
   primary: { background: 'primary', border: 'primary', text: 'onPrimary' },
   secondary: { background: 'surface', border: 'controlBorder', text: 'text' },
   selected: { background: 'primary', border: 'primary', text: 'onPrimary' },
   danger: { background: 'surface', border: 'danger', text: 'danger' },
-  pill: { background: 'tint', border: 'tint', text: 'text' },
-  surfacePill: { background: 'surface', border: 'surface', text: 'text' },
-  warningPill: { background: 'warning', border: 'onWarning', text: 'onWarning' },
-  headerPill: { background: 'headerControl', border: 'headerControl', text: 'onHeader' },
-} satisfies Record<string, Record<string, ColorName>>;
+  ...PILL_COLORS,
+} satisfies ColorsByVariant;
 
 export interface ActionButtonProps extends TouchTargetProps {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   iconPosition?: 'start' | 'end' | 'top';
-  /** Starts a line at the last word, so that a row of buttons has one line count. */
+  /** Inserts a line break before the last word, so that adjacent buttons have equal line counts. */
   isLabelSplit?: boolean;
   isBusy?: boolean;
 }
@@ -48,7 +54,7 @@ export function ActionButton({
         styles.button,
         { backgroundColor: colors[background], borderColor: colors[border] },
         variant === 'primary' && styles.primary,
-        /pill$/i.test(variant) && styles.pill,
+        variant in PILL_COLORS && styles.pill,
         styles[iconPosition],
         isLabelSplit && styles.split,
         style,

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { strings } from '../../i18n/en';
-import { ActionButton } from './ActionButton';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
 
-interface RetryButtonProps {
-  onPress(): void;
-}
-
-export function RetryButton({ onPress }: RetryButtonProps): ReactNode {
+export function RetryButton({
+  variant = 'primary',
+  onPress,
+}: Pick<ActionButtonProps, 'variant' | 'onPress'>): ReactNode {
   return (
-    <ActionButton variant="primary" icon="refresh" label={strings.common.retry} onPress={onPress} />
+    <ActionButton variant={variant} icon="refresh" label={strings.common.retry} onPress={onPress} />
   );
 }

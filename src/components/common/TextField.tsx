@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useScrollAboveKeyboard } from '../../hooks/useScrollControls';
-import { useFontSize } from '../../hooks/useTextScale';
+import { useFontSize, useTextScale } from '../../hooks/useTextScale';
 import { fontFamilies, radii, sizes, spacing, useColors } from '../../theme';
 import { ErrorMessage } from './ErrorMessage';
 import { ScaledText } from './ScaledText';
@@ -25,13 +25,16 @@ export function TextField({
   const colors = useColors();
   const fontSize = useFontSize('input');
   const handleLayout = useScrollAboveKeyboard();
+  const { isStacked } = useTextScale();
+  // Otherwise the screen's title is the only label, and it fits above the keyboard with the field.
+  const scrollsToTop = !isLabelHidden || isStacked;
   const colorStyle = {
     color: colors.text,
     backgroundColor: colors.surface,
     borderColor: errorMessage === null ? colors.controlBorder : colors.danger,
   };
   return (
-    <View onLayout={handleLayout} style={styles.field}>
+    <View onLayout={scrollsToTop ? handleLayout : undefined} style={styles.field}>
       {!isLabelHidden && <ScaledText variant="label">{label}</ScaledText>}
       <TextInput
         aria-label={label}

@@ -10,6 +10,7 @@ import { useTopicTint } from '../../theme';
 import type { Guide } from '../../types/api';
 import type { GuideProps } from '../../types/guideProps';
 import type { GuideEntry } from '../../utils/catalogueIndex';
+import { getSpokenHelp } from '../../utils/guideText';
 import { isProgressOutdated } from '../../utils/progress';
 import { splitFirstSentence } from '../../utils/text';
 import { IndependenceNotice } from '../catalogue/IndependenceNotice';
@@ -47,7 +48,7 @@ function getSpokenText({ guide, organisation, loadedGuide }: GuideOverviewProps)
     parts.push(`${strings.overview.prerequisites}: ${guide.prerequisites.join('. ')}.`);
   }
   if (loadedGuide?.helpText) {
-    parts.push(`${strings.help.anotherWay}: ${loadedGuide.helpText}`);
+    parts.push(getSpokenHelp(loadedGuide));
   }
   return parts.filter(Boolean).join(' ');
 }
@@ -94,7 +95,7 @@ export function GuideOverview(props: GuideOverviewProps): ReactNode {
       <IndependenceNotice organisation={organisation} />
       {isProgressOutdated(guide, progress) && <GuideUpdatedNotice />}
       <PrerequisitesPanel
-        prerequisites={guide.prerequisites}
+        guide={guide}
         prerequisiteGuideIds={loadedGuide?.prerequisiteGuideIds ?? []}
       />
       <GuideToolbar

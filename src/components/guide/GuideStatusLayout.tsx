@@ -15,7 +15,8 @@ export function GuideStatusLayout({ isUnavailable, failure, retryLoad }: GuideRe
   }
   return (
     <ScreenLayout>
-      {failure ? ( <StatusView {...getErrorStatus(failure.code)}>
+      {failure ? (
+        <StatusView {...getErrorStatus(failure.code)}>
           <RetryButton onPress={retryLoad} />
         </StatusView>
       ) : (

@@ -21,7 +21,7 @@ export interface MemberGuideCardProps<GuideRecord> {
   record: GuideRecord;
 }
 
-/** Stands for a withdrawn guide in both lists, and removes it from both. */
+/** Renders a record whose guide is not in the catalogue. Remove deletes it from both lists. */
 function UnavailableCard({ record }: MemberGuideCardProps<Progress | SavedGuide>): ReactNode {
   const { removeProgress, unsaveGuide } = useMemberGuideActions();
 

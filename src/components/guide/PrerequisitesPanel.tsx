@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { usePrerequisiteOpener } from '../../hooks/useDependentGuide';
 import { strings } from '../../i18n/en';
+import type { GuideSummary } from '../../types/api';
 import { ActionButton } from '../common/ActionButton';
 import { IconText } from '../common/IconText';
 import { SurfacePanel } from '../common/SurfacePanel';
 
 interface PrerequisitesPanelProps {
-  prerequisites: string[];
+  guide: GuideSummary;
   prerequisiteGuideIds: string[];
 }
 
 export function PrerequisitesPanel({
-  prerequisites,
+  guide: { id, prerequisites },
   prerequisiteGuideIds,
 }: PrerequisitesPanelProps): ReactNode {
-  const navigation = useAppNavigation();
+  const openPrerequisite = usePrerequisiteOpener(id);
   const { guideEntriesById, appliesToPhone } = useCatalogue();
   const guides = prerequisiteGuideIds
     .flatMap((guideId) => guideEntriesById.get(guideId)?.guide ?? [])
@@ -29,11 +30,11 @@ export function PrerequisitesPanel({
       {prerequisites.map((prerequisite) => (
         <IconText key={prerequisite} icon="checkmark-circle-outline" text={prerequisite} />
       ))}
-      {guides.map(({ slug, title }) => (
+      {guides.map((guide) => (
         <ActionButton
-          key={slug}
-          label={strings.overview.showPrerequisite(title)}
-          onPress={() => navigation.push('GuideOverview', { slug })}
+          key={guide.id}
+          label={strings.overview.showPrerequisite(guide.title)}
+          onPress={() => openPrerequisite(guide)}
         />
       ))}
     </SurfacePanel>

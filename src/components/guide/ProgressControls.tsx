@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGuideRestart } from '../../hooks/useGuideRestart';
 import { useMemberGuideActions } from '../../hooks/useMemberGuides';
 import { strings } from '../../i18n/en';
 import type { GuideSummary } from '../../types/api';
@@ -13,15 +13,16 @@ interface ProgressControlsProps {
 
 /** Restarts or removes the progress in `guide`, after confirmation. */
 export function ProgressControls({ guide }: ProgressControlsProps): ReactNode {
-  const navigation = useAppNavigation();
+  const restartGuide = useGuideRestart(guide);
   const { removeProgress } = useMemberGuideActions();
   const [pendingAction, setPendingAction] = useState<'restart' | 'remove' | null>(null);
 
   function confirmAction(): void {
     setPendingAction(null);
-    removeProgress(guide.id);
     if (pendingAction === 'restart') {
-      navigation.navigate('Step', { slug: guide.slug });
+      restartGuide();
+    } else {
+      removeProgress(guide.id);
     }
   }
 

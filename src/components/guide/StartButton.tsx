@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMemberGuideActions, useProgress } from '../../hooks/useMemberGuides';
+import { useGuideRestart } from '../../hooks/useGuideRestart';
+import { useProgress } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
 import { strings } from '../../i18n/en';
 import type { GuideSummary } from '../../types/api';
@@ -16,7 +17,7 @@ interface StartButtonProps {
 export function StartButton({ guide, disabled }: StartButtonProps): ReactNode {
   const navigation = useAppNavigation();
   const { member } = useSession();
-  const { removeProgress } = useMemberGuideActions();
+  const restartGuide = useGuideRestart(guide);
   const progress = useProgress(guide.id);
   const labels = {
     none: strings.overview.start,
@@ -27,12 +28,11 @@ export function StartButton({ guide, disabled }: StartButtonProps): ReactNode {
   function startGuide(): void {
     if (member === null) {
       navigation.navigate('SignIn', { intent: { action: 'start', slug: guide.slug } });
-      return;
+    } else if (progress?.state === 'finished') {
+      restartGuide();
+    } else {
+      navigation.navigate('Step', { slug: guide.slug });
     }
-    if (progress?.state === 'finished') {
-      removeProgress(guide.id);
-    }
-    navigation.navigate('Step', { slug: guide.slug });
   }
 
   return (

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { strings } from '../../i18n/en';
 import { radii, spacing, useColors } from '../../theme';
 import type { GuideEntry } from '../../utils/catalogueIndex';
@@ -48,6 +49,7 @@ function OrganisationButton({ guide, organisation }: GuideEntry): ReactNode {
 
 function OrganisationChooser({ task }: TaskProps): ReactNode {
   const [isMissingPressed, setIsMissingPressed] = useState(false);
+  const isOnline = useIsOnline();
   const copy = getChooserCopy(task);
   const entries = [...task.entries].sort((first, second) =>
     first.organisation.name.localeCompare(second.organisation.name),
@@ -71,7 +73,11 @@ function OrganisationChooser({ task }: TaskProps): ReactNode {
       </View>
       {isMissingPressed && (
         <RevealedView>
-          <NoticeBanner isAnnounced icon="call-outline" text={copy.missingAdvice} />
+          <NoticeBanner
+            isAnnounced
+            icon="call-outline"
+            text={isOnline ? copy.missingAdvice : strings.search.organisationNotCached}
+          />
         </RevealedView>
       )}
     </SurfacePanel>

@@ -10,13 +10,13 @@ import { SurfacePanel } from '../common/SurfacePanel';
 import { SettingSwitch } from './SettingSwitch';
 
 export function StepNotificationPanel(): ReactNode {
-  const { isEnabled, wasPermissionRefused, setEnabled } = useStepNotificationSetting();
+  const { isEnabled, wasPermissionDenied, setEnabled } = useStepNotificationSetting();
   const { title, explanation, settingLabel, blocked, openPhoneSettings } = strings.notification;
   return (
     <SurfacePanel title={title}>
       <ScaledText>{explanation(strings.appSwitching.otherApp)}</ScaledText>
       <SettingSwitch label={settingLabel} isEnabled={isEnabled} onChange={setEnabled} />
-      {wasPermissionRefused && (
+      {wasPermissionDenied && (
         <>
           <ErrorMessage message={blocked} />
           <ActionButton

@@ -4,7 +4,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSubmission } from '../../hooks/useSubmission';
 import { strings } from '../../i18n/en';
 import type { SignInIntent } from '../../types/session';
-import { describePhoneNumberFault, parseUkMobile } from '../../utils/phoneNumber';
+import { describePhoneNumberError, parseUkMobile } from '../../utils/phoneNumber';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { ScaledText } from '../common/ScaledText';
@@ -26,11 +26,11 @@ export function PhoneNumberForm({
 }: PhoneNumberFormProps): ReactNode {
   const { requestCode } = useSession();
   const { isPending, failure, runSubmission } = useSubmission();
-  const [refusedInput, setRefusedInput] = useState<string | null>(null);
+  const [invalidInput, setInvalidInput] = useState<string | null>(null);
 
   function submitNumber(): void {
     const phoneE164 = parseUkMobile(phoneInput);
-    setRefusedInput(phoneE164 === null ? phoneInput : null);
+    setInvalidInput(phoneE164 === null ? phoneInput : null);
     if (phoneE164 !== null) {
       void runSubmission(() => requestCode(phoneE164, intent));
     }
@@ -46,9 +46,9 @@ export function PhoneNumberForm({
         onChangeText={onChangePhoneInput}
         onSubmitEditing={submitNumber}
         errorMessage={
-          refusedInput === null ? getSignInErrorMessage(failure) : strings.signIn.invalidNumber
+          invalidInput === null ? getSignInErrorMessage(failure) : strings.signIn.invalidNumber
         }
-        errorDetail={refusedInput === null ? null : describePhoneNumberFault(refusedInput)}
+        errorDetail={invalidInput === null ? null : describePhoneNumberError(invalidInput)}
         autoComplete="tel"
         inputMode="tel"
       />

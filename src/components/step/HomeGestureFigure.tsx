@@ -9,7 +9,7 @@ import type { PhoneKind } from '../../types/phoneKind';
 const PHONE_WIDTH = 116;
 const FIGURE_HEIGHT = 84;
 
-/** The bottom of a phone, with a gold ring around `children`, which are drawn about the origin. */
+/** Draws the bottom edge of a phone. The origin of `children` is the centre of its Home control. */
 function PhoneBottom({ children }: PropsWithChildren): ReactNode {
   return (
     <Svg aria-hidden width={PHONE_WIDTH} height={FIGURE_HEIGHT}>

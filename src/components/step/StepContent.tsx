@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
-import { useAppStateListener } from '../../hooks/useAppStateListener';
+import { useHasReturned } from '../../hooks/useHasReturned';
 import { useOpenableApp } from '../../hooks/useOpenableApp';
 import { useStepLayout } from '../../hooks/useStepLayout';
 import { type StepModals, useModalButton } from '../../hooks/useStepModals';
@@ -45,9 +44,7 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
   const { isImageFirst } = layout;
   const imageButtonProps = useModalButton(modals, 'Zoom');
   const openableApp = useOpenableApp(guide);
-  const [returnedStepId, setReturnedStepId] = useState<string | null>(null);
-  const isFocused = useIsFocused();
-  useAppStateListener('active', () => setReturnedStepId(isFocused ? step.id : null));
+  const hasReturned = useHasReturned(step.id);
 
   const title = (
     <ScaledText variant="detail" color="mutedText">
@@ -60,7 +57,7 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
       <ScaledText variant="instruction" sizingText={getSizingText(guide)}>
         {step.text}
       </ScaledText>
-      {returnedStepId === step.id && (
+      {hasReturned && (
         <ScaledText color="success">{strings.appSwitching.returnHint(forwardLabel)}</ScaledText>
       )}
     </View>

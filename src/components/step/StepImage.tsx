@@ -5,8 +5,8 @@ import { useImageUri } from '../../hooks/useImageUri';
 import { strings } from '../../i18n/en';
 import { radii, useColors } from '../../theme';
 import type { Step } from '../../types/api';
-import { ActionButton } from '../common/ActionButton';
 import { IconText } from '../common/IconText';
+import { RetryButton } from '../common/RetryButton';
 import { ScaledText } from '../common/ScaledText';
 import { usePanelStyle } from '../common/SurfacePanel';
 import { TouchTarget } from '../common/TouchTarget';
@@ -40,11 +40,7 @@ export function StepImage({ step, nextStep, isFlexible, onPress, ref }: StepImag
       <View style={[panelStyle, isFlexible && styles.flexibleFrame]}>
         <IconText icon="image-outline" weight="bold" text={strings.step.imageStatus.failed} />
         <ScaledText>{step.imageAlt}</ScaledText>
-        <ActionButton
-          icon="refresh"
-          label={strings.common.retry}
-          onPress={() => setFailedUri(null)}
-        />
+        <RetryButton variant="secondary" onPress={() => setFailedUri(null)} />
       </View>
     );
   }

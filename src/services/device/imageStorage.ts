@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { runWithTimeout } from '../../utils/timeout';
-import { assertWebp } from '../../utils/webp';
+import { ApiError } from '../apiError';
+import { assertWebp } from '../webp';
 import type { ImageStorage } from './types';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
@@ -22,8 +23,8 @@ export const imageStorage: ImageStorage = {
     const temporaryFile = new File(Paths.cache, fileName);
     await runWithTimeout(DOWNLOAD_TIMEOUT_MS, (signal) =>
       File.downloadFileAsync(url, temporaryFile, { idempotent: true, signal }),
-    );
-    assertWebp(await temporaryFile.bytes(), url);
+    ).catch(() => Promise.reject(new ApiError('offline')));
+    assertWebp(await temporaryFile.bytes());
     const directory = getImageDirectory();
     directory.create({ idempotent: true });
     await temporaryFile.move(new File(directory, fileName), { overwrite: true });

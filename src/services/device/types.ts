@@ -16,7 +16,7 @@ export type LogError = (message: string, error: unknown) => void;
 
 export interface ImageStorage {
   listFileNames(): Promise<string[]>;
-  /** Stores a whole WebP file, or rejects and stores nothing. */
+  /** Stores a whole WebP file, or nothing. A failed transfer rejects with an `offline` ApiError. */
   downloadFile(url: string, fileName: string): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
   readDataUri(fileName: string): Promise<string>;

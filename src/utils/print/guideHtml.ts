@@ -30,6 +30,12 @@ function formatRectAttributes({ x, y, width, height }: Rect): string {
   return `x="${x}" y="${y}" width="${width}" height="${height}"`;
 }
 
+function renderRing(rect: Rect): string {
+  const attributes = `${formatRectAttributes(rect)} rx="12" fill="none"`;
+  return `<rect ${attributes} stroke="black" stroke-width="${RING_WIDTH}"/>
+    <rect ${attributes} stroke="${palette.gold}" stroke-width="3"/>`;
+}
+
 function renderImage(step: Step, dataUri: string): string {
   const imageRect = computeImageRect(getImageSize(step), step.highlight, PRINTED_IMAGE_SIZE);
   const ringRect =
@@ -39,11 +45,10 @@ function renderImage(step: Step, dataUri: string): string {
       RING_WIDTH,
       PRINTED_IMAGE_SIZE,
     );
-  const ring = ringRect && `<rect ${formatRectAttributes(ringRect)} rx="12" fill="none"`;
-  const ringHtml = ring
-    ? `${ring} stroke="black" stroke-width="${RING_WIDTH}"/>${ring} stroke="${palette.gold}" stroke-width="3"/>`
-    : '';
-  return `<svg role="img" aria-label="${escapeHtml(step.imageAlt)}"><image href="${dataUri}" ${formatRectAttributes(imageRect)}/>${ringHtml}</svg>`;
+  return `<svg role="img" aria-label="${escapeHtml(step.imageAlt)}">
+    <image href="${dataUri}" ${formatRectAttributes(imageRect)}/>
+    ${ringRect ? renderRing(ringRect) : ''}
+  </svg>`;
 }
 
 function describeBranch({ branch }: Step, { findGuideTitle }: PrintSources): string {

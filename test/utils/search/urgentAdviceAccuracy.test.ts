@@ -1,3 +1,4 @@
+import { readUrgentQueries } from '../../../benchmarks/queries';
 import { findUrgentAdvice } from '../../../src/utils/search/urgentAdvice';
 
 test('gives the expected advice for at least 85% of held-out urgent queries', () => {

@@ -1,5 +1,8 @@
 /** Equivalent to `Map.groupBy`, which Node 20 lacks. Groups are in order of first appearance. */
-export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
+export function groupItems<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const group = groups.get(getKey(item)) ?? [];
