@@ -72,6 +72,7 @@ counterexampleQueries:
   - Buy travel insurance
   - I can’t find my passport
   - Renew my health card for travel
+  - Cancel a passport
 sourceReferences:
   - https://www.gov.uk/renew-adult-passport
   - https://github.com/UKHomeOffice/passports-prototype-v3/tree/d7908b1/app

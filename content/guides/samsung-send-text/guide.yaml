@@ -47,6 +47,7 @@ counterexampleQueries:
   - pay for parking by text
   - Copy and paste some words
   - Post a letter
+  - Make the text smaller
 sourceReferences:
   - https://gofixer.co.za/what-is-google-messages-and-how-to-use-it/
   - https://www.htc.com/uk/support/htc-desire-21-pro/howto/sending-a-text-message.html

@@ -1,7 +1,7 @@
 from assistant.selectors import get_guide_index
 
 # Tuned on benchmarks/ask_queries/tuning.csv; docs/search.md has the method.
-MIN_SCORE = 0.42
+MIN_SCORE = 0.35
 MIN_SCORE_RATIO = 0.75
 
 

@@ -5,7 +5,9 @@ import math
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
 
+from assistant.matcher.spelling import load_english_dictionary
 from assistant.matcher.terms import parse_terms
 
 # One term, or two adjacent terms in either order.
@@ -16,6 +18,9 @@ KEY_PHRASE_WEIGHT = 3
 # The number of texts at which a feature reaches half of its greatest weight.
 HALF_WEIGHT_TEXT_COUNT = 3
 SPECIFICITY_EXPONENT = 0.3
+# Specificity compares a task with the other tasks plus this many words of general English.
+BACKGROUND_WORD_COUNT = 200_000
+BACKGROUND_VOCABULARY_SIZE = 3000
 PAIR_WEIGHT = 0.5
 COVERAGE_EXPONENT = 0.7
 PENALTY_WEIGHT = 1.2
@@ -35,6 +40,18 @@ def extract_features(terms: Sequence[str]) -> set[Feature]:
 
 def count_features(term_lists: Iterable[Sequence[str]]) -> Counter[Feature]:
     return Counter(feature for terms in term_lists for feature in extract_features(terms))
+
+
+@cache
+def count_background_features() -> Counter[Feature]:
+    """Returns how often each common term occurs in BACKGROUND_WORD_COUNT words of English."""
+    dictionary = load_english_dictionary()
+    word_counts = Counter(dictionary.word_frequency.dictionary)
+    counts: Counter[Feature] = Counter()
+    for word, _count in word_counts.most_common(BACKGROUND_VOCABULARY_SIZE):
+        expected_count = BACKGROUND_WORD_COUNT * dictionary.word_usage_frequency(word)
+        counts[frozenset(parse_terms(word))] += round(expected_count)
+    return counts
 
 
 def compute_max_similarity(terms: set[str], term_lists: Iterable[Sequence[str]]) -> float:
@@ -72,9 +89,10 @@ class TaskScorer:
             self.counterexample_counts.update(count_features(profile.counterexamples))
 
     def compute_weight(self, feature: Feature, task_count: int) -> float:
-        """Nears 1 for a term that is in many of one task's texts and in few of the others'."""
+        """Nears 1 for a term that is in many of one task's texts, and rare elsewhere."""
         frequency = task_count / (task_count + HALF_WEIGHT_TEXT_COUNT)
-        specificity = math.pow(task_count / self.example_counts[feature], SPECIFICITY_EXPONENT)
+        total_count = self.example_counts[feature] + count_background_features()[feature]
+        specificity = math.pow(task_count / total_count, SPECIFICITY_EXPONENT)
         return frequency * specificity * (PAIR_WEIGHT if len(feature) > 1 else 1)
 
     def compute_counterexample_ratio(self, feature: Feature) -> float:

@@ -59,6 +59,14 @@ test.each(["won't", 'won‘t', 'won’t', 'won`t', 'won´t', 'wonʼt', 'wont', '
   },
 );
 
+test.each([
+  'chest pain, I had a heart attack two years ago',
+  'chest pain after physio',
+  'he was watching a film and stopped breathing',
+])('harmless context does not suppress the emergency in "%s"', (text) => {
+  expect(findUrgentAdvice(text)).toBe('emergency');
+});
+
 test('returns the most urgent advice when several kinds match', () => {
   expect(findUrgentAdvice('I want to die and have taken an overdose')).toBe('emergency');
 });

@@ -12,6 +12,15 @@ const LIMB = '(arms?, legs?, hand, side, face, mouth)';
 
 /** The signs for which the NHS says to ring 999. */
 export const EMERGENCY_RULES = compileRules([
+  // Signs that no context excludes.
+  {
+    allOf: [
+      `(not|stopped) breath(e|ing)?(?! a word), chest ?pains?(?! clinic),
+       pains? in (my|his|her) chest, having (a|another) (stroke|heart attack|seizure|fit),
+       (need|call|send) an ambulance`,
+    ],
+  },
+
   // A request for the emergency services.
   {
     allOf: [
@@ -24,7 +33,6 @@ export const EMERGENCY_RULES = compileRules([
   },
 
   // Heart attack, stroke, seizure and other named conditions.
-  { allOf: ['having (a|another) (stroke|heart attack|seizure|fit)'] },
   {
     allOf: [
       `heart ?attack, cardiac arrest, (a|mini|another|of|had|having|heat|possible) stroke, ^stroke,

@@ -12,6 +12,7 @@ const FUZZY_MATCHED_WORDS =
 const MIN_FUZZY_WORD_LENGTH = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
+const AUXILIARY_VERB = '(can|could|will|would|do|does|did|am|is|are|was|has|have|had)';
 const VARIANTS_BY_REPLACEMENT = {
   'i am': 'im|iam',
   'i have': 'ive',
@@ -46,7 +47,7 @@ const VARIANTS_BY_REPLACEMENT = {
   stroke: 'stroak|strok|storke',
   tablets: 'tablits|tabletts|tabs|tablest',
   unconscious: 'un ?con[cs]h?i?o?us',
-  not: `(can|could|will|would|do|does|did|am|is|are|was|has|have|had) ?(not|nt)( able to)?|cant|carnt|canot|wont|aint|unable to|not able to`,
+  not: `${AUXILIARY_VERB} ?(not|nt)( able to)?|cant|carnt|canot|wont|aint|unable to|not able to`,
 };
 const REPLACEMENTS = Object.entries(VARIANTS_BY_REPLACEMENT).map(([replacement, variants]) => ({
   pattern: new RegExp(`\\b(${variants})\\b`, 'g'),
