@@ -44,7 +44,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "core.middleware.DefaultNoStoreMiddleware",
-    "core.middleware.ApiErrorMiddleware",
+    "core.middleware.DatabaseErrorMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -74,7 +74,8 @@ TEMPLATES = [
 
 DATABASES = {"default": env.db_url_config(get_url_variable("DATABASE_URL"))}
 DATABASES["default"] |= {"CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}
-# These free a thread when the database host is unreachable. Their units are s and ms.
+# These free a thread when the database host is unreachable. connect_timeout is in seconds, and
+# tcp_user_timeout is in milliseconds.
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 3)
 DATABASES["default"]["OPTIONS"].setdefault("tcp_user_timeout", 10_000)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -151,8 +152,8 @@ KANNEL_USERNAME = get_required_variable("KANNEL_USERNAME")
 KANNEL_PASSWORD = get_required_variable("KANNEL_PASSWORD")
 SMS_SENDER = env.str("SMS_SENDER", default="Tapalong")
 SMS_DAILY_LIMIT = get_integer_variable("SMS_DAILY_LIMIT", default=2000, min_value=1)
-# The default allows four codes each for 30 users behind one IP address. 0 or None means no limit.
-SMS_HOURLY_LIMIT_PER_ADDRESS: int | None = get_integer_variable(
+# The default allows four codes each for 30 users behind one IP address. 0 means no limit.
+SMS_HOURLY_LIMIT_PER_ADDRESS = get_integer_variable(
     "SMS_HOURLY_LIMIT_PER_ADDRESS", default=120, min_value=0
 )
 

@@ -57,10 +57,14 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> JsonRespo
     return build_error_response(error) if error else None
 
 
+def is_html_preferred(request: HttpRequest) -> bool:
+    return request.get_preferred_type(["application/json", "text/html"]) == "text/html"
+
+
 @csrf_exempt
 @vary_on_headers("Accept")
 def handle_unknown_path(request: HttpRequest) -> HttpResponse:
-    if request.get_preferred_type(["application/json", "text/html"]) == "text/html":
+    if is_html_preferred(request):
         return render(request, "pages/not_found.html", status=404)
     detail = f"No route matches path={request.path!r}."
     return build_error_response(ApiError(ErrorCode.NOT_FOUND, detail))

@@ -1,25 +1,23 @@
-from collections.abc import Callable
-
 from django.http import HttpRequest, HttpResponse
+from django.shortcuts import render
 from django.utils.deprecation import MiddlewareMixin
 
-from core.exception_handler import handle_exception
+from core.exception_handler import handle_exception, is_html_preferred
 
 
-class DefaultNoStoreMiddleware:
+class DefaultNoStoreMiddleware(MiddlewareMixin):
     """Forbids caching unless a view sets Cache-Control, so member data is never stored."""
 
-    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
-        self.get_response = get_response
-
-    def __call__(self, request: HttpRequest) -> HttpResponse:
-        response = self.get_response(request)
+    def process_response(self, request: HttpRequest, response: HttpResponse) -> HttpResponse:
         response.headers.setdefault("Cache-Control", "no-store")
         return response
 
 
-class ApiErrorMiddleware(MiddlewareMixin):
-    """Applies the API's exception handler to other views, so a database failure is a 503."""
+class DatabaseErrorMiddleware(MiddlewareMixin):
+    """Returns a 503 for a database failure in the admin and the web pages, as DRF views do."""
 
     def process_exception(self, request: HttpRequest, exception: Exception) -> HttpResponse | None:
-        return handle_exception(exception, context={})
+        response = handle_exception(exception, context={})
+        if response is not None and is_html_preferred(request):
+            return render(request, "pages/service_unavailable.html", status=response.status_code)
+        return response

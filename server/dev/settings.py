@@ -1,4 +1,4 @@
-"""Development settings: the production ones, with stand-ins for everything except PostgreSQL."""
+"""Development settings: the production ones, with fakes for every service except PostgreSQL."""
 
 from dev.environment import set_default_environment
 
@@ -21,7 +21,7 @@ PASSWORD_HASHERS = [
 ]
 
 SMS_GATEWAY_CLASS = "dev.sms.RecordingSmsGateway"
-SMS_HOURLY_LIMIT_PER_ADDRESS = None
+SMS_HOURLY_LIMIT_PER_ADDRESS = 0
 CELERY_TASK_ALWAYS_EAGER = True
 
 # The browser preview is served from another origin.
@@ -30,8 +30,8 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 CORS_ALLOW_HEADERS = ["Authorization", "Content-Type", "If-None-Match"]
 CORS_EXPOSE_HEADERS = ["ETag", "Retry-After"]
 
-# The request log would bury the sign-in codes and the QR code.
+# The request log would scroll the sign-in codes and the QR code out of the terminal.
 LOGGING["loggers"]["django.server"] = {"level": "ERROR"}
 
-# runserver starts a thread for each client connection, so persistent connections would pile up.
+# runserver starts a thread for each client connection, so persistent connections would leak.
 DATABASES["default"]["CONN_MAX_AGE"] = 0

@@ -76,11 +76,21 @@ def test_health_is_200(api_client):
     assert api_client.get("/health").status_code == 200
 
 
+def fail_query(*arguments):
+    raise OperationalError("connection refused")
+
+
+@pytest.mark.parametrize("path", ["/", "/g/any-guide", "/admin/catalogue/guide/"])
+def test_page_is_html_503_for_browser_without_database(editor_client, path):
+    with connection.execute_wrapper(fail_query):
+        response = editor_client.get(path, headers=BROWSER_HEADERS)
+
+    assert response.status_code == 503
+    assert "Wait a minute, then reload this page." in response.text
+
+
 @pytest.mark.parametrize("path", ["/health", "/g/any-guide"])
 def test_response_is_503_without_database(api_client, path):
-    def fail_query(*arguments):
-        raise OperationalError("connection refused")
-
     with connection.execute_wrapper(fail_query):
         response = api_client.get(path)
 
