@@ -13,11 +13,13 @@ from django.middleware.csrf import get_token
 from catalogue.images import IMAGE_NAME_PATTERN
 from catalogue.services import delete_unused_images_on_commit, edit_content
 
-SLUG_MESSAGE = "Use only letters, numbers and hyphens."
+SLUG_MESSAGE = "Use lower-case words or numbers, joined by hyphens."
 
 
 class SlugField(forms.SlugField):
-    default_validators = [RegexValidator(r"^[-a-zA-Z0-9_]+\Z", SLUG_MESSAGE)]
+    """Stricter than Django's, because a link is read without its case or trailing punctuation."""
+
+    default_validators = [RegexValidator(r"^[a-z0-9]+(-[a-z0-9]+)*\Z", SLUG_MESSAGE)]
 
 
 class ContentForm(forms.ModelForm[Any]):

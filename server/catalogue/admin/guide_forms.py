@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from django import forms
 from django.contrib.postgres.forms import SimpleArrayField
+from django.db.models import Q
 from django.utils import timezone
 from django.utils.text import slugify
 
@@ -109,6 +110,7 @@ class DuplicateGuideForm(forms.Form):
         """Adds the new guide's `slug` to `cleaned_data`."""
         if organisation := self.cleaned_data.get("organisation"):
             slug = slugify(f"{organisation.slug} {self.source.title}")[:MAX_GUIDE_SLUG_LENGTH]
-            if existing_guide := Guide.objects.filter(slug=slug).first():
+            is_same_task = Q(organisation=organisation, title=self.source.title)
+            if existing_guide := Guide.objects.filter(is_same_task | Q(slug=slug)).first():
                 self.add_error("organisation", f"There is already a guide “{existing_guide}”.")
             self.cleaned_data["slug"] = slug

@@ -1,6 +1,6 @@
 import pytest
 
-from catalogue.models import Guide
+from catalogue.models import Guide, Organisation
 from tests.factories import GuideFactory, OrganisationFactory, TargetAppFactory
 
 
@@ -39,6 +39,13 @@ def test_duplicate_omits_phone_number_and_target_app(post_duplicate):
 
 def test_second_duplicate_for_same_organisation_is_refused(post_duplicate, guide):
     post_duplicate(guide)
+
+    assert "There is already a guide" in post_duplicate(guide).text
+
+
+def test_organisation_with_same_title_under_another_slug_is_refused(post_duplicate, guide):
+    halifax = Organisation.objects.get(slug="halifax")
+    GuideFactory(organisation=halifax, title=guide.title, slug="halifax-other-slug")
 
     assert "There is already a guide" in post_duplicate(guide).text
 

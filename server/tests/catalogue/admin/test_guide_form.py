@@ -92,6 +92,11 @@ def test_slug_is_read_only_once_published(submit_form, status, expected_slug):
     assert Guide.objects.get(title="Typed title").slug == expected_slug
 
 
+@pytest.mark.parametrize("slug", ["Plan-journey", "plan-journey-", "plan-journey_"])
+def test_slug_with_capitals_or_trailing_punctuation_is_refused(submit_form, slug):
+    assert "Use lower-case words" in submit_form([{}], slug=slug).text
+
+
 def test_stale_form_does_not_undo_another_save(submit_form, guide):
     submit_form([{}, {}, {}], guide, status="withdrawn")
 
