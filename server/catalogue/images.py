@@ -21,6 +21,7 @@ MAX_STORED_WIDTH = 1200
 # Tall enough for a scrolling screenshot to keep its width.
 MAX_STORED_HEIGHT = 12_000
 WEBP_QUALITY = 82
+MODES_BY_COLOR_SPACE = {"GRAY": "L", "CMYK": "CMYK"}
 # The first chunk of a WebP file in the simple format, which cannot hold metadata or animation.
 SIMPLE_WEBP_SIGNATURES = (b"WEBPVP8 ", b"WEBPVP8L")
 DECODING_ERRORS = (OSError, SyntaxError, TypeError, ValueError, struct.error, ImageCms.PyCMSError)
@@ -86,10 +87,11 @@ def shrink_image(image: Image.Image) -> Image.Image:
 def convert_to_opaque_srgb(image: Image.Image) -> Image.Image:
     """The result has no metadata, and looks the same in the app's light and dark themes."""
     alpha = image.convert("RGBA").getchannel("A")
-    if profile := image.info.get("icc_profile"):
-        mode = image.mode.removesuffix("A")
-        srgb_profile = ImageCms.createProfile("sRGB")
-        transform = ImageCms.buildTransform(BytesIO(profile), srgb_profile, mode, "RGB")
+    if profile_bytes := image.info.get("icc_profile"):
+        profile = ImageCms.ImageCmsProfile(BytesIO(profile_bytes))
+        # Not `image.mode`, because a greyscale file can keep the RGB profile of its original.
+        mode = MODES_BY_COLOR_SPACE.get(profile.profile.xcolor_space, "RGB")
+        transform = ImageCms.buildTransform(profile, ImageCms.createProfile("sRGB"), mode, "RGB")
         image = transform.apply(image.convert(mode))
     opaque_image = Image.new("RGB", image.size, "white")
     opaque_image.paste(image.convert("RGB"), mask=alpha)

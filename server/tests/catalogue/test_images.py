@@ -92,6 +92,12 @@ def test_scales_16_bit_greyscale():
     assert get_stored_color(build_png(mode="I;16", color=0x8000)) == (128, 128, 128)
 
 
+def test_accepts_greyscale_image_with_rgb_profile():
+    content = build_png(mode="L", color=128, icc_profile=build_display_p3_profile())
+
+    assert get_stored_color(content) == pytest.approx((128, 128, 128), abs=4)
+
+
 @pytest.mark.parametrize("mode", ["RGBA", "LA"])
 def test_transparent_pixels_become_white(mode):
     assert get_stored_color(build_png(mode=mode)) == (255, 255, 255)
@@ -147,7 +153,7 @@ def test_refusal_names_cause(build_content, expected_message):
 @pytest.mark.parametrize(
     ("is_used", "age_days", "is_kept"), [(True, 8, True), (False, 6, True), (False, 8, False)]
 )
-def test_clean_up_deletes_only_old_unused_images(db, clock, is_used, age_days, is_kept):
+def test_cleanup_deletes_only_old_unused_images(db, clock, is_used, age_days, is_kept):
     image = process_bytes(build_image_bytes())
     store_image(image.content)
     TopicFactory(picture=image.name if is_used else "images/other.webp")
