@@ -1,4 +1,4 @@
-<div class="marked-image"{% if crop %} style="width: {{ crop.width }}px; top: -{{ crop.top_offset }}px"{% endif %}>
+<div class="marked-image">
   <img src="{{ step.image.url }}" alt="{{ alt }}" width="{{ step.image_width }}" height="{{ step.image_height }}">
   {% if step.highlight %}
   <div class="highlight-box" style="left: calc({{ step.highlight_x }} * 100%); top: calc({{ step.highlight_y }} * 100%); width: calc({{ step.highlight_w }} * 100%); height: calc({{ step.highlight_h }} * 100%)"></div>

@@ -26,6 +26,7 @@ async function postImage(url, image) {
 
 async function limitConcurrency(sendRequest) {
   while (activeRequests.size >= MAX_CONCURRENT_UPLOADS) {
+    // Waits for one request to end. Its failure is reported by its own caller.
     await Promise.allSettled([Promise.race(activeRequests)]);
   }
   const request = sendRequest().finally(() => activeRequests.delete(request));

@@ -25,8 +25,8 @@ h1 {
 .pill {
   display: flex;
   align-items: center;
-  justify-self: start;
   gap: 6px;
+  width: fit-content;
   min-height: 56px;
   padding: 0 20px 0 14px;
   border-radius: 28px;
@@ -69,8 +69,42 @@ aside .marked-image {
   overflow-y: auto;
   scrollbar-width: thin;
 }
+.step-content {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 8px 16px;
+}
+.step-content > * {
+  flex-shrink: 0;
+}
+.step-content .muted {
+  font-size: 17px;
+  line-height: 1.25;
+}
+.step-content .notice.warning {
+  padding: 10px 12px;
+  font-size: 17px;
+  line-height: 1.3;
+}
+.step-tools {
+  display: flex;
+  gap: 8px;
+  height: 84px;
+}
+.step-tools > span {
+  display: grid;
+  flex: 1;
+  align-content: center;
+  border: 2px solid var(--color-divider);
+  border-radius: 18px;
+  color: var(--color-muted-text);
+  font-size: 17px;
+  line-height: 1.25;
+  text-align: center;
+}
 .phone footer {
-  padding: 12px 16px 20px;
+  padding: 8px 16px 12px;
   border-top: 1px solid var(--color-divider);
   background: var(--color-surface);
   font-size: 23px;
@@ -104,6 +138,9 @@ aside .marked-image {
   background: var(--color-primary);
 }
 figure {
+  display: grid;
+  flex-grow: 1;
+  grid-template-rows: minmax(140px, 1fr) auto;
   border: 3px solid var(--color-header);
   border-radius: 18px;
   background: var(--color-header);
@@ -116,13 +153,15 @@ figcaption {
   line-height: 1.25;
 }
 .viewport {
-  height: 280px;
-  background: var(--color-tint);
+  position: relative;
+  align-content: center;
+  color: var(--color-cream);
+  text-align: center;
   overflow: hidden;
 }
-.viewport p {
-  padding-top: 125px;
-  text-align: center;
+.viewport .marked-image {
+  position: absolute;
+  inset-inline: 0;
 }
 .instruction {
   font-size: 25px;

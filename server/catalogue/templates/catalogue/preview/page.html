@@ -37,7 +37,7 @@
     <section class="panel">
       <h2>The whole picture</h2>
       <p>{{ step.image_alt|default:"Not described yet." }}</p>
-      {% if step.image %}{% include "catalogue/marked_image.html" with crop=None %}{% endif %}
+      {% if step.image %}{% include "catalogue/marked_image.html" %}{% endif %}
     </section>
     {% endif %}
   </aside>

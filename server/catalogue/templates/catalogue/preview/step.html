@@ -1,5 +1,5 @@
-{% load catalogue_tags %}
-<div class="phone-content stack" tabindex="0">
+{% load catalogue_tags static %}
+<div class="phone-content step-content" tabindex="0">
   <a class="pill" href="?page={{ page.previous_page_number }}">{% icon "chevron-back-outline" %}Back</a>
   <div>
     <p class="muted">{{ guide.title }}</p>
@@ -9,11 +9,17 @@
     </div>
   </div>
   {% if step.password_warning %}
-  <div class="notice warning">{% icon "lock-closed-outline" %}<p><strong>Never type passwords or card details into Tapalong</strong></p></div>
+  <div class="notice warning">{% icon "warning-outline" %}<p><strong>Never type passwords here in Tapalong.</strong> Keep card details out too.</p></div>
   {% endif %}
   <figure>
     <div class="viewport">
-      {% if step.image %}{% include "catalogue/marked_image.html" with alt=step.image_alt %}{% else %}<p>No picture yet.</p>{% endif %}
+      {% if step.image %}
+      {% include "catalogue/marked_image.html" with alt=step.image_alt %}
+      {{ step.highlight|json_script:"highlight" }}
+      <script type="module" src="{% static 'catalogue/admin/preview.js' %}"></script>
+      {% else %}
+      <p>No picture yet.</p>
+      {% endif %}
     </div>
     <figcaption><strong>{% if step.image_kind == "illustration" %}Drawing{% else %}Picture{% endif %} of the screen</strong><br>Yours may differ</figcaption>
   </figure>
@@ -25,6 +31,12 @@
   <a class="button" href="{% url 'admin:preview_guide' step.branch_guide_id %}">{% icon "git-branch-outline" %}{{ step.branch_label }}</a>
   {% if step.branch_guide.status != "published" %}<p class="muted">The app hides this button until “{{ step.branch_guide }}” is published.</p>{% endif %}
   {% endif %}
+  {# Not controls. They take the same height from the image as the app's buttons do. #}
+  <div class="step-tools" aria-hidden="true">
+    <span>{% icon "volume-high-outline" %}Read aloud</span>
+    <span>{% icon "bulb-outline" %}Explain differently</span>
+    <span>{% icon "text-outline" %}Larger text</span>
+  </div>
 </div>
 <footer>
   <a class="button primary" href="?page={{ page.next_page_number }}">{% if step == steps|last %}Finish{% else %}Continue{% endif %}{% icon "arrow-forward-outline" %}</a>
