@@ -83,7 +83,7 @@ def test_event_counts_follow_reordered_step(editor_client, guide):
     assert [step.view_count for step in get_step_reports(editor_client, guide)] == [0, 0, 1]
 
 
-def test_shows_helpful_share(editor_client, guide):
+def test_shows_helpful_percentage(editor_client, guide):
     for helpful in (True, True, True, False):
         Feedback.objects.create(member=MemberFactory(), guide=guide, helpful=helpful)
 
