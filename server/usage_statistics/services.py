@@ -27,5 +27,5 @@ def record_event(
     row_key = {"date": date, "name": name, "guide_id": guide_id, "step_id": step_id}
     daily_counts = DailyCount.objects.filter(**row_key)
     if daily_counts.update(count=F("count") + 1) == 0:
-        DailyCount.objects.get_or_create(**row_key)
+        DailyCount.objects.get_or_create(defaults={"count": 0}, **row_key)
         daily_counts.update(count=F("count") + 1)
