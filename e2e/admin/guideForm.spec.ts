@@ -27,7 +27,10 @@ test('the app shows the highlight where the editor dragged it', async ({ page })
 });
 
 test('a new step order and its uploads survive a validation error', async ({ page }) => {
-  const screenshots = [await buildScreenshot('1.png', 1000), await buildScreenshot('2.png', 1200)];
+  const screenshots = [
+    await buildScreenshot('1.png', { height: 250 }),
+    await buildScreenshot('2.png', { height: 300 }),
+  ];
   await fillGuideForm(page, 'Reordered', screenshots);
   await page.getByLabel('Status').selectOption('Published');
   await getStep(page, 2).getByRole('button', { name: 'Move up' }).click();
@@ -38,8 +41,8 @@ test('a new step order and its uploads survive a validation error', async ({ pag
   await saveForm(page);
 
   expect((await fetchJson('/guides/whatsapp-reordered')).steps).toMatchObject([
-    { text: 'Instruction 2.', imageHeight: 1200 },
-    { text: 'Instruction 1.', imageHeight: 1000 },
+    { text: 'Instruction 2.', imageHeight: 300 },
+    { text: 'Instruction 1.', imageHeight: 250 },
   ]);
 });
 
@@ -88,6 +91,17 @@ test('Preview steps through a draft at phone width', async ({ page }) => {
 
   await expect(page.getByRole('main')).toContainText('Instruction 2.');
   await expect(page.getByRole('main')).toHaveCSS('width', '390px');
+});
+
+test('Preview shows a highlight that is low in its image', async ({ page }) => {
+  await fillGuideForm(page, 'Low highlight', await buildScreenshots(1));
+  await dragAcross(page.getByAltText('The uploaded picture'), [0.1, 0.8], [0.5, 0.9]);
+  await saveForm(page);
+
+  await page.getByRole('link', { name: 'Preview' }).click();
+  await page.getByRole('link', { name: 'Start' }).click();
+
+  await expect(page.locator('.viewport .highlight-box')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('Duplicate opens a draft for the chosen organisation', async ({ page }) => {

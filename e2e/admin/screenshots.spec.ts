@@ -58,8 +58,8 @@ test('only the redacted image is uploaded', async ({ page }) => {
   await dragAcross(page.locator('canvas'), [0.25, 0.25], [0.75, 0.5]);
   await confirmUpload(page, '1.png');
 
-  await expectStoredColor(page, [400, 600], REDACTION_COLOR);
-  await expectStoredColor(page, [400, 900], WHITE);
+  await expectStoredColor(page, [100, 150], REDACTION_COLOR);
+  await expectStoredColor(page, [100, 225], WHITE);
   expect(postUrls).toEqual([UPLOAD_URL]);
 });
 
@@ -71,8 +71,8 @@ test('Undo removes only the last redaction', async ({ page }) => {
   await page.getByRole('button', { name: 'Undo the last box' }).click();
   await confirmUpload(page, '1.png');
 
-  await expectStoredColor(page, [400, 600], REDACTION_COLOR);
-  await expectStoredColor(page, [400, 900], WHITE);
+  await expectStoredColor(page, [100, 150], REDACTION_COLOR);
+  await expectStoredColor(page, [100, 225], WHITE);
 });
 
 test('the second click of a double-click does not confirm the next image', async ({ page }) => {
@@ -96,7 +96,7 @@ test('a Display P3 screenshot keeps its colours', async ({ page }) => {
 });
 
 test('a scrolling screenshot keeps its width', async ({ page }) => {
-  await addScreenshots(page, [await buildScreenshot('tall.png', 9000)]);
+  await addScreenshots(page, [await buildScreenshot('tall.png', { width: 800, height: 9000 })]);
 
   await expect(page.getByAltText('The uploaded picture')).toHaveJSProperty('naturalWidth', 800);
 });

@@ -7,6 +7,7 @@ import { API_ORIGIN } from '../support/origins';
 
 export const GUIDE_LIST_URL = `${API_ORIGIN}/admin/catalogue/guide/`;
 export const UPLOAD_URL = `${GUIDE_LIST_URL}upload-image/`;
+const SCREENSHOT_WIDTH = 200;
 
 export async function logIn(page) {
   await page.getByLabel('Username').fill('editor');
@@ -19,20 +20,31 @@ export async function logIn(page) {
 /** Its `page` starts on the form for a new guide. */
 export const test = baseTest.extend({
   viewport: { width: 1280, height: 900 },
+  editorStorageState: [
+    async ({ browser }, provideFixture) => {
+      const page = await browser.newPage({ storageState: undefined });
+      await page.goto(`${API_ORIGIN}/admin/`);
+      await logIn(page);
+      const storageState = await page.context().storageState();
+      await page.close();
+      await provideFixture(storageState);
+    },
+    { scope: 'worker' },
+  ],
+  storageState: ({ editorStorageState }, provideFixture) => provideFixture(editorStorageState),
   page: async ({ page }, provideFixture) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.goto(`${GUIDE_LIST_URL}add/`);
-    await logIn(page);
     await provideFixture(page);
     expect(pageErrors).toEqual([]);
   },
 });
 
 /** One corner is random, because tests that shared a stored image could delete each other's. */
-export async function buildScreenshot(name = '1.png', height = 1600) {
+export async function buildScreenshot(name, { width = SCREENSHOT_WIDTH, height = 400 } = {}) {
   const noise = { input: randomBytes(8 * 8 * 3), raw: { width: 8, height: 8, channels: 3 } };
-  const image = sharp({ create: { width: 800, height, channels: 3, background: 'white' } });
+  const image = sharp({ create: { width, height, channels: 3, background: 'white' } });
   const buffer = await image
     .composite([{ ...noise, left: 0, top: 0 }])
     .png()
@@ -71,7 +83,10 @@ export async function fillGuideForm(page, title, screenshots) {
   await addScreenshots(page, screenshots);
   for (let position = 1; position <= screenshots.length; position++) {
     const step = getStep(page, position);
-    await expect(step.getByAltText('The uploaded picture')).toHaveJSProperty('naturalWidth', 800);
+    await expect(step.getByAltText('The uploaded picture')).toHaveJSProperty(
+      'naturalWidth',
+      SCREENSHOT_WIDTH,
+    );
     await step.getByLabel('Instruction').fill(`Instruction ${position}.`);
     await step.getByLabel('Another way to say it').fill('Touch it once.');
     await step.getByLabel('Picture description').fill('A blank screen.');
