@@ -6,7 +6,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: [`<rootDir>/test/(build|scripts|${otherPlatform})/`],
+    testPathIgnorePatterns: [`<rootDir>/test/(build|scripts|utils|${otherPlatform})/`],
     clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
@@ -19,6 +19,6 @@ module.exports = {
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
-    { displayName: 'scripts', roots: ['<rootDir>/test/scripts'] },
+    { displayName: 'node', roots: ['<rootDir>/test/scripts', '<rootDir>/test/utils'] },
   ],
 };

@@ -14,9 +14,9 @@ export const apiServer: WebServer = {
   timeout: 180_000,
 };
 
-export function definePreviewServer(port: string): WebServer {
+export function definePreviewServer(port: string, extraOptions = ''): WebServer {
   return {
-    command: `npx expo start dev/preview --web --localhost --no-dev --minify --port ${port}`,
+    command: `npx expo start dev/preview --web --localhost --no-dev --minify --port ${port} ${extraOptions}`,
     env: {
       BROWSER: 'none',
       EXPO_PUBLIC_API_PORT: API_PORT,
@@ -41,6 +41,10 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     baseURL: PREVIEW_ORIGIN,
+    storageState: {
+      cookies: [],
+      origins: [{ origin: PREVIEW_ORIGIN, localStorage: [{ name: 'apiPort', value: API_PORT }] }],
+    },
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromiumPath() },

@@ -82,7 +82,9 @@ const networkMonitor: NetworkMonitor = {
 export function createBrowserServices(): DeviceServices {
   const launchUrl = new URL(window.location.href);
   const fontScale = Number(launchUrl.searchParams.get('fontScale')) || 1;
-  const apiOrigin = `http://${launchUrl.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+  // Metro caches an inlined variable, so the browser tests store each run's port instead.
+  const apiPort = localStorage.getItem('apiPort') ?? process.env.EXPO_PUBLIC_API_PORT;
+  const apiOrigin = `http://${launchUrl.hostname}:${apiPort}`;
 
   const phoneKind = v.parse(phoneKindSchema, launchUrl.searchParams.get('phone'));
 

@@ -69,7 +69,7 @@ export function RootNavigator({ navigationRef, onReady }: RootNavigatorProps): R
         screenOptions={{
           // Native headers do not follow the app's text size.
           headerShown: false,
-          // An unsteady scroll must not act as a swipe back.
+          // Otherwise iOS treats a diagonal scroll as the gesture that pops the screen.
           fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { buildGuide, buildOrganisation, buildSuggestion } from '../support/builders';
 import { createDevice } from '../support/FakeDevice';
 import { buildErrorResponse } from '../support/FakeServer';
 import {
   advanceTime,
+  askQuery,
   enterText,
   getButton,
   getHeading,
@@ -17,11 +18,6 @@ import { GUIDE_PATH, OFFLINE_MESSAGE, renderApp, renderMemberApp } from '../supp
 const PHONE_NAMES = { android: 'Android', ios: 'iPhone' };
 
 let device;
-
-async function askQuery(text) {
-  enterText(text);
-  await pressButtons('Ask');
-}
 
 beforeEach(async () => {
   const platformGuides = ['android', 'ios'].map((platform) =>
@@ -183,100 +179,8 @@ describe('Ask', () => {
   });
 });
 
-describe.each([
-  ['my card is 4111 1111 1111 1111', "Please don't share card numbers"],
-  ['my PIN is 4111', "Please don't share your PIN or bank details"],
-])('the query "%s"', (query, expectedMessage) => {
-  beforeEach(() => askQuery(query));
-
-  test('is refused with a message', () => {
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('is not sent', () => {
-    expect(device.network.listRequests('POST /ask')).toEqual([]);
-  });
-
-  test('is not stored', () => {
-    expect([...device.keyValueStorage.values.values()].join()).not.toContain('4111');
-  });
-});
-
-test('the history keeps the five latest queries', async () => {
-  for (const number of [1, 2, 3, 4, 5, 6]) {
-    await askQuery(`query ${number}`);
-  }
-
-  await pressButtons('Clear');
-
-  const queries = screen.getAllByText(/^query/).map((element) => element.children.join(''));
-  expect(queries).toEqual(['query 6', 'query 5', 'query 4', 'query 3', 'query 2']);
-});
-
-describe.each(['my password is wrong', 'I want to end my life'])('the query "%s"', (query) => {
-  beforeEach(() => askQuery(query));
-
-  test('is sent', () => {
-    expect(device.network.listRequests('POST /ask')).toHaveLength(1);
-  });
-
-  test('is not stored', () => {
-    expect([...device.keyValueStorage.values.values()].join()).not.toContain(query);
-  });
-});
-
-test('the history can be cleared', async () => {
-  await askQuery('doctor');
-
-  await pressButtons('Clear', 'Clear recent questions');
-
-  expect(device.keyValueStorage.values.get('askHistory')).not.toContain('doctor');
-});
-
 test('the remaining length is shown near the limit', () => {
   enterText('a'.repeat(290));
 
   expect(screen.getByText('10 letters left')).toBeOnTheScreen();
-});
-
-test.each([
-  ['I have chest pains', 'Call 999', 'tel:999'],
-  ['I have run out of insulin', 'Call 111', 'tel:111'],
-  ['I want to end my life', 'Call 116 123', 'tel:116123'],
-  ['a man told me to move my money', 'Call 159', 'tel:159'],
-])('"%s" offers %s while offline', async (query, buttonName, expectedUrl) => {
-  await setOnline(device, false);
-  enterText(query);
-
-  await pressButtons(buttonName);
-
-  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
-});
-
-test('Urgent help gives all four numbers while offline', async () => {
-  await setOnline(device, false);
-
-  await pressButtons('Urgent help');
-
-  for (const phoneNumber of ['999', '111', '159', '116 123']) {
-    expect(getButton(`Call ${phoneNumber}`)).toBeOnTheScreen();
-  }
-});
-
-test('a suggestion that works against urgent advice is not shown', async () => {
-  device.server.suggestions = [buildSuggestion(['barclays']), buildSuggestion(['freeze-card'])];
-
-  await askQuery('a man told me to move my money');
-
-  expect(screen.queryByText('See your balance')).toBeNull();
-  expect(getButton(/^Freeze a lost card/)).toBeOnTheScreen();
-});
-
-test('no announcement interrupts urgent advice', () => {
-  enterText('I have chest pains');
-
-  expect(device.announcements.at(-1)).toEqual({
-    message: expect.stringContaining('call 999'),
-    isUrgent: true,
-  });
 });

@@ -79,3 +79,8 @@ export async function setOnline(device, isOnline) {
   act(() => device.network.setOnline(isOnline));
   await advanceTime(0);
 }
+
+export async function askQuery(text) {
+  enterText(text);
+  await pressButtons('Ask');
+}

@@ -14,6 +14,9 @@ jest.mock('expo-intent-launcher', () => ({
   openApplication: jest.fn(),
 }));
 
+// React captures a stack for each element that it creates, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 15;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
