@@ -54,7 +54,7 @@ steps:
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Tap “Pay & Transfer”.
-    altText: Look along the bottom edge of the first screen. In newer versions, look near your balance for a button about paying. Touching it does not send any money.
+    altText: Look along the bottom edge of the first screen. In newer versions, look near your balance for “Transfer” or a button about paying. Touching it does not send any money.
     imageAlt: The Barclays home screen. “Pay & Transfer” is marked, in the bar along the bottom.
     image: step-2.webp
     imageKind: illustration
@@ -84,44 +84,59 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0734 }
-  - text: Choose whether you are paying a person or a business. Type their name, account number and sort code. Then go to the bank’s next screen.
-    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. For a company, choose “Business”.
-    imageAlt: A form with example details. The choice of person or business, three boxes and a button are marked.
+  - text: Choose whether you are paying a person or business. Type their full name.
+    altText: Touch the name box to bring up the keys. Use the name on their bank account, not a nickname. For a company, choose “Business”.
+    imageAlt: A form with example details. The choice of person or business and the name box are marked.
     passwordWarning: true
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.3576 }
-  - text: Read the result of the name check. Tap “Continue” only if the details match.
-    altText: Barclays checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Stop, and ring the person on a number that you already know.
-    imageAlt: A tick shows that the name matches the account. It is marked, with the “Continue” button below it.
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1687 }
+  - text: Type their account number and sort code. Then go to the bank’s next screen.
+    altText: Touch each box to bring up the keys. An account number has eight numbers and a sort code has six. Check every number twice.
+    imageAlt: A form with example details. The account number and sort code boxes are marked, with a button below them.
+    passwordWarning: true
     image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3204, w: 0.9384, h: 0.177 }
+  - text: Tap “Continue” only if the bank says the name matches. If not, ring the person on a number you already know.
+    altText: The bank checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Do not use a phone number from the message that asked for money.
+    imageAlt: A tick shows that the name matches the account. It is marked, with the “Continue” button below it.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-9.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3723, w: 0.9384, h: 0.1685 }
   - text: Type the amount and a reference, and choose a one-off payment. Then tap “Review payment”.
     altText: The reference is a short note, such as an invoice number, that tells them who paid. One-off means just this once, but a standing order repeats. Nothing is sent yet.
     imageAlt: The payment form. The amount, the reference, the choice of one-off and the “Review payment” button are marked.
-    image: step-9.webp
-    imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2396, w: 0.9384, h: 0.3002 }
-  - text: Choose what the payment is for. Read the scam warning, and confirm that you have. Then tap “Continue”.
-    altText: These questions protect you, and may differ from the picture. Answer them truthfully. Anyone who tells you what to answer is a criminal, so stop and ring 159.
-    imageAlt: A scam warning above an example question. The answers, a tick box and “Continue” are marked.
-    branch: { label: It might be a scam, guide: any-bank-call-159 }
     image: step-10.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3511, w: 0.9384, h: 0.3151 }
+    highlight: { x: 0.0307, y: 0.2396, w: 0.9384, h: 0.3002 }
+  - text: Choose your true reason for paying. Stop if anyone told you what to say.
+    altText: The bank asks this to protect you, and its words may differ from the picture. Anyone who tells you what to answer is a criminal, so stop and ring 159.
+    imageAlt: An example question about what the payment is for. It is marked, with its three answers.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-11.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2177 }
+  - text: Read the scam warning, and confirm that you have. Then tap “Continue”.
+    altText: Take your time, as the warning describes real tricks. If it sounds like your payment, stop and ring 159. If not, look under it for a box to tick or a button.
+    imageAlt: An example scam warning. It is marked, with a tick box and “Continue” below it.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-12.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3693, w: 0.9384, h: 0.2969 }
   - text: Type the details that the Barclays app asks for from your own debit card.
     altText: This proves that it is you who is paying someone new. Copy them from the card itself. Give them only in the Barclays app, and never to a caller.
     imageAlt: An example security check, under a debit card. Its empty boxes and its button are marked.
     passwordWarning: true
-    branch: { label: I was not asked this, stepIndex: 12 }
-    image: step-11.webp
+    branch: { label: I was not asked this, stepIndex: 14 }
+    image: step-13.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.177 }
-  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap “Confirm payment”.
+  - text: Check the name and amount, as you cannot undo this. Tap “Confirm payment”.
     altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. Then touch the button once and wait.
     imageAlt: A summary of the payment, ending with the name and amount. They are marked, with “Confirm payment” below them.
     passwordWarning: true
-    image: step-12.webp
+    image: step-14.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6898, w: 0.9384, h: 0.2793 }
+    highlight: { x: 0.0307, y: 0.7694, w: 0.9384, h: 0.1997 }

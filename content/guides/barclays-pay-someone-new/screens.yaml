@@ -42,14 +42,18 @@ screens:
           - { label: Find a company, icon: search-outline }
       - panel: { tone: info, title: Stay safe, text: Check new bank details with the person before you pay. }
     mark: [Enter bank details]
-  - header: { title: New payee, back: true }
-    body:
+  - header: &payeeFormHeader { title: New payee, back: true }
+    body: &payeeForm
       - tabs: { items: [Person, Business], selected: Person }
       - field: { label: Name, value: Susan Clarke }
       - fieldRow: [{ label: Account number, value: '12345678' }, { label: Sort code, value: 00-11-22 }]
       - button: Continue
+    footer: [keyboard: letters]
+    mark: [sample: Person, sample: Name]
+  - header: *payeeFormHeader
+    body: *payeeForm
     footer: [keyboard: digits]
-    mark: [sample: Person, sample: Continue]
+    mark: [sample: Account number, sample: Continue]
   - header: { title: New payee, back: true }
     body:
       - hero: { icon: shield-checkmark, label: Name check, detail: 00-11-22 · 12345678 }
@@ -65,7 +69,9 @@ screens:
     footer: [keyboard: digits]
     mark: [sample: Amount, Review payment]
   - extends: bank-scam-questions
-    mark: [sample: Friends or family, Continue]
+    mark: [sample: 'What is this payment for?', sample: Something else]
+  - extends: bank-scam-questions
+    mark: [sample: 'Could this be a scam?', Continue]
   - header: { title: Security check, back: true }
     body:
       - bankCard: { label: Debit card, lastDigits: '0042' }
@@ -75,4 +81,4 @@ screens:
     mark: [sample: Card number, sample: Continue]
   - extends: bank-payment-review
     footer: [button: Confirm payment]
-    mark: [sample: To, Confirm payment]
+    mark: [sample: You are paying, Confirm payment]

@@ -14,21 +14,34 @@ screens:
           - { label: Pay a saved payee, icon: people-outline }
           - { label: Move money between accounts, icon: swap-horizontal }
     mark: [sample: From, Pay someone new]
-  - header: { title: Add payee details, back: true }
-    body:
+  - header: &payeeFormHeader { title: Add payee details, back: true }
+    body: &payeeForm
       - field: { label: Name, value: Susan Clarke }
       - fieldRow: [{ label: Account number, value: '12345678' }, { label: Sort code, value: 00-11-22 }]
       - checkboxes: { options: [Pay a business] }
       - button: Verify payee
+    footer: [keyboard: letters]
+    mark: [sample: Name]
+  - header: *payeeFormHeader
+    body: *payeeForm
     footer: [keyboard: digits]
-    mark: [sample: Name, Verify payee]
+    mark: [sample: Account number, sample: Sort code]
+  - header: *payeeFormHeader
+    body: *payeeForm
+    footer: [keyboard: digits]
+    mark: [Pay a business, Verify payee]
   - extends: bank-amount-form
     header: { title: Payment details, back: true }
-    mark: [sample: Susan Clarke, Continue]
+    mark: [sample: Susan Clarke]
+  - extends: bank-amount-form
+    header: { title: Payment details, back: true }
+    mark: [sample: Amount, Continue]
   - extends: bank-scam-questions
-    mark: [sample: Friends or family, Continue]
+    mark: [sample: 'What is this payment for?', sample: Something else]
+  - extends: bank-scam-questions
+    mark: [sample: 'Could this be a scam?', Continue]
   - extends: bank-payment-review
     footer: [button: Confirm & pay]
-    mark: [sample: To, Confirm & pay]
+    mark: [sample: You are paying, Confirm & pay]
   - extends: bank-passcode-check
     mark: [control: passcode]

@@ -71,37 +71,58 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4812, w: 0.9384, h: 0.0687 }
-  - text: Type the name, account number and sort code of the person you are paying. Then tap “Continue”.
-    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. Check every number twice.
-    imageAlt: A form with example details. The name, account number and sort code boxes are marked, with “Continue” below them.
+  - text: Type the full name of the person or business that you are paying.
+    altText: Touch the name box to bring up the keys. Use the name on their bank account, not a nickname.
+    imageAlt: A form with example details. The name box is marked, at the top.
     passwordWarning: true
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2853 }
-  - text: Stop if the bank says that the name does not match. Otherwise, type the amount and a reference. Then tap “Continue”.
-    altText: The bank checks the name against the account, and a mismatch may be a mistake or a scam. The reference is a short note, such as an invoice number, that tells them who paid. Nothing is sent yet.
-    imageAlt: A tick shows that the name matches. It is marked, with the amount and reference boxes and the button below them.
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.0964 }
+  - text: Type their account number and sort code. Then tap “Continue”.
+    altText: Touch each box to bring up the keys. An account number has eight numbers and a sort code has six. Check every number twice.
+    imageAlt: A form with example details. The account number and sort code boxes are marked, with “Continue” below them.
+    passwordWarning: true
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.2768 }
-  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap “Make a payment”. Answer any questions truthfully.
+    highlight: { x: 0.0307, y: 0.3729, w: 0.9384, h: 0.177 }
+  - text: Check that the bank says the name matches. If not, stop and ring the person on a number you already know.
+    altText: The bank checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Do not use a phone number from the message that asked for money.
+    imageAlt: A payment form. The name is marked, with a tick to show that it matches the account.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.0879 }
+  - text: Type the amount and a reference. Then tap “Continue”.
+    altText: Touch each box to bring up the keys. The reference is a short note, such as an invoice number, that tells them who paid. Nothing is sent yet.
+    imageAlt: A payment form. The amount and reference boxes are marked, with “Continue” below them.
+    image: step-8.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3059, w: 0.9384, h: 0.177 }
+  - text: Check the name and amount, as you cannot undo this. Tap “Make a payment”.
     altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. Then touch the button once and wait.
     imageAlt: A summary of the payment, ending with the name and amount. They are marked, with “Make a payment” below them.
     passwordWarning: true
-    image: step-7.webp
+    image: step-9.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.4227, w: 0.9384, h: 0.2493 }
-  - text: Read the next step first, as Halifax is about to ring you. Then choose the number of a phone that you can answer now.
+    highlight: { x: 0.0307, y: 0.5023, w: 0.9384, h: 0.1697 }
+  - text: Answer truthfully if the bank asks why you are paying. Stop if anyone told you what to say.
+    altText: Not everyone is asked, and the words may differ from the picture. Touch your answer, then the bank’s button to go on. Anyone who tells you what to answer is a criminal, so ring 159.
+    imageAlt: An example question about what the payment is for. It is marked, with its three answers.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-10.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.2177 }
+  - text: Read the next step first, as Halifax is about to ring you. Then choose a phone that you can answer now.
     altText: Halifax shows you a code, then rings to check that it is you. Have a pen ready, because a call to this phone will hide the code. A home phone is easier, if it is listed.
     imageAlt: A web page asking which number to ring. A home number and a mobile number are marked, with the button below them.
     passwordWarning: true
-    image: step-8.webp
+    image: step-11.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3125, w: 0.9384, h: 0.1919 }
-  - text: Write down the 4-digit code on the Halifax page, then answer the call. To send the money, type that code on the phone’s keypad.
-    altText: On a mobile, touch the keypad button during the call to bring up the numbers. Use only the code on your own screen. If someone else gave you a code, hang up and ring 159.
+  - text: Write down the 4-digit code, then answer the call. To send the money, type that code on the phone’s keypad.
+    altText: The code is on the Halifax page. On a mobile, touch the keypad button during the call to bring up the numbers. If someone else gave you a code, hang up and ring 159.
     imageAlt: A web page saying that Halifax is calling. The place where your code appears is marked, shown here as dots.
     passwordWarning: true
-    image: step-9.webp
+    image: step-12.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4387, w: 0.9384, h: 0.0947 }

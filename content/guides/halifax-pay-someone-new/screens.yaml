@@ -35,20 +35,32 @@ screens:
   - extends: bank-payee-form
     header: *header
     footer: *footer
-    mark: [sample: Name, Continue]
+    mark: [sample: Name]
+  - extends: bank-payee-form
+    header: *header
+    footer: *footer
+    mark: [sample: Account number, Continue]
   - extends: bank-amount-form
     header: *header
     footer: *footer
-    mark: [sample: Susan Clarke, Continue]
+    mark: [sample: Susan Clarke]
+  - extends: bank-amount-form
+    header: *header
+    footer: *footer
+    mark: [sample: Amount, Continue]
   - body:
       - heading: Check your payment
       - summary:
           - { label: From, value: Current account }
           - { label: Reference, value: Gardening }
-          - { label: To, value: Susan Clarke }
-          - { label: Amount, value: £40.00 }
+          - { label: When, value: Today }
+          - { label: You are paying, value: £40.00 to Susan Clarke }
       - button: Make a payment
-    mark: [sample: To, Make a payment]
+    mark: [sample: You are paying, Make a payment]
+  - extends: bank-scam-questions
+    header: *header
+    footer: *footer
+    mark: [sample: 'What is this payment for?', sample: Something else]
   - body:
       - heading: We need to call you
       - text: Choose a phone that you can answer now.

@@ -25,9 +25,21 @@ screens:
       - field: { label: Name, value: Susan Clarke }
       - fieldRow: [{ label: Account number, value: '12345678' }, { label: Sort code, value: 00-11-22 }]
       - button: Check payee details
+    footer: [keyboard: letters]
+    mark: [sample: Name]
+  - header: { title: New payee, back: true }
+    body:
+      - heading: Who are you paying?
+      - field: { label: Name, value: Susan Clarke }
+      - fieldRow: [{ label: Account number, value: '12345678' }, { label: Sort code, value: 00-11-22 }]
+      - button: Check payee details
     footer: [keyboard: digits]
-    mark: [sample: Name, Check payee details]
+    mark: [sample: Account number, Check payee details]
   - extends: bank-amount-form
-    mark: [sample: Susan Clarke, sample: Continue]
+    mark: [sample: Susan Clarke]
+  - extends: bank-amount-form
+    mark: [sample: Amount, sample: Continue]
+  - extends: bank-scam-questions
+    mark: [sample: 'What is this payment for?', sample: Something else]
   - extends: bank-payment-review
-    mark: [sample: To, sample: Confirm]
+    mark: [sample: You are paying, sample: Confirm]

@@ -26,10 +26,17 @@ screens:
       - panel: { tone: info, title: Stay safe, text: Check new bank details with the person before you pay. }
     mark: [Pay a person or company]
   - extends: bank-payee-form
-    mark: [sample: Name, Continue]
+    footer: [keyboard: letters]
+    mark: [sample: Name]
+  - extends: bank-payee-form
+    mark: [sample: Account number, Continue]
   - extends: bank-amount-form
-    mark: [sample: Susan Clarke, Continue]
+    mark: [sample: Susan Clarke]
+  - extends: bank-amount-form
+    mark: [sample: Amount, Continue]
   - extends: bank-payment-review
-    mark: [sample: To, Confirm]
+    mark: [sample: You are paying, Confirm]
+  - extends: bank-scam-questions
+    mark: [sample: 'What is this payment for?', sample: Something else]
   - extends: bank-password-check
     mark: [sample: Password]

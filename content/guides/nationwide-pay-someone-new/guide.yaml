@@ -84,31 +84,59 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.298, w: 0.9384, h: 0.0734 }
-  - text: Choose whether you are paying a person or a business. Type their name, account number and sort code. Then go to the bank’s next screen.
-    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. You may be asked for a reference, a short note that tells them who paid.
-    imageAlt: A form with example details. The name, the choice of personal or business, the numbers and a button are marked.
+  - text: Type their full name. Choose whether they are a person or a business.
+    altText: Touch the name box to bring up the keys. Use the name on their bank account, not a nickname. A trader may have either kind of account, so ask them.
+    imageAlt: A form with example details. The name box and the choice of personal or business are marked.
     passwordWarning: true
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.3517 }
-  - text: Stop if the bank says that the name does not match. Otherwise, type the amount and a reference. Go to the bank’s next screen, and answer any questions truthfully.
-    altText: The bank checks the name against the account, and a mismatch may be a mistake or a scam. The reference is a short note, such as an invoice number, that tells them who paid. The screens may come in another order.
-    imageAlt: An example form, where a tick shows that the name matches. It is marked, with the amount, reference and button.
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1628 }
+  - text: Type their account number and sort code. Then go to the bank’s next screen.
+    altText: Touch each box to bring up the keys. An account number has eight numbers and a sort code has six. Check every number twice.
+    imageAlt: A form with example details. The account number and sort code boxes are marked, with a button below them.
     passwordWarning: true
     image: step-8.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2768 }
-  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap the button that sends it.
-    altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. The button’s words may differ from the picture.
-    imageAlt: A summary of the payment, ending with the name and amount. They are marked, with the button below them.
-    passwordWarning: true
+    highlight: { x: 0.0307, y: 0.3144, w: 0.9384, h: 0.177 }
+  - text: Check that the bank says the name matches. If not, stop and ring the person on a number you already know.
+    altText: The bank checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Do not use a phone number from the message that asked for money.
+    imageAlt: A payment form. The name is marked, with a tick to show that it matches the account.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
     image: step-9.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6898, w: 0.9384, h: 0.2793 }
-  - text: Use your card reader if the app asks for it. Type your PIN only into the reader. Never tell anyone the code that it shows.
-    altText: The reader looks like a small calculator, with a slot for your debit card. Follow the app’s instructions, as this approves the payment. If the app says that the payment is sent, you have finished.
-    imageAlt: An example card reader check. Its instructions and the box for the reader’s code are marked.
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.0879 }
+  - text: Type the amount and a reference. Then go to the bank’s next screen.
+    altText: Touch each box to bring up the keys. The reference is a short note, such as an invoice number, that tells them who paid. The screens may come in another order.
+    imageAlt: A payment form. The amount and reference boxes are marked, with a button below them.
     passwordWarning: true
     image: step-10.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3339, w: 0.9384, h: 0.2512 }
+    highlight: { x: 0.0307, y: 0.2396, w: 0.9384, h: 0.177 }
+  - text: Answer truthfully if the bank asks why you are paying. Stop if anyone told you what to say.
+    altText: Not everyone is asked, and the words may differ from the picture. Touch your answer, then the bank’s button to go on. Anyone who tells you what to answer is a criminal, so ring 159.
+    imageAlt: An example question about what the payment is for. It is marked, with its three answers.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-11.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2177 }
+  - text: Check the name and amount, as you cannot undo this. Then confirm the payment.
+    altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. The button’s words may differ from the picture.
+    imageAlt: A summary of the payment, ending with the name and amount. They are marked, with the button below them.
+    passwordWarning: true
+    image: step-12.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.7694, w: 0.9384, h: 0.1997 }
+  - text: Use your card reader if the app asks for it. Type your PIN only into the reader.
+    altText: The reader looks like a small calculator, with a slot for your debit card. Follow the app’s instructions, as this approves the payment. If the app says that the payment is sent, you have finished.
+    imageAlt: An example card reader check. Its instructions are marked.
+    passwordWarning: true
+    image: step-13.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3339, w: 0.9384, h: 0.1429 }
+  - text: If you used the reader, type its code into the app. Never tell anyone that code.
+    altText: Copy the numbers from the reader’s small screen into the Nationwide app. This approves the payment. Then wait until the app says that it is sent.
+    imageAlt: An example card reader check. The box for the reader’s code is marked.
+    passwordWarning: true
+    image: step-14.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4886, w: 0.9384, h: 0.0964 }

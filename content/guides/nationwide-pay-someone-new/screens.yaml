@@ -36,15 +36,26 @@ screens:
           - { label: One of your Nationwide accounts, icon: wallet-outline }
     mark: [A new person or company]
   - extends: bank-payee-form-with-type
-    mark: [sample: Name, sample: Next]
+    mark: [sample: Name, sample: Personal]
+  - extends: bank-payee-form-with-type
+    footer: [keyboard: digits]
+    mark: [sample: Account number, sample: Next]
   - extends: bank-amount-form
-    mark: [sample: Susan Clarke, sample: Continue]
+    mark: [sample: Susan Clarke]
+  - extends: bank-amount-form
+    mark: [sample: Amount, sample: Continue]
+  - extends: bank-scam-questions
+    mark: [sample: 'What is this payment for?', sample: Something else]
   - extends: bank-payment-review
-    mark: [sample: To, sample: Confirm]
-  - header: { title: Security check, back: true }
-    body:
+    mark: [sample: You are paying, sample: Confirm]
+  - header: &readerCheckHeader { title: Security check, back: true }
+    body: &readerCheck
       - hero: { icon: calculator, label: Confirm it is you }
       - panel: { tone: info, title: Use your card reader, text: Put your debit card in the reader and follow the instructions. }
       - field: Code from the reader
     footer: [keyboard: digits]
-    mark: [sample: Use your card reader, sample: Code from the reader]
+    mark: [sample: Use your card reader]
+  - header: *readerCheckHeader
+    body: *readerCheck
+    footer: [keyboard: digits]
+    mark: [sample: Code from the reader]

@@ -80,31 +80,52 @@ steps:
     image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2085, w: 0.9384, h: 0.0734 }
-  - text: Type the name, account number and sort code of the person you are paying. Choose “Personal” or “Business”. Then go to the bank’s next screen.
-    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. “Personal” is for a person’s own account.
-    imageAlt: A form with example details. The name, the choice of “Personal” or “Business”, the numbers and a button are marked.
+  - text: Type their full name. Choose “Personal” or “Business”.
+    altText: Touch the name box to bring up the keys. Use the name on their bank account, not a nickname. “Personal” is for a person’s own account.
+    imageAlt: A form with example details. The name box and the choice of “Personal” or “Business” are marked.
     passwordWarning: true
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.3517 }
-  - text: Stop if the bank says that the name does not match. Otherwise, type a reference and the exact amount, as you cannot cancel a payment. Then tap “Make payment”, or “Next” on Android.
-    altText: The bank checks the name against the account, and a mismatch may be a mistake or a scam. The reference is a short note, such as an invoice number, that tells them who paid. Check the amount before you touch the button.
-    imageAlt: A tick shows that the name matches. It is marked, with the amount and reference boxes and the button below them.
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1628 }
+  - text: Type their account number and sort code. Then go to the bank’s next screen.
+    altText: Touch each box to bring up the keys. An account number has eight numbers and a sort code has six. Check every number twice.
+    imageAlt: A form with example details. The account number and sort code boxes are marked, with a button below them.
+    passwordWarning: true
     image: step-8.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2768 }
-  - text: Tap “Next” under “Authentication required”. Then give your log-in details again.
+    highlight: { x: 0.0307, y: 0.3144, w: 0.9384, h: 0.177 }
+  - text: Check that the bank says the name matches. If not, stop and ring the person on a number you already know.
+    altText: The bank checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Do not use a phone number from the message that asked for money.
+    imageAlt: A payment form. The name is marked, with a tick to show that it matches the account.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.0879 }
+  - text: Type a reference and the exact amount, as you cannot cancel a payment. Then tap “Make payment”, or “Next” on Android.
+    altText: Touch each box to bring up the keys. The reference is a short note, such as an invoice number, that tells them who paid. Check the amount before you touch the button.
+    imageAlt: A payment form. The amount and reference boxes are marked, with “Make payment” below them.
+    image: step-10.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2396, w: 0.9384, h: 0.177 }
+  - text: Tap “Next” under “Authentication required”. Then log in again.
     altText: Authentication means proving that it is you. Use the same details that you log in with, not your card’s PIN. Give them only in the Royal Bank app.
     imageAlt: A message headed “Authentication required”, over the payment form. Its “Next” button is marked.
     passwordWarning: true
-    branch: { label: I was not asked this, stepIndex: 10 }
-    image: step-9.webp
+    branch: { label: I was not asked this, stepIndex: 12 }
+    image: step-11.webp
     imageKind: illustration
     highlight: { x: 0.6981, y: 0.4178, w: 0.1685, h: 0.055 }
-  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap “Make payment”, or “Next” on Android. Tap “Make payment” once more when asked.
-    altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. Stop tapping as soon as the app says that the payment is sent.
-    imageAlt: A summary of the payment, ending with the name and amount. They are marked, with “Make payment” below them.
+  - text: Check the name and amount. You cannot cancel a payment once it is sent.
+    altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you.
+    imageAlt: A summary of the payment. Its last row, with the name and amount, is marked.
     passwordWarning: true
-    image: step-10.webp
+    image: step-12.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6898, w: 0.9384, h: 0.2793 }
+    highlight: { x: 0.0307, y: 0.7694, w: 0.9384, h: 0.0891 }
+  - text: Tap “Make payment”, or “Next” on Android. To send it, tap “Make payment” again.
+    altText: The app asks twice before the money leaves your account. Touch each button once and wait. Stop tapping as soon as the app says that the payment is sent.
+    imageAlt: A summary of the payment. “Make payment” is marked, at the bottom.
+    passwordWarning: true
+    image: step-13.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.9004, w: 0.9384, h: 0.0687 }

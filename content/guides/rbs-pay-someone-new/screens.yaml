@@ -21,9 +21,14 @@ screens:
   - extends: natwest-group-payees
     mark: [Pay someone new]
   - extends: bank-payee-form-with-type
-    mark: [sample: Name, Personal, sample: Next]
+    mark: [sample: Name, Personal]
+  - extends: bank-payee-form-with-type
+    footer: [keyboard: digits]
+    mark: [sample: Account number, sample: Next]
   - extends: natwest-group-amount-form
-    mark: [sample: Susan Clarke, Make payment]
+    mark: [sample: Susan Clarke]
+  - extends: natwest-group-amount-form
+    mark: [sample: Amount, Make payment]
   - extends: natwest-group-amount-form
     footer: []
     overlay:
@@ -35,4 +40,7 @@ screens:
     mark: [Next]
   - extends: bank-payment-review
     footer: [button: Make payment]
-    mark: [sample: To, Make payment]
+    mark: [sample: You are paying]
+  - extends: bank-payment-review
+    footer: [button: Make payment]
+    mark: [Make payment]

@@ -70,45 +70,74 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.1522 }
-  - text: Stop if an unexpected call or message asked for this money, even one from family. Otherwise, tap “Add a new payee”, or the plus sign on Android.
+  - text: Stop if an unexpected call or message asked for this, even from family. Otherwise, tap “Add a new payee” or the plus sign.
     altText: Criminals pretend to be relatives, traders or the bank. If in doubt, ring the person on a number that you already know. A payee is the person or business that you are paying.
     imageAlt: A list of people paid before. “Add a new payee” is marked, above the list.
     branch: { label: It might be a scam, guide: any-bank-call-159 }
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2085, w: 0.9384, h: 0.0734 }
-  - text: Choose whether you are paying a person or a business. Type their name, account number and sort code, and a reference. Then go to the bank’s next screen.
-    altText: Touch each box to bring up the keys, and use the full name on their account. A sort code has six numbers and an account number has eight. A reference is a short note that tells them who paid.
-    imageAlt: A form with example details. The name, the choice of personal or business, the numbers and a button are marked.
+  - text: Type their full name. Choose whether they are a person or a business.
+    altText: Touch the name box to bring up the keys. Use the name on their bank account, not a nickname. A trader may have either kind of account, so ask them.
+    imageAlt: A form with example details. The name box and the choice of personal or business are marked.
     passwordWarning: true
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.3517 }
-  - text: Look for a tick beside the name, and stop if there is none. Type the amount, and choose to pay now. Then go to the bank’s next screen.
-    altText: The tick means that the account belongs to the name you typed. Without it, this may be a mistake or a scam. Ring the person on a number that you already know.
-    imageAlt: A tick shows that the name matches. It is marked, with the amount, when to pay, and a button.
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1628 }
+  - text: Type their account number and sort code.
+    altText: Touch each box to bring up the keys. An account number has eight numbers and a sort code has six. Check every number twice.
+    imageAlt: A form with example details. The account number and sort code boxes are marked.
+    passwordWarning: true
     image: step-7.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2768 }
-  - text: Choose your true reason for paying, and read the advice about scams.
-    altText: The reasons may differ from the picture. Santander uses your answer to warn you about likely scams. Anyone who tells you what to answer is a criminal, so stop and ring 159.
-    imageAlt: Example reasons for a payment, above a scam warning. The reasons and the warning are marked.
+    highlight: { x: 0.0307, y: 0.3144, w: 0.9384, h: 0.0964 }
+  - text: Type a reference. Then go to the bank’s next screen.
+    altText: The reference is a short note, such as an invoice number, that tells them who paid. Touch the box to bring up the keys. Nothing is sent yet.
+    imageAlt: A form with example details. The reference box is marked, with a button below it.
     passwordWarning: true
-    branch: { label: It might be a scam, guide: any-bank-call-159 }
     image: step-8.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3687, w: 0.9384, h: 0.3035 }
-  - text: Check the name and amount, as you cannot cancel a payment once it is sent. Then tap “Authorise”.
+    highlight: { x: 0.0307, y: 0.4228, w: 0.9384, h: 0.177 }
+  - text: Look for a tick beside the name. If there is none, stop and ring the person on a number you already know.
+    altText: The bank checks that the account belongs to the name you typed. If it does not, that may be a mistake or a scam. Do not use a phone number from the message that asked for money.
+    imageAlt: A payment form. The name is marked, with a tick to show that it matches the account.
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-9.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.0879 }
+  - text: Type the amount, and choose to pay now. Then go to the bank’s next screen.
+    altText: Touch the amount box to bring up the number keys. Put a dot between the pounds and the pence. Nothing is sent yet.
+    imageAlt: A payment form. The amount, when to pay and a button are marked.
+    image: step-10.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.2396, w: 0.9384, h: 0.177 }
+  - text: Choose your true reason for paying. Stop if anyone told you what to say.
+    altText: The bank asks this to protect you, and its words may differ from the picture. Anyone who tells you what to answer is a criminal, so stop and ring 159.
+    imageAlt: An example question about what the payment is for. It is marked, with its three answers.
+    passwordWarning: true
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-11.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3192, w: 0.9384, h: 0.2177 }
+  - text: Read the advice about scams. Stop if it sounds like your payment.
+    altText: Santander uses your reason to warn you about likely scams, so its words may differ from the picture. Take your time. If you are unsure, ring 159 before you pay.
+    imageAlt: Example reasons for a payment. The scam warning below them is marked.
+    passwordWarning: true
+    branch: { label: It might be a scam, guide: any-bank-call-159 }
+    image: step-12.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5488, w: 0.9384, h: 0.1234 }
+  - text: Check the name and amount, as you cannot undo this. Tap “Authorise”.
     altText: Read every line, and look at where the dot is in the amount. Go back if anything is wrong, or if anyone is hurrying you. Authorise means that you agree to pay.
     imageAlt: A summary of the payment, ending with the name and amount. They are marked, with “Authorise” below them.
     passwordWarning: true
-    image: step-9.webp
+    image: step-13.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6898, w: 0.9384, h: 0.2793 }
+    highlight: { x: 0.0307, y: 0.7694, w: 0.9384, h: 0.1997 }
   - text: To send the money, prove that it is you with your fingerprint, face or log-on details.
     altText: Santander checks who you are before it pays someone new. Do it only in the Santander app. Then wait until it says that the payment is sent.
     imageAlt: An example of a security check, with a shield. The passcode space in the middle is marked.
     passwordWarning: true
-    image: step-10.webp
+    image: step-14.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }

@@ -43,9 +43,9 @@ bank-amount-form:
 bank-scam-questions:
   header: { title: Before you pay, back: true }
   body:
-    - panel: { tone: warning, title: Could this be a scam?, text: We will never ask you to move your money to keep it safe. }
     - subheading: What is this payment for?
     - radios: { options: [Friends or family, A bill or a service, Something else] }
+    - panel: { tone: warning, title: Could this be a scam?, text: We will never ask you to move your money to keep it safe. }
     - checkboxes: { options: [I have read the warning] }
     - button: Continue
 
@@ -57,9 +57,9 @@ bank-payment-review:
         - { label: From, value: Current account }
         - { label: When, value: Today }
         - { label: How often, value: Once }
+        - { label: Reason, value: A bill or a service }
         - { label: Reference, value: Gardening }
-        - { label: To, value: Susan Clarke }
-        - { label: Amount, value: £40.00 }
+        - { label: You are paying, value: £40.00 to Susan Clarke }
   footer:
     - button: Confirm
 
