@@ -91,7 +91,7 @@ sourceReferences:
   - https://coneyhallvillagera.org/2025/06/29/stop-bank-scams-dial-159
   - https://quidsinmagazine.com/2022/01/27/new-number-to-stop-scams/
 steps:
-  - text: Hang up on the caller, even if they say they are your bank or the police. Then wait a moment.
+  - text: Hang up, even if the caller says they are your bank or the police. Do not move any money. Wait a moment.
     altText: Touch the round red button with a picture of a telephone. You do not need to explain or be polite. Only a criminal would try to stop you ringing 159.
     imageAlt: A call in progress. The red button that ends it is marked, at the bottom.
     branch: { label: I’m not on a call, stepIndex: 2 }

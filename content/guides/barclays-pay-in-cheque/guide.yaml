@@ -90,8 +90,8 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4648, w: 0.9384, h: 0.0687 }
-  - text: Hold your phone still above the cheque. It takes the photo by itself.
-    altText: Fit the whole cheque inside the frame and wait for the corners to turn green. Resting your elbows on the table helps. If asked, do the back as well.
+  - text: Hold your phone still above the cheque. It takes the photo by itself. Do the back too, if asked.
+    altText: Fit the whole cheque inside the frame and wait for the corners to turn green. Resting your elbows on the table helps. There is no button to press.
     imageAlt: The camera shows a cheque on a dark table. The frame around it, with green corners, is marked.
     image: step-6.webp
     imageKind: illustration

@@ -80,15 +80,22 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.298, w: 0.9384, h: 0.1682 }
-  - text: Answer the questions about where and when it went missing. Say if anyone else knows your PIN.
-    altText: Barclays asks for the country, town, place, date and time. Your best guess will do. It asks only whether someone knows your PIN, so do not type the PIN itself.
-    imageAlt: An example form. Boxes for the town, date and time, and a question about the PIN, are marked.
+  - text: Answer the questions about where and when it went missing.
+    altText: Barclays asks for the country, town, place, date and time. Touch each box to fill it in. Your best guess will do.
+    imageAlt: An example form. Boxes for the town, date and time are marked.
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3065, w: 0.9384, h: 0.3131 }
+    highlight: { x: 0.0307, y: 0.3065, w: 0.9384, h: 0.2048 }
+  - text: Answer whether anyone else knows your PIN. Do not type the PIN itself.
+    altText: Your PIN is the four numbers that you use in shops and at cash machines. Someone may know it if it was written down near the card. Then touch the button to go on.
+    imageAlt: An example form. A question about the PIN is marked, with a button below it.
+    passwordWarning: true
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.5232, w: 0.9384, h: 0.177 }
   - text: Check that it is the right card, as you cannot undo this. Then tap the button that sends your report.
     altText: The button’s words may differ from the picture. Read each screen and keep going until Barclays says that the card is reported. If you cannot get that far, ring Barclays now.
     imageAlt: An example summary of the report, naming the card. The button below it is marked.
-    image: step-7.webp
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4573, w: 0.9384, h: 0.0687 }

@@ -17,14 +17,17 @@ screens:
       - button: Continue
     mark: [control: choices]
   - header: *header
-    body:
+    body: &lossDetails
       - heading: Tell us more
       - field: { label: Country, value: United Kingdom, endIcon: chevron-down }
       - field: { label: Town and place, value: Anytown market }
       - fieldRow: [{ label: Date, value: Today }, { label: Time, value: '9:30am' }]
       - field: { label: 'Does anyone else know your PIN?', endIcon: chevron-down }
       - button: Continue
-    mark: [sample: Town and place, sample: 'Does anyone else know your PIN?']
+    mark: [sample: Town and place, sample: Time]
+  - header: *header
+    body: *lossDetails
+    mark: [sample: 'Does anyone else know your PIN?', sample: Continue]
   - header: *header
     body:
       - heading: Check your report

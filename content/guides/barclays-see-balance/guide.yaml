@@ -62,7 +62,7 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3533, w: 0.9384, h: 0.0879 }
-  - text: Read the details of the payment. If something looks wrong, tap “Help with this transaction”.
+  - text: Read the details. If anything looks wrong, tap “Help with this transaction”.
     altText: A transaction is a payment. If it is one that you know, there is nothing more to do. If you suspect fraud, touch “Help” in the app, then “Direct call”.
     imageAlt: One payment, with its amount, time and place. The details are marked, with “Help with this transaction” below them.
     image: step-4.webp

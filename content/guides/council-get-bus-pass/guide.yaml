@@ -96,8 +96,8 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.177 }
-  - text: Read the date under “Your bus pass age”. Outside England, tap your country’s name to find where to apply.
-    altText: This is when you can have a pass in England. If it is still to come, you cannot apply yet. In Scotland, Wales and Northern Ireland, the age is 60.
+  - text: Read the date under “Your bus pass age”. Outside England the age is 60, so tap your country’s name.
+    altText: This is when you can have a pass in England. If it is still to come, you cannot apply there yet. The names of Scotland, Wales and Northern Ireland lead to their own websites.
     imageAlt: The results page. The example date and the links for Scotland, Wales and Northern Ireland are marked.
     branch: { label: I live outside England, stepIndex: 9 }
     image: step-4.webp

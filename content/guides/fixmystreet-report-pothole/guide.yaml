@@ -12,6 +12,8 @@ helpText: Ring your council and say where the problem is. Its number is on your 
 prerequisites:
   - The street name or a nearby postcode
   - An email address that you can check
+prerequisiteGuides:
+  - gmail-read-and-reply
 completionText: Your report is sent when you see “Thank you for reporting this issue!” FixMyStreet passes it to your council. Watch your email for a reply.
 keywords:
   - pothole

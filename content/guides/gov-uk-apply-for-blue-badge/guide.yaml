@@ -139,7 +139,7 @@ steps:
     image: step-10.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4688, w: 0.9384, h: 0.0734 }
-  - text: Read the fee, then tap “Pay online now”. Giving your card details on the next pages will take your money.
+  - text: Check the fee, then tap “Pay online now”. Giving your card details takes the money.
     altText: Only some councils take the fee here, and badges are free in Wales. Copy the details from your bank card into the website. Your bank may ask you to approve it.
     imageAlt: A page headed Pay for the Blue Badge, with an example fee. The “Pay online now” button is marked.
     passwordWarning: true

@@ -13,6 +13,8 @@ helpPhoneNumber: '0800 678 1602'
 prerequisites:
   - The names of any benefits you get now
   - A rough total of your savings, with those of a partner who lives with you
+prerequisiteGuides:
+  - gov-uk-check-state-pension-age
 completionText: You now have a list of help that you may be able to get. Nothing has been claimed yet. Follow each link to apply, or ring Age UK free on 0800 678 1602 for help.
 keywords:
   - benefits

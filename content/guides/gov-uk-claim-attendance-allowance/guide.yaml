@@ -14,6 +14,8 @@ prerequisites:
   - You are State Pension age, in England or Wales
   - You must usually have needed help for 6 months
   - Your National Insurance number, conditions and GP’s details
+prerequisiteGuides:
+  - gov-uk-check-state-pension-age
 completionText: You have claimed if the website says “Application complete”. Post any papers within 14 days. If you did not see those words, ring 0800 731 0122.
 keywords:
   - Attendance Allowance

@@ -13,6 +13,8 @@ helpPhoneNumber: '0300 373 9020'
 prerequisites:
   - An email address that you can check
   - A UK mobile number
+prerequisiteGuides:
+  - gmail-read-and-reply
 completionText: Your account is ready if the website said “You’ve created your GOV.UK One Login”. Keep the password somewhere safe. Some services will also ask you to prove who you are.
 keywords:
   - One Login
@@ -79,7 +81,7 @@ sourceReferences:
   - https://home.account.gov.uk/
   - https://github.com/govuk-one-login/authentication-frontend/blob/8b190151/src/locales/en/translation.json
 steps:
-  - text: Open the website, unless a government page is already asking you to sign in. Tap “Create your GOV.UK One Login”.
+  - text: Open the website, unless it is already asking you to sign in. Tap “Create your GOV.UK One Login”.
     altText: Touch “Open the website” here in Tapalong to reach GOV.UK. There are two buttons. The other one, “Sign in”, is for people who already have an account.
     imageAlt: A page with two buttons. The first, “Create your GOV.UK One Login”, is marked.
     linkUrl: https://home.account.gov.uk/
@@ -99,35 +101,42 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.339, w: 0.9384, h: 0.177 }
-  - text: Make up a password of 8 or more characters, with letters and numbers. Type it in both boxes, then tap “Continue” on the website.
-    altText: “Enter a password” and “Re-type password” must match exactly. Choose one that you do not use elsewhere. Going on means that you accept the website’s terms.
-    imageAlt: Two password boxes. Both are marked with the “Continue” button.
+  - text: Make up a password of 8 or more characters, with letters and numbers. Type it into “Enter a password”.
+    altText: Touch the first box to bring up the keyboard. Choose a password that you do not use elsewhere. It shows as dots, to keep it private.
+    imageAlt: Two password boxes. The first, “Enter a password”, is marked.
     passwordWarning: true
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.2853 }
+    highlight: { x: 0.0307, y: 0.2645, w: 0.9384, h: 0.0964 }
+  - text: Type it again into “Re-type password”. Then tap “Continue” on the website.
+    altText: Both boxes must match exactly, including capital letters. Going on means that you accept the website’s terms.
+    imageAlt: Two password boxes. The second is marked, with the “Continue” button.
+    passwordWarning: true
+    image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3729, w: 0.9384, h: 0.177 }
   - text: Choose the answer that starts “Text message”. Then tap “Continue” on the website.
     altText: The website will send a code when you sign in, to check that it is you. Touch the first circle. The other choice needs an extra app.
     imageAlt: Two ways to get security codes, with the first chosen. They are marked with the “Continue” button.
-    image: step-5.webp
+    image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1919 }
   - text: Type your mobile number. Then tap “Continue” on the website.
     altText: Use a phone that you will keep, as you need it to sign in. Touch the box and type the number, starting with 07.
     imageAlt: A page headed Enter your mobile phone number. The box and the “Continue” button are marked.
-    image: step-6.webp
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3016, w: 0.9384, h: 0.1445 }
   - text: Find the code in your text from GOV.UK. Type it into “Enter the 6 digit code”, then tap “Continue” on the website.
     altText: This is a new code, and it works for 15 minutes. The emailed one, or one from Tapalong, will not do. For another, touch “Problems with the code?”
     imageAlt: A page headed Check your phone. The code box and the “Continue” button are marked.
     passwordWarning: true
-    image: step-7.webp
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.339, w: 0.9384, h: 0.177 }
   - text: Look for “You’ve created your GOV.UK One Login”, and tap “Continue” under it. If a passkey is offered, tap “Skip for now”.
     altText: These words mean that your account is ready. The green button takes you on to the service that you wanted. A passkey is another way to sign in, which you do not need.
     imageAlt: A message saying “You’ve created your GOV.UK One Login” is marked, with the “Continue” button.
-    image: step-8.webp
+    image: step-9.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.2121 }

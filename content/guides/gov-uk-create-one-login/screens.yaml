@@ -22,12 +22,15 @@ screens:
       - expander: Problems with the code?
     mark: [Enter the 6 digit code, Continue]
   - extends: gov-service-page
-    body:
+    body: &passwordForm
       - heading: Create your password
       - field: { label: Enter a password, value: •••••••••••• }
       - field: { label: Re-type password, value: •••••••••••• }
       - button: Continue
-    mark: [sample: Enter a password, Continue]
+    mark: [Enter a password]
+  - extends: gov-service-page
+    body: *passwordForm
+    mark: [Re-type password, Continue]
   - extends: gov-service-page
     body:
       - heading: Choose how to get security codes

@@ -63,9 +63,9 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1522 }
-  - text: Read the list of money in and out. Payments marked as pending are still going through.
+  - text: Read the list of money in and out. Pending payments are still going through.
     altText: A pending payment is one that you have made, but that the bank is still dealing with. Each row has a name and an amount. Put a finger on the list and move it up to see older ones.
-    imageAlt: A list of payments under the balance. Two pending payments and the newest finished one are marked.
+    imageAlt: A list of payments under the balance. The two pending payments at the top are marked.
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3533, w: 0.9384, h: 0.3168 }
+    highlight: { x: 0.0307, y: 0.3039, w: 0.9384, h: 0.217 }

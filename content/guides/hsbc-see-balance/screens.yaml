@@ -8,4 +8,4 @@ screens:
   - extends: bank-statement-with-pending
     mark: [sample: Current account]
   - extends: bank-statement-with-pending
-    mark: [sample: Market Square Books, sample: Pension]
+    mark: [sample: Pending, sample: Village Stores]

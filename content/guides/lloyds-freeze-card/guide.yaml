@@ -69,16 +69,22 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0794, y: 0.1892, w: 0.841, h: 0.2417 }
-  - text: Turn on the switches for “Abroad”, “Online and remote”, “In person” and “Contactless”. Leave the gambling switch alone, as it takes two days to undo.
-    altText: Each switch is a small oval with a circle inside. One touch slides the circle across and freezes that kind of payment. Leave any that is already on.
-    imageAlt: The freezes screen, with every switch off. Four rows are marked, from “Abroad” down to “Contactless”.
-    branch: { label: I see “Freeze card”, stepIndex: 6 }
+  - text: Turn on “Freeze card”, if you have that switch. Leave the gambling switch alone, as it takes two days to undo.
+    altText: This one switch pauses the whole card, but not every card has it. It is a small oval with a circle inside. Touch it once, unless it is already on.
+    imageAlt: The freezes screen. The row “Freeze card”, under the card, is marked. Its switch is off.
+    branch: { label: I turned it on, stepIndex: 7 }
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.4786, w: 0.9384, h: 0.2654 }
-  - text: Turn on “Freeze card”, if you have that switch. Without it, your card still works at UK cash machines, so ring Lloyds.
-    altText: This one switch pauses the whole card, but not every card has it. Touch it once, unless it is already on. The Lloyds lost card line is 0800 096 9779.
-    imageAlt: The freezes screen. The row “Freeze card”, under the card, is marked. Its switch is off.
+    highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.0734 }
+  - text: No “Freeze card”? Turn on “Abroad”, “Online and remote”, “In person” and “Contactless” instead.
+    altText: Each switch is a small oval with a circle inside. One touch slides the circle across and freezes that kind of payment. Leave any that is already on.
+    imageAlt: The freezes screen, with every switch off. Four rows are marked, from “Abroad” down to “Contactless”.
     image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.2654 }
+  - text: Check that the freeze is on. Without “Freeze card”, your card still works at UK cash machines, so ring Lloyds.
+    altText: A switch is on when its circle is on the right. There is nothing more to touch. The Lloyds lost card line is 0800 096 9779.
+    imageAlt: The freezes screen. The row “Freeze card” is marked, and its switch is now on.
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3933, w: 0.9384, h: 0.0734 }

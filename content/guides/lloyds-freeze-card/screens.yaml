@@ -20,21 +20,23 @@ screens:
     body:
       - bankCard: { label: Debit card, lastDigits: '0042' }
       - list: [{ label: Freeze card, icon: snow-outline, switch: false }]
-      - list:
+      - list: &paymentSwitches
           - { label: Abroad, icon: airplane-outline, switch: false }
           - { label: Online and remote, icon: laptop-outline, switch: false }
           - { label: In person, icon: storefront-outline, switch: false }
           - { label: Contactless, icon: wifi, switch: false }
-      - list: [{ label: Gambling, icon: dice-outline, switch: false }]
+      - list: &gamblingSwitch [{ label: Gambling, icon: dice-outline, switch: false }]
+    mark: [Freeze card]
+  - header: { title: Card freezes and limits, back: true }
+    body:
+      - bankCard: { label: Debit card, lastDigits: '0042' }
+      - list: *paymentSwitches
+      - list: *gamblingSwitch
     mark: [Abroad, Contactless]
   - header: { title: Card freezes and limits, back: true }
     body:
       - bankCard: { label: Debit card, lastDigits: '0042' }
-      - list: [{ label: Freeze card, icon: snow-outline, switch: false }]
-      - list:
-          - { label: Abroad, icon: airplane-outline, switch: true }
-          - { label: Online and remote, icon: laptop-outline, switch: true }
-          - { label: In person, icon: storefront-outline, switch: true }
-          - { label: Contactless, icon: wifi, switch: true }
-      - list: [{ label: Gambling, icon: dice-outline, switch: false }]
+      - list: [{ label: Freeze card, icon: snow-outline, switch: true }]
+      - list: *paymentSwitches
+      - list: *gamblingSwitch
     mark: [Freeze card]

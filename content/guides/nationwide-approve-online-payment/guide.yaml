@@ -74,24 +74,31 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0256, y: 0.0616, w: 0.9487, h: 0.1239 }
-  - text: Check the shop and amount, as you cannot undo this. Tap “Yes, it’s me” only if you are buying this yourself.
+  - text: Check the shop and amount. Only go on if you are buying this yourself.
     altText: Compare the screen with what you are buying. Approving lets money leave your account, and is never needed for a refund. If you do not recognise it, stop and ring 159.
-    imageAlt: A card payment waiting for approval. The shop and amount are marked, with “Yes, it’s me” below them.
+    imageAlt: A card payment waiting for approval. The shop and amount are marked.
     passwordWarning: true
     branch: { label: This is not my payment, guide: any-bank-call-159 }
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6923, w: 0.9384, h: 0.2768 }
+    highlight: { x: 0.0307, y: 0.6923, w: 0.9384, h: 0.1688 }
+  - text: To pay, tap “Yes, it’s me”. You cannot undo this.
+    altText: This button lets the shop take the money from your account. Touch it once and wait. Never touch it because a caller or a message told you to.
+    imageAlt: A card payment waiting for approval. “Yes, it’s me” is marked, below the amount.
+    passwordWarning: true
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.9004, w: 0.9384, h: 0.0687 }
   - text: Prove that it is you, with your fingerprint, face or passnumber.
     altText: The passnumber is the one that you log in with, not your card’s PIN. Give it only in the Nationwide app. A message then says that you have approved the payment.
     imageAlt: An example of a security check, with a shield. The passcode space in the middle is marked.
     passwordWarning: true
-    image: step-4.webp
+    image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0947 }
   - text: Close Nationwide’s message, and go back to the shop’s page. Check that it says your order is placed.
     altText: The shop’s page is still open where you left it. Give it a moment to change. Do not pay again while you wait.
     imageAlt: The shop’s website. A message saying that the order is placed is marked.
-    image: step-5.webp
+    image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2061, w: 0.9384, h: 0.1706 }

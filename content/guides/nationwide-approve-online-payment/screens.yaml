@@ -16,7 +16,10 @@ screens:
     mark: [control: notification]
   - extends: bank-payment-request
     footer: [button: 'Yes, it’s me']
-    mark: [sample: Shop, 'Yes, it’s me']
+    mark: [sample: Shop, sample: Amount]
+  - extends: bank-payment-request
+    footer: [button: 'Yes, it’s me']
+    mark: ['Yes, it’s me']
   - extends: bank-passcode-check
     mark: [control: passcode]
   - extends: bank-shop-checkout

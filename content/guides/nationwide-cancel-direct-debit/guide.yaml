@@ -71,7 +71,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3678, w: 0.9384, h: 0.0734 }
-  - text: Find the company that you want to stop paying, and tap it if you see no cancel button. Not listed? It may be paid by card, so ring the company or Nationwide.
+  - text: Find the company, and tap it if you see no cancel button. Not listed? It may be paid by card, so ring the company or Nationwide.
     altText: Each row is one company, and you can slide the list up to see more. Touching its name shows the details, and cancels nothing yet.
     imageAlt: A list of Direct Debits with amounts. One company is marked as an example.
     image: step-5.webp

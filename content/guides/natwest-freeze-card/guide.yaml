@@ -8,7 +8,7 @@ icon: snow-outline
 targetApp: natwest
 minutes: 3
 summary: Pause your card while you look for it.
-warningText: Card stolen, or payments you did not make? Ring NatWest now. A freeze is not enough.
+warningText: Card stolen, or payments you did not make? Ring NatWest now, on 0370 600 0459 for a debit card. A freeze is not enough.
 helpText: For a debit card, ring NatWest’s lost card line. For a credit card, ring the number on your statement. A branch can help too.
 helpPhoneNumber: '0370 600 0459'
 prerequisites:

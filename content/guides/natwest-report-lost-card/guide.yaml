@@ -8,7 +8,7 @@ icon: alert-circle-outline
 targetApp: natwest
 minutes: 5
 summary: Tell your bank that your card has gone, so that it is cancelled.
-warningText: Stolen, or might someone know your PIN? Ring NatWest now instead. These steps cancel a lost card for good.
+warningText: Stolen, or might someone know your PIN? Ring NatWest now on 0370 600 0459 instead. These steps cancel a lost card for good.
 helpText: For a debit card, ring NatWest’s lost card line. For a credit card, ring the number on your statement. A branch can help too.
 helpPhoneNumber: '0370 600 0459'
 prerequisites:
@@ -72,8 +72,8 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4573, w: 0.9384, h: 0.0734 }
-  - text: Ring NatWest instead if the card was stolen, or someone may know your PIN. Otherwise, tap “Lost”.
-    altText: The app is only for a card that is lost or damaged. For a stolen debit card, ring 0370 600 0459 now. Touching “Lost” opens a short form.
+  - text: Ring 0370 600 0459 instead if the card was stolen, or someone may know your PIN. Otherwise, tap “Lost”.
+    altText: The app is only for a card that is lost or damaged. That number is for debit cards. Touching “Lost” opens a short form.
     imageAlt: A question about what happened, with two answers. The first, “Lost”, is marked.
     image: step-5.webp
     imageKind: illustration

@@ -162,8 +162,8 @@ steps:
     image: step-14.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.444, w: 0.9384, h: 0.0687 }
-  - text: Read “Before you go”, and do what it says. Write down the pharmacy’s address and phone number.
-    altText: Read this on the website, as our pharmacy is made up. Touch its phone number there to ring it. The medicine does not come by itself.
+  - text: Do what “Before you go” says, as the medicine is not sent to you. Write down the pharmacy’s address and phone number.
+    altText: Read this on the website, as our pharmacy is made up. Touch its phone number there to ring it. If they cannot help, ring 111.
     imageAlt: A page headed Go to the pharmacy. The section “Before you go” and the pharmacy’s details are marked.
     image: step-15.webp
     imageKind: illustration

@@ -87,13 +87,13 @@ steps:
   - text: Open the NHS App and tap “Appointments”.
     altText: The NHS App’s first screen has a list, with “Appointments” near the top. Touch that word once. If you see another page, touch “Home” at the bottom first.
     imageAlt: The NHS App home screen. “Appointments”, second in the list, is marked.
-    branch: { label: Find another time first, guide: nhs-app-book-gp-appointment }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2456, w: 0.9384, h: 0.0687 }
   - text: Tap “Manage GP appointments”.
     altText: Look under the heading “GP surgery” for the second white row. It shows what you have booked. Nothing is cancelled yet.
     imageAlt: The Appointments screen. The second row, “Manage GP appointments”, is marked.
+    branch: { label: Find another time first, guide: nhs-app-book-gp-appointment }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.295, w: 0.9384, h: 0.0687 }

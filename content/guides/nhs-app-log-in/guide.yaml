@@ -82,7 +82,7 @@ steps:
   - text: Open the NHS App and tap its “Continue” button.
     altText: Touch the main button on the NHS App’s first screen. If you already see “Home”, you are logged in.
     imageAlt: A page headed Access your NHS services. The green “Continue” button is marked.
-    branch: { label: I already see “Home”, stepIndex: 8 }
+    branch: { label: I already see “Home”, stepIndex: 9 }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3614, w: 0.9384, h: 0.0687 }
@@ -93,44 +93,51 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2461, w: 0.9384, h: 0.135 }
-  - text: Fill in “Email address” and “Password” in the NHS App. Then tap its “Continue” button.
-    altText: Touch each box to bring up the keyboard. Your password shows as dots to keep it private. The two boxes may be on separate pages.
-    imageAlt: Boxes for an email address and a password. Both are marked with the green “Continue” button.
+  - text: Fill in “Email address” in the NHS App.
+    altText: Touch the box to bring up the keyboard. Use the address that your NHS login was set up with. If there is no password box, touch the green button to reach it.
+    imageAlt: Boxes for an email address and a password. The first, “Email address”, is marked.
     passwordWarning: true
-    branch: { label: I’ve forgotten my password, guide: nhs-app-reset-password }
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2853 }
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0964 }
+  - text: Fill in “Password”. Then tap “Continue” in the NHS App.
+    altText: Touch the box to bring up the keyboard. Your password shows as dots to keep it private. Capital letters matter.
+    imageAlt: Boxes for an email address and a password. “Password” is marked, with the green “Continue” button.
+    passwordWarning: true
+    branch: { label: I’ve forgotten my password, guide: nhs-app-reset-password }
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3065, w: 0.9384, h: 0.177 }
   - text: Choose to get a code by text message. Then tap “Continue” in the NHS App.
     altText: The NHS sends a code to check that it is really you. Touch the circle beside the text message choice. Not everyone sees this page.
     imageAlt: An example choice of how to get a code. The text message choice and the “Continue” button are marked.
-    branch: { label: I wasn’t asked this, stepIndex: 5 }
-    image: step-4.webp
+    branch: { label: I wasn’t asked this, stepIndex: 6 }
+    image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2922, w: 0.9384, h: 0.135 }
-  - text: Type the code from the NHS text into “Security code”. Then tap “Continue” in the NHS App.
-    altText: Open your text messages and write down the six numbers from the NHS. They go in the NHS App only. A code from Tapalong is different and will not work there.
+  - text: Type the code that the NHS texted you. Then tap “Continue” in the NHS App.
+    altText: Open your text messages and write down the six numbers from the NHS. They go into “Security code”, in the NHS App only. A code from Tapalong is different and will not work there.
     imageAlt: A page headed Check your mobile phone. The “Security code” box and the “Continue” button are marked.
     passwordWarning: true
-    image: step-5.webp
+    image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3206, w: 0.9384, h: 0.177 }
   - text: Choose whether the NHS should trust this phone. Then tap “Continue” in the NHS App.
     altText: Trusting a phone can make logging in quicker next time. Only agree if the phone is your own. Either answer lets you carry on.
     imageAlt: An example question about trusting this phone. The answers and the “Continue” button are marked.
-    image: step-6.webp
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.1919 }
   - text: Tap “Skip passkey setup and continue to NHS App”.
     altText: A passkey is another way to log in, and you do not need one today. Touch the underlined words to go past it.
     imageAlt: A page about passkeys. The link “Skip passkey setup and continue to NHS App” is marked.
-    branch: { label: I don’t see this, stepIndex: 8 }
-    image: step-7.webp
+    branch: { label: I don’t see this, stepIndex: 9 }
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4144, w: 0.9303, h: 0.036 }
   - text: Look for “Home”, with a list that starts with “Prescriptions”. It means you are logged in.
     altText: You may first see a page of news, or terms to agree to. Read it and use the NHS App’s “Continue” button. There is nothing to touch on the list yet.
     imageAlt: The NHS App home screen. “Prescriptions” is marked, first in the list under the heading Home.
-    image: step-8.webp
+    image: step-9.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.0687 }

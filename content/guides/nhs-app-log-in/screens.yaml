@@ -10,20 +10,23 @@ screens:
           selected: Log in using my password instead
       - button: Continue
     mark: [Log in using my password instead, Continue]
-  - body:
+  - body: &logInForm
       - heading: Log in
       - field: { label: Email address, value: jean.taylor@example.com }
       - field: { label: Password, value: •••••••••••• }
       - button: Continue
     footer: [keyboard: letters]
-    mark: [Email address, Password, Continue]
+    mark: [Email address]
+  - body: *logInForm
+    footer: [keyboard: letters]
+    mark: [Password, Continue]
   - body:
       - heading: Choose how to get your code
       - radios: { options: [Phone call, Text message], selected: Text message }
       - button: Continue
     mark: [sample: Text message, Continue]
   - extends: nhs-login-text-code
-    mark: [Security code, Continue]
+    mark: [sample: Security code, Continue]
   - body:
       - heading: Do you trust this device?
       - radios: { options: ['Yes', 'No'] }

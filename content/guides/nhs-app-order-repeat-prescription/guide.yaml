@@ -121,8 +121,8 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4017, w: 0.9384, h: 0.0687 }
-  - text: Check your list. To send it, tap the green button at the bottom that starts with “Request”.
-    altText: Slide the page up to reach the button. It may say “Request prescription” or “Request medicines”. If the list is wrong, touch “Change” first.
+  - text: Check your list. To send it, tap the green button that starts with “Request”.
+    altText: The button is at the very bottom, so slide the page up. It may say “Request prescription” or “Request medicines”. If the list is wrong, touch “Change” first.
     imageAlt: A summary of the medicines and pharmacy is marked, with the green request button below it.
     image: step-6.webp
     imageKind: illustration

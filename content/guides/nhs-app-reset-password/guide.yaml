@@ -13,6 +13,8 @@ helpText: NHS login has a help form at help.login.nhs.uk/contact. Until you are 
 prerequisites:
   - The NHS App on your phone
   - The email that you use for it, ready to check
+prerequisiteGuides:
+  - gmail-read-and-reply
 completionText: It has worked if the page says “You have reset your password for NHS login”. Log in to the NHS App with the new password, and keep it somewhere safe.
 keywords:
   - NHS password
@@ -88,8 +90,8 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2727, w: 0.9384, h: 0.177 }
-  - text: Leave the password empty. Tap “reset it here”, or similar words about a forgotten password.
-    altText: Look for underlined words close to the password box. They may say only “reset it”. If you are then asked for your email address, give it.
+  - text: Tap “reset it here”, or similar words about a forgotten password.
+    altText: Leave the password box empty, and look for underlined words close to it. They may say only “reset it”. If you are then asked for your email address, give it.
     imageAlt: A page headed Enter your password. The link “reset it here” is marked, under the empty box.
     passwordWarning: true
     image: step-3.webp
@@ -107,16 +109,23 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3635, w: 0.9384, h: 0.0687 }
-  - text: Make up a password. On the NHS page, type it into “New password” and “Confirm password”. Then tap “Reset password”.
-    altText: Both boxes must match exactly, including capital letters. What you type shows as dots, to keep it private. Your old password then stops working.
-    imageAlt: Two password boxes. Both are marked with the “Reset password” button.
+  - text: Make up a password. Type it into “New password” on the NHS page.
+    altText: Touch the first box to bring up the keyboard. Choose a password that you do not use elsewhere. It shows as dots, to keep it private.
+    imageAlt: Two password boxes. The first, “New password”, is marked.
     passwordWarning: true
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2853 }
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0964 }
+  - text: Type it again into “Confirm password”. Then tap “Reset password”.
+    altText: Both boxes must match exactly, including capital letters. Your old password then stops working.
+    imageAlt: Two password boxes. The second is marked, with the “Reset password” button.
+    passwordWarning: true
+    image: step-7.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3065, w: 0.9384, h: 0.177 }
   - text: Look for “You have reset your password for NHS login”. Then open the NHS App and log in.
     altText: These words mean that your new password is saved. You are not logged in yet. The NHS App will ask for your email and the new password.
     imageAlt: A message saying “You have reset your password for NHS login” is marked.
-    image: step-7.webp
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.1402 }

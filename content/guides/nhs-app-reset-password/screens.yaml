@@ -27,13 +27,16 @@ screens:
       - text: If you did not ask for this, ignore this email.
     footer: [toolbar: [trash-outline, folder-outline, arrow-undo-outline, create-outline]]
     mark: [Reset your password]
-  - body:
+  - body: &passwordForm
       - heading: Reset your password
       - field: { label: New password, value: •••••••••••• }
       - field: { label: Confirm password, value: •••••••••••• }
       - button: Reset password
     footer: [keyboard: letters]
-    mark: [New password, Confirm password, Reset password]
+    mark: [New password]
+  - body: *passwordForm
+    footer: [keyboard: letters]
+    mark: [Confirm password, Reset password]
   - header: { title: NHS login }
     body:
       - panel: { tone: success, title: You have reset your password for NHS login }

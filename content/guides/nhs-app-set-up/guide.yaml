@@ -17,6 +17,7 @@ prerequisites:
 prerequisiteGuides:
   - iphone-install-app
   - android-install-app
+  - gmail-read-and-reply
 completionText: Your NHS login is ready when the app shows “Home”. Keep your password somewhere safe. Some parts stay locked until the NHS has checked who you are.
 keywords:
   - set up
@@ -85,13 +86,13 @@ steps:
   - text: Open the NHS App and tap its “Continue” button.
     altText: Touch the main button on the NHS App’s first screen. It may talk about logging in, but new people start here too.
     imageAlt: A page headed Access your NHS services. The green “Continue” button is marked.
-    branch: { label: I already have a login, guide: nhs-app-log-in }
     image: step-1.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3614, w: 0.9384, h: 0.0687 }
   - text: Fill in “Email address”, then tap “Continue” in the NHS App. If it wants a password too, look for words about a new login.
     altText: Touch the box to bring up the keyboard. Use an email address of your own, as a code will be sent there. You do not have a password yet.
     imageAlt: A page headed Enter your email address. The “Email address” box and the “Continue” button are marked.
+    branch: { label: I already have a login, guide: nhs-app-log-in }
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2727, w: 0.9384, h: 0.177 }
@@ -102,54 +103,61 @@ steps:
     image: step-3.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3343, w: 0.9384, h: 0.0687 }
-  - text: Make up a password. Type it into “Create a password” and “Confirm password”. Then tap “Continue” in the NHS App.
-    altText: Both boxes must match exactly. Touch “Show” to see what you typed. Going on means that you accept the terms of NHS login.
-    imageAlt: Two password boxes. Both are marked with the green “Continue” button.
+  - text: Make up a password. Type it into “Create a password” in the NHS App.
+    altText: Touch the first box to bring up the keyboard. Choose a password that you do not use elsewhere. Touch “Show” to see what you typed.
+    imageAlt: Two password boxes. The first, “Create a password”, is marked.
     passwordWarning: true
     image: step-4.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2853 }
-  - text: Find the code in your email from the NHS. Type it into “Security code”, then tap “Continue” in the NHS App.
-    altText: Open your email and write down the numbers in the newest message from the NHS. If none has come, look in your junk folder.
-    imageAlt: A page headed Check your email. The “Security code” box and the “Continue” button are marked.
+    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0964 }
+  - text: Type it again into “Confirm password”. Then tap “Continue” in the NHS App.
+    altText: Both boxes must match exactly, including capital letters. Going on means that you accept the terms of NHS login.
+    imageAlt: Two password boxes. The second is marked, with the green “Continue” button.
     passwordWarning: true
     image: step-5.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.3065, w: 0.9384, h: 0.177 }
+  - text: Type the code that the NHS emailed you. Then tap “Continue” in the NHS App.
+    altText: Open your email and write down the numbers in the newest message from the NHS. They go into “Security code”. If none has come, look in your junk folder.
+    imageAlt: A page headed Check your email. The “Security code” box and the “Continue” button are marked.
+    passwordWarning: true
+    image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2461, w: 0.9384, h: 0.177 }
   - text: Fill in “UK mobile number”. Then tap “Continue” in the NHS App.
     altText: Give the mobile number that your surgery has for you, if you can. That can make it easier to prove who you are.
     imageAlt: A page headed Enter your mobile number. The “UK mobile number” box and the “Continue” button are marked.
-    image: step-6.webp
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2461, w: 0.9384, h: 0.177 }
-  - text: Type the code from the NHS text into “Security code”. Then tap “Continue” in the NHS App.
+  - text: Type the code that the NHS texted you. Then tap “Continue” in the NHS App.
     altText: This is a new code, in your text messages. The emailed one, or one from Tapalong, will not work. If none comes, touch “Not received your security code?”
     imageAlt: A page headed Check your mobile phone. The “Security code” box and the “Continue” button are marked.
     passwordWarning: true
-    image: step-7.webp
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3206, w: 0.9384, h: 0.177 }
   - text: Answer whether you know your NHS number. Then tap “Continue” in the NHS App.
     altText: It has 10 digits, and is on NHS letters and prescriptions. You do not need it. The other answer lets you give your name instead.
     imageAlt: The question Do you know your NHS number? Both answers and the “Continue” button are marked.
-    image: step-8.webp
+    image: step-9.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2832, w: 0.9384, h: 0.1919 }
   - text: Give your name or NHS number, then your date of birth and postcode. Tap “Continue” in the NHS App after each.
     altText: There is one page for each. Give the details that your surgery has, so that the NHS can find your record.
     imageAlt: A page headed Enter your date of birth. The three boxes and the “Continue” button are marked.
-    image: step-9.webp
+    image: step-10.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.177 }
   - text: Read what will be shared with the NHS App. If you are happy, tap “I agree”.
     altText: The app needs these details to know who you are. Slide the page up to reach the button. This page may come earlier.
     imageAlt: A page headed Agree to share your NHS login information. The “I agree” button is marked.
-    image: step-10.webp
+    image: step-11.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3985, w: 0.9384, h: 0.0687 }
   - text: Look for “Prove who you are to get full access”. If it is there, follow what it asks. You may need photo ID.
     altText: This check unlocks your health record. A mobile number that your surgery has may be enough. If you have no passport or driving licence, ask your surgery.
     imageAlt: The NHS App home screen. A box saying “Prove who you are to get full access” is marked.
-    image: step-11.webp
+    image: step-12.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1863, w: 0.9384, h: 0.1429 }

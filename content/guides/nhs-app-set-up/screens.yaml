@@ -10,20 +10,23 @@ screens:
       - panel: { tone: plain, text: jean.taylor@example.com }
       - button: Continue
     mark: [Continue]
-  - body:
+  - body: &passwordForm
       - heading: Create a password
       - field: { label: Create a password, value: •••••••••••• }
       - field: { label: Confirm password, value: •••••••••••• }
       - button: Continue
     footer: [keyboard: letters]
-    mark: [Create a password, Confirm password, Continue]
+    mark: [Create a password]
+  - body: *passwordForm
+    footer: [keyboard: letters]
+    mark: [Confirm password, Continue]
   - body:
       - heading: Check your email
       - text: We sent a code to jean.taylor@example.com.
       - field: { label: Security code, size: short }
       - button: Continue
     footer: [keyboard: digits]
-    mark: [Security code, Continue]
+    mark: [sample: Security code, Continue]
   - body:
       - heading: Enter your mobile number
       - text: We will send a security code to this number.
@@ -32,7 +35,7 @@ screens:
     footer: [keyboard: digits]
     mark: [UK mobile number, Continue]
   - extends: nhs-login-text-code
-    mark: [Security code, Continue]
+    mark: [sample: Security code, Continue]
   - body:
       - heading: Do you know your NHS number?
       - text: It is a 10 digit number, like 999 123 4567.

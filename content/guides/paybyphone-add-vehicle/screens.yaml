@@ -8,6 +8,8 @@ screens:
       - list:
           - { label: Market Square car park, detail: '000123', icon: location }
           - { label: Station Road car park, detail: '000131', icon: location }
+          - { label: Hospital car park, detail: '000145', icon: location }
+          - { label: Mill Lane, detail: '000152', icon: location }
     footer:
       - tabBar:
           selected: Parking

@@ -117,24 +117,31 @@ steps:
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1398, w: 0.9384, h: 0.2958 }
-  - text: Check the cost and your card, as this will take your money. Then tap “Pay & Park”.
-    altText: To use another card, touch the one shown near the bottom. Then touch the pay button once, and wait.
-    imageAlt: A parking summary with an example cost. The “Pay & Park” button is marked, at the bottom.
+  - text: Check the cost, and which card will pay.
+    altText: Both are near the bottom of the screen. To use another card, touch the one shown. Go by the cost in PayByPhone, as ours is made up.
+    imageAlt: A parking summary. The example cost and the payment method are marked.
     passwordWarning: true
     image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.6923, w: 0.9384, h: 0.1962 }
+  - text: Tap “Pay & Park”. This will take your money.
+    altText: It is the button at the very bottom. Touch it only once, and wait.
+    imageAlt: A parking summary with an example cost. The “Pay & Park” button is marked, at the bottom.
+    passwordWarning: true
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.9004, w: 0.9384, h: 0.0687 }
   - text: Type your card’s security code in PayByPhone.
     altText: The code is usually three numbers on the back of your card. Your phone may check your face or fingerprint instead. Never type the code in Tapalong.
     imageAlt: An example payment check. The box for the card’s security code is marked.
     passwordWarning: true
-    branch: { label: I wasn’t asked this, stepIndex: 8 }
-    image: step-7.webp
+    branch: { label: I wasn’t asked this, stepIndex: 9 }
+    image: step-8.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3339, w: 0.9384, h: 0.0964 }
   - text: Check that your parking has started before you leave the car. Note the time that it ends.
     altText: The app shows your car and how long you have. If it does not, you may not have paid. “Extend” lets you buy more time later.
     imageAlt: An example message saying that parking has started is marked, with its end time. An “Extend” button is below.
-    image: step-8.webp
+    image: step-9.webp
     imageKind: illustration
     highlight: { x: 0.2612, y: 0.2701, w: 0.4775, h: 0.0808 }

@@ -43,6 +43,10 @@ screens:
   - header: *summaryHeader
     body: *summary
     footer: *payment
+    mark: [sample: Cost, sample: Payment method]
+  - header: *summaryHeader
+    body: *summary
+    footer: *payment
     mark: [Pay & Park]
   - header: { title: Payment, back: true }
     body:

@@ -13,6 +13,9 @@ helpText: Ring the number printed on the parking sign, or use the chat on RingGo
 prerequisites:
   - Parking that you paid for with RingGo, and that has not ended
   - The RingGo app, and your bank card
+prerequisiteGuides:
+  - iphone-install-app
+  - android-install-app
 completionText: You have more time only if RingGo shows a later end time. If it does not, move your car before the first time runs out.
 keywords:
   - extend parking
@@ -98,16 +101,23 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.3174, w: 0.9384, h: 0.2488 }
-  - text: Check the cost, as this will take your money. Give your card’s security code if asked, then confirm the payment.
-    altText: The code is usually three numbers on the back of your card. Your phone may check your face or fingerprint instead. Touch the pay button once, and wait.
-    imageAlt: An example payment screen. The cost, the security code box and the pay button are marked.
+  - text: Check the cost, and which card will pay.
+    altText: Go by the cost in RingGo, as ours is made up. If it is wrong, go back and choose another time. Nothing has been paid yet.
+    imageAlt: An example payment screen. The card and the cost are marked.
     passwordWarning: true
     image: step-5.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.3464, w: 0.9384, h: 0.278 }
+    highlight: { x: 0.0307, y: 0.2679, w: 0.9384, h: 0.1676 }
+  - text: Give your card’s security code if asked, then confirm. This takes your money.
+    altText: The code is usually three numbers on the back of your card. Your phone may check your face or fingerprint instead. Touch the pay button once, and wait.
+    imageAlt: An example payment screen. The security code box and the pay button are marked.
+    passwordWarning: true
+    image: step-6.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.4474, w: 0.9384, h: 0.177 }
   - text: Check that RingGo shows your new end time.
     altText: Look under “Active Session” again. If the time has not changed, the extra parking has not been bought.
     imageAlt: The list of active parking. The stay is marked, now with a later end time.
-    image: step-6.webp
+    image: step-7.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.212, w: 0.9384, h: 0.1114 }

@@ -25,13 +25,16 @@ screens:
       - radios: { options: [30 minutes, 1 hour, 2 hours] }
       - button: Next
     mark: [control: choices, sample: Next]
-  - header: { title: Payment, back: true }
-    body:
+  - header: &paymentHeader { title: Payment, back: true }
+    body: &payment
       - panel: *location
       - summary: [{ label: Card, value: Ending 0042 }, { label: Cost for 1 hour, value: £1.20 }]
       - field: { label: Security code, size: short }
       - button: Pay
-    mark: [sample: Cost for 1 hour, sample: Pay]
+    mark: [sample: Card, sample: Cost for 1 hour]
+  - header: *paymentHeader
+    body: *payment
+    mark: [sample: Security code, sample: Pay]
   - header: *header
     body:
       - *activeTabs

@@ -72,24 +72,31 @@ steps:
     image: step-2.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.0879 }
-  - text: Check the shop and amount, as you cannot undo this. Tap “Approve payment” only if you are buying this yourself.
+  - text: Check the shop and amount. Only go on if you are buying this yourself.
     altText: Compare the screen with what you are buying. Approving lets money leave your account, and is never needed for a refund. If you do not recognise it, stop and ring 159.
-    imageAlt: A card payment waiting for approval. The shop and amount are marked, with “Approve payment” below them.
+    imageAlt: A card payment waiting for approval. The shop and amount are marked.
     passwordWarning: true
     branch: { label: This is not my payment, guide: any-bank-call-159 }
     image: step-3.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.6923, w: 0.9384, h: 0.2768 }
+    highlight: { x: 0.0307, y: 0.6923, w: 0.9384, h: 0.1688 }
+  - text: To pay, tap “Approve payment”. You cannot undo this.
+    altText: This button lets the shop take the money from your account. Touch it once and wait. Never touch it because a caller or a message told you to.
+    imageAlt: A card payment waiting for approval. “Approve payment” is marked, below the amount.
+    passwordWarning: true
+    image: step-4.webp
+    imageKind: illustration
+    highlight: { x: 0.0307, y: 0.9004, w: 0.9384, h: 0.0687 }
   - text: Prove that it is you, with your face, fingerprint or password.
     altText: TSB checks who you are before it lets the payment through. Use your TSB password, not your card’s PIN. Give it only in the TSB app.
     imageAlt: An example of a security check, with a shield. The password box in the middle is marked.
     passwordWarning: true
-    image: step-4.webp
+    image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.4292, w: 0.9384, h: 0.0964 }
   - text: Go back to the shop’s page, and tap “Continue” there.
     altText: The shop’s page is still open where you left it. Your order is not finished until you touch its button. Touch it once and wait.
     imageAlt: A security check on a shop’s website. The “Continue” button is marked.
-    image: step-5.webp
+    image: step-6.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.6181, w: 0.9384, h: 0.0687 }

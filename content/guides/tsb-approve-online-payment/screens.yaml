@@ -11,7 +11,9 @@ screens:
       - account: { label: Savings account, balance: '£3,020.00', menuIcon: ellipsis-vertical }
     mark: [Payments to approve]
   - extends: bank-payment-request
-    mark: [sample: Shop, Approve payment]
+    mark: [sample: Shop, sample: Amount]
+  - extends: bank-payment-request
+    mark: [Approve payment]
   - extends: bank-password-check
     mark: [sample: Password]
   - extends: bank-shop-checkout

@@ -71,16 +71,16 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.2677, w: 0.9384, h: 0.0891 }
-  - text: Check that this is the right company. Then tap “Cancel Direct Debit”.
+  - text: Check that this is the right company. You may still owe them money. To go ahead, tap “Cancel Direct Debit”.
     altText: If it is the wrong one, go back to the list. TSB asks for your password on the next screen, before it cancels anything.
     imageAlt: The details of one Direct Debit. The company’s name is marked, with “Cancel Direct Debit” below it.
     image: step-5.webp
     imageKind: illustration
     highlight: { x: 0.0307, y: 0.7694, w: 0.9384, h: 0.1997 }
-  - text: Be sure, as you may not be able to undo this. You may still owe them money. To go ahead, type your TSB password and tap “Confirm”.
+  - text: You may not be able to undo this. Type your TSB password and tap “Confirm”.
     altText: Touch the password box to bring up the keys. Type it only in the TSB app. To start paying again, you would need to contact the company.
-    imageAlt: The company’s name, an empty password box and the “Confirm” button. All three are marked.
+    imageAlt: An empty password box and the “Confirm” button are marked, under the company’s name.
     passwordWarning: true
     image: step-6.webp
     imageKind: illustration
-    highlight: { x: 0.0307, y: 0.1982, w: 0.9384, h: 0.2768 }
+    highlight: { x: 0.0307, y: 0.298, w: 0.9384, h: 0.177 }

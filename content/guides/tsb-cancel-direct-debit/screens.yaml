@@ -27,4 +27,4 @@ screens:
       - field: { label: Password, endIcon: eye-outline }
       - button: Confirm
     footer: [keyboard: letters]
-    mark: [sample: Stop paying, Confirm]
+    mark: [sample: Password, Confirm]
