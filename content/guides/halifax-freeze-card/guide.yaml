@@ -68,7 +68,7 @@ steps:
     image: step-4.webp
     imageKind: illustration
     highlight: { x: 0.0794, y: 0.1892, w: 0.841, h: 0.2417 }
-  - text: Turn on “Abroad”, “Online and remote”, “In person” and contactless. Leave gambling, as it takes days to undo.
+  - text: Turn on “Abroad”, “Online and remote”, “In person” and contactless. Leave gambling alone. It takes days to undo.
     altText: Each switch is a small oval, and one touch freezes that kind of payment. Leave any that is already on. A credit card also has one switch that freezes the whole card.
     imageAlt: The freezes screen, with every switch off. Four rows are marked, from “Abroad” down to contactless.
     image: step-5.webp
