@@ -88,7 +88,7 @@ test('double-clicking Save posts the form once', async ({ page }) => {
   });
 
   await getSaveButton(page).dblclick({ delay: 200 });
-  // A later request than any that the second click could have made.
+  // Waits for a later upload, by which time a second POST would have been counted.
   await addScreenshots(page, await buildScreenshots(1));
   await page.getByAltText('The uploaded picture').waitFor();
 

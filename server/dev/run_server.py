@@ -41,7 +41,7 @@ def prepare_data() -> None:
 def run_development_server() -> None:
     create_database(os.environ["DATABASE_URL"])
     prepare_data()
-    # A new program, because the autoreloader restarts whichever program called it.
+    # Not `call_command`, because the autoreloader would run `prepare_data` on every restart.
     os.execv(sys.executable, [sys.executable, "manage.py", "runserver", f"{HOST}:{PORT}"])
 
 

@@ -52,7 +52,7 @@ class DirectoryImporter:
         if unknown_slugs := ", ".join(sorted(self.update_slugs - self.found_slugs)):
             raise ContentError(f"{self.directory}: --update names unknown slugs: {unknown_slugs}")
 
-        # Last, because a rollback does not remove files.
+        # Images are stored after all validation, because a rollback does not remove files.
         for content_file in self.content_files:
             for image in content_file.images:
                 store_image(image.content)

@@ -13,6 +13,10 @@ def dump_database():
     return str([list(model._default_manager.values()) for model in apps.get_models()])
 
 
+def test_response_forbids_caching(member_client):
+    assert member_client.get("/account")["Cache-Control"] == "no-store"
+
+
 def test_delete_leaves_no_number_or_id_in_any_table(member, member_client, guide):
     request_code(member.phone_e164)
     put_progress(member_client, guide)

@@ -84,11 +84,12 @@ def test_guide_page_escapes_help_text(client):
     assert "&lt;b&gt;Ring&lt;/b&gt;" in client.get(f"/g/{guide.slug}").text
 
 
-def test_guide_page_has_no_script_or_cookie(client, guide):
-    response = client.get(f"/g/{guide.slug}")
+def test_guide_page_has_no_script(client, guide):
+    assert "<script" not in client.get(f"/g/{guide.slug}").text
 
-    assert "<script" not in response.text
-    assert not response.cookies
+
+def test_guide_page_sets_no_cookie(client, guide):
+    assert not client.get(f"/g/{guide.slug}").cookies
 
 
 def test_guide_page_links_only_to_configured_stores(client, guide, settings):
