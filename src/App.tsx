@@ -9,6 +9,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -22,6 +23,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { connectStepNotifier } from './notifications/connectStepNotifier';
 import type { DeviceServices } from './services/device/types';
 import { createStores } from './store/createStores';
+import { ColorSchemeContext } from './theme';
 import { fontAssets } from './theme/fontAssets';
 import type { RootStackParamList } from './types/navigation';
 
@@ -54,6 +56,29 @@ function AppLoader({ children }: PropsWithChildren): ReactNode {
   return isLoaded ? children : <AppErrorLayout onRetry={() => loadStores().then(setIsLoaded)} />;
 }
 
+/** Provides what every screen needs, including the error screen. */
+function AppFrame({ children }: PropsWithChildren): ReactNode {
+  const { logError } = useDevice();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ColorSchemeContext value={colorScheme}>
+          <TextScaleProvider>
+            <PressLockProvider>
+              <StatusBar style="auto" />
+              <RenderErrorBoundary onError={logError}>
+                <AppLoader>{children}</AppLoader>
+              </RenderErrorBoundary>
+              <ConfirmationToast />
+            </PressLockProvider>
+          </TextScaleProvider>
+        </ColorSchemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
 /**
  * Returns the root component. The stores are created outside it, because Android can mount it
  * several times in one process, or handle a notification press without mounting it.
@@ -67,28 +92,13 @@ export function createApp(device: DeviceServices): ComponentType {
 
   return function App(): ReactNode {
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <DeviceContext value={device}>
-            <StoresContext value={stores}>
-              <TextScaleProvider>
-                <PressLockProvider>
-                  <StatusBar style="auto" />
-                  <RenderErrorBoundary onError={device.logError}>
-                    <AppLoader>
-                      <RootNavigator
-                        navigationRef={navigationRef}
-                        onReady={handleNavigationReady}
-                      />
-                    </AppLoader>
-                  </RenderErrorBoundary>
-                  <ConfirmationToast />
-                </PressLockProvider>
-              </TextScaleProvider>
-            </StoresContext>
-          </DeviceContext>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <DeviceContext value={device}>
+        <StoresContext value={stores}>
+          <AppFrame>
+            <RootNavigator navigationRef={navigationRef} onReady={handleNavigationReady} />
+          </AppFrame>
+        </StoresContext>
+      </DeviceContext>
     );
   };
 }
