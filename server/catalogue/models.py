@@ -198,7 +198,7 @@ class Step(models.Model):
                 name="step_highlight_complete",
                 condition=Q(**{f"{field}__isnull": True for field in HIGHLIGHT_FIELDS})
                 | Q(**{f"{field}__isnull": False for field in HIGHLIGHT_FIELDS}),
-                violation_error_message="The highlight needs all four numbers, or none.",
+                violation_error_message="The marked button needs all four numbers, or none.",
             ),
             models.CheckConstraint(
                 name="step_highlight_within_image",
@@ -211,8 +211,8 @@ class Step(models.Model):
                     highlight_h__lte=MAX_HIGHLIGHT_EXTENT - F("highlight_y"),
                 ),
                 violation_error_message=(
-                    "The highlight must be inside the image: x and y at least 0, w and h above 0, "
-                    "and x + w and y + h at most 1."
+                    "The marked button must be inside the picture: x and y at least 0, "
+                    "w and h above 0, and x + w and y + h at most 1."
                 ),
             ),
         ]

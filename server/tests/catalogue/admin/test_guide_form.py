@@ -38,7 +38,7 @@ def test_draft_may_be_incomplete(submit_form):
     ("overrides", "expected_message"),
     [
         ({"image_alt": ""}, "Step 2: Picture description: Must not be empty."),
-        ({"highlight_x": 0.5}, "Step 2: The highlight needs all four numbers"),
+        ({"highlight_x": 0.5}, "Step 2: The marked button needs all four numbers"),
         ({"image": "../settings.py"}, "Step 2: Screenshot: "),
     ],
 )

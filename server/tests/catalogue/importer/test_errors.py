@@ -21,7 +21,7 @@ def test_one_bad_file_imports_nothing(content_directory, media_root):
         ("    altText: Touch it once.\n", "", "step 1: altText: This field is required"),
         ("imageAlt", "imageAlts", "step 1: imageAlts: Unknown field"),
         ("Tap “Two”.", "A. B. C. D.", "step 2: text: Has 4 sentences"),
-        ("x: 0.1", "x: 0.9", "step 1: highlight: The highlight must be inside"),
+        ("x: 0.1", "x: 0.9", "step 1: highlight: The marked button must be inside"),
         ("x: 0.1", "x: left", "step 1: highlight: x: A valid number"),
         ("image.webp", "absent.png", "step 1: image: absent.png: No such file"),
         (
