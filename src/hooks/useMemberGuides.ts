@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import type { MemberGuidesState } from '../store/memberGuides.store';
 import type { Progress, SavedGuide } from '../types/api';
@@ -10,16 +11,24 @@ import { useStores } from './useStores';
 
 const VISITOR_GUIDES: MemberGuides = { progressRecords: [], savedGuides: [] };
 
-/** Returns the server's records with the pending changes applied. Empty for a visitor. */
-export function useMemberGuides(): MemberGuides {
+/** Selects from the server's records with the pending changes applied. A visitor has none. */
+function useMemberGuides<Selection>(select: (memberGuides: MemberGuides) => Selection): Selection {
   const { session, memberGuides } = useStores();
   const isMember = useStore(session, (state) => state.member !== null);
-  const state = useStore(memberGuides);
-  return isMember ? applyGuideChanges(state, state.pendingChanges) : VISITOR_GUIDES;
+  return useStore(
+    memberGuides,
+    useShallow((state) =>
+      select(isMember ? applyGuideChanges(state, state.pendingChanges) : VISITOR_GUIDES),
+    ),
+  );
 }
 
 export function useProgress(guideId: string): Progress | undefined {
-  return findGuideRecord(useMemberGuides().progressRecords, guideId);
+  return useMemberGuides(({ progressRecords }) => findGuideRecord(progressRecords, guideId));
+}
+
+export function useIsGuideSaved(guideId: string): boolean {
+  return useMemberGuides(({ savedGuides }) => findGuideRecord(savedGuides, guideId) !== undefined);
 }
 
 /** Returns the two lists on Home. A withdrawn guide that belongs in both is only in the first. */
@@ -27,7 +36,8 @@ export function useMemberGuideLists(): {
   unfinishedRecords: Progress[];
   savedGuides: SavedGuide[];
 } {
-  const { progressRecords, savedGuides } = useMemberGuides();
+  const progressRecords = useMemberGuides((records) => records.progressRecords);
+  const savedGuides = useMemberGuides((records) => records.savedGuides);
   const { guideEntriesById } = useCatalogue();
   const unfinishedRecords = progressRecords.filter((record) => record.state === 'in_progress');
   return {

@@ -13,6 +13,7 @@ import { strings } from '../i18n/en';
 import { useTopicTint } from '../theme';
 import type { GuideSummary } from '../types/api';
 import type { ScreenProps } from '../types/navigation';
+import { sortBySection } from '../utils/catalogueIndex';
 
 export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisation'>): ReactNode {
   const { topics, organisationEntries } = useCatalogue();
@@ -25,7 +26,8 @@ export function OrganisationScreen({ navigation, route }: ScreenProps<'Organisat
     return <EmptyListLayout />;
   }
 
-  const { organisation, guides } = entry;
+  const { organisation } = entry;
+  const guides = sortBySection(entry.guides);
   const header = (
     <TintedHeader
       color={tint}

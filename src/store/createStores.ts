@@ -151,13 +151,14 @@ export function createStores(device: DeviceServices): AppStores {
       return true;
     }
     try {
-      const requiredStores = [session, settings, guides, memberGuides, usageEvents, askHistory];
       await Promise.all([
-        ...requiredStores.map((store) => store.loadState()),
+        guides.loadState().then(guides.getState().loadCacheIndex),
+        ...[session, settings, memberGuides, usageEvents, askHistory].map((store) =>
+          store.loadState(),
+        ),
         // An unreadable catalogue is downloaded again.
         catalogue.loadState().catch((error) => logError('Loading the catalogue failed', error)),
       ]);
-      await guides.getState().loadCacheIndex();
     } catch (error) {
       logError('Loading the stores failed', error);
       return false;

@@ -6,7 +6,6 @@ const SAMSUNG_ORGANISATION_ID = 'samsung';
 
 export interface OrganisationEntry {
   organisation: Organisation;
-  /** Grouped by section, in `sortOrder`. */
   guides: GuideSummary[];
   /** The number of its guides that are specific to the device's kind of phone. */
   ownPhoneGuideCount: number;
@@ -48,7 +47,7 @@ function createPhoneFilter(
 }
 
 /** Each section takes the position of its guide with the lowest `sortOrder`. */
-function sortBySection(guides: GuideSummary[]): GuideSummary[] {
+export function sortBySection(guides: GuideSummary[]): GuideSummary[] {
   const sortedGuides = [...guides].sort((first, second) => first.sortOrder - second.sortOrder);
   return [...groupItems(sortedGuides, (guide) => guide.section).values()].flat();
 }
@@ -59,7 +58,7 @@ export function buildCatalogueIndex(catalogue: Catalogue, phoneKind: PhoneKind):
 
   const organisationEntries = catalogue.organisations
     .map((organisation) => {
-      const guides = sortBySection(guidesByOrganisationId.get(organisation.id) ?? []);
+      const guides = guidesByOrganisationId.get(organisation.id) ?? [];
       const applicableGuides = guides.filter(appliesToPhone);
       return {
         organisation,

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGuideShare } from '../../hooks/useGuideShare';
-import { useMemberGuideActions, useMemberGuides } from '../../hooks/useMemberGuides';
+import { useIsGuideSaved, useMemberGuideActions } from '../../hooks/useMemberGuides';
 import { useSession } from '../../hooks/useSession';
 import { useSpeech } from '../../hooks/useSpeech';
 import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../i18n/en';
 import type { GuideEntry } from '../../utils/catalogueIndex';
-import { findGuideRecord } from '../../utils/progress';
 import { ActionButton } from '../common/ActionButton';
 import { AdaptiveRow } from '../common/AdaptiveRow';
 import { showConfirmation } from '../common/ConfirmationToast';
@@ -29,7 +28,7 @@ export function GuideToolbar({
   const navigation = useAppNavigation();
   const { member } = useSession();
   const { saveGuide, unsaveGuide } = useMemberGuideActions();
-  const isSaved = findGuideRecord(useMemberGuides().savedGuides, guide.id) !== undefined;
+  const isSaved = useIsGuideSaved(guide.id);
   const speech = useSpeech(spokenText);
   const shareGuide = useGuideShare(guide.slug);
   const iconPosition = useTextScale().isStacked ? 'start' : 'top';

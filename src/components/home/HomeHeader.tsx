@@ -18,8 +18,9 @@ const MIN_WIDTH_FOR_BRAND_MARK = 350;
 export function HomeHeader(): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
-  const { hasDecoration } = useTextScale();
+  const { isStacked } = useTextScale();
   const { width } = useWindowDimensions();
+  const hasRoomForMark = !isStacked && width >= MIN_WIDTH_FOR_BRAND_MARK;
   const headingRef = useAccessibilityFocus();
 
   return (
@@ -28,7 +29,7 @@ export function HomeHeader(): ReactNode {
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <View ref={headingRef} accessible role="heading" style={styles.brand}>
-            {width >= MIN_WIDTH_FOR_BRAND_MARK && <BrandMark />}
+            {hasRoomForMark && <BrandMark />}
             <ScaledText variant="compactTitle" color="onHeader">
               {strings.appName}
             </ScaledText>
@@ -40,7 +41,7 @@ export function HomeHeader(): ReactNode {
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
-        {hasDecoration && <ScaledText color="onHeader">{strings.tagline}</ScaledText>}
+        {!isStacked && <ScaledText color="onHeader">{strings.tagline}</ScaledText>}
         <TouchTarget
           aria-label={strings.search.prompt}
           onPress={() => navigation.navigate('Search')}
