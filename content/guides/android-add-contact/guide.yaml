@@ -39,6 +39,8 @@ exampleQueries:
   - Add a friend’s number to my Pixel
   - Enter a number so I need not dial it each time
   - My friend gave me her number on a scrap of paper
+  - I want her name to appear instead of the digits
+  - Jot the hairdresser’s number down in my mobile
 counterexampleQueries:
   - all my contacts have disappeared
   - contact the council
@@ -46,6 +48,8 @@ counterexampleQueries:
   - add someone to a WhatsApp group
   - Share a contact with someone
   - Find someone’s postal address
+  - Correct the spelling of a name in my contacts
+  - Put my contacts in alphabetical order
 sourceReferences:
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
 steps:

@@ -38,12 +38,14 @@ exampleQueries:
   - My Motorola rings and I can’t pick up
   - What do I press when someone is phoning
   - Slide to answer does not work for me
+  - I miss every call because the swiping defeats me
 counterexampleQueries:
   - answer a WhatsApp call
   - answer a text message
   - answer my video doorbell
   - find out whose number just rang me
   - See who rang while I was out
+  - Reject a call with a text message
 sourceReferences:
   - https://www.htc.com/uk/support/htc-u11-life/howto/answering-or-rejecting-a-call.html
   - https://navbharattimes24x7.in/google-phone-apps-new-interface-users-shocked

@@ -37,6 +37,8 @@ exampleQueries:
   - A charity keeps ringing for donations and I want it to stop
   - Salesmen phone me all day long
   - Put an end to calls about loft insulation
+  - Stop sales calls about double glazing
+  - stop scam phone calls
 counterexampleQueries:
   - block my bank card
   - stop nuisance calls on my landline
@@ -44,6 +46,7 @@ counterexampleQueries:
   - my SIM is blocked and wants a PUK code
   - See my list of blocked numbers
   - Stop charity letters coming in the post
+  - I barred my sister by accident and she can’t get through
 sourceReferences:
   - https://manuallib.ru/manual/smartfon_motorola_edge_50_pro_2_7_mb/page/161
 steps:

@@ -35,6 +35,7 @@ exampleQueries:
   - How do I dim the screen
   - The light behind the words is too weak
   - Lighten the screen
+  - The screen is so faint that I can’t see it outdoors
 counterexampleQueries:
   - My phone will not switch on
   - Turn on dark mode
@@ -43,6 +44,7 @@ counterexampleQueries:
   - Change the wallpaper
   - Clean the screen
   - The touch screen does not respond
+  - There are coloured lines across the screen
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

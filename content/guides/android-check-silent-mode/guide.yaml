@@ -39,6 +39,9 @@ exampleQueries:
   - How do I unmute the ringer
   - It lights up when people call but stays quiet
   - Calls go straight to the answerphone without ringing
+  - My phone is on silent
+  - Put the ringer back on
+  - Take it off vibrate
 counterexampleQueries:
   - Stop my phone ringing at night
   - Unmute myself on Zoom
@@ -46,6 +49,13 @@ counterexampleQueries:
   - Turn off aeroplane mode
   - Stop all the pinging notifications
   - Restart my phone
+  - Put the mobile on silent mode
+  - Switch my phone to silent
+  - How do I mute the ringer
+  - Turn on do not disturb
+  - Keep the phone quiet during a funeral
+  - Put phone on mute
+  - How can I silence my mobile
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

@@ -37,6 +37,8 @@ exampleQueries:
   - I can’t see the cog anywhere
   - The icon is no longer on the front screen
   - Where do I find Settings
+  - The icon for the bank is not where it used to be
+  - Show me a list of every app on this phone
 counterexampleQueries:
   - Download a new app
   - Find a contact’s number
@@ -44,6 +46,7 @@ counterexampleQueries:
   - I have lost my bank card
   - Put my apps in folders
   - Add a widget
+  - Move an icon to another page
 sourceReferences:
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
   - https://github.com/SmartSassTech/SmartSassTech/blob/2c51c1c7fb75829d366d4b582f05acb8db983961/KnowledgeBase/articles/android-basics-guide.md

@@ -52,6 +52,16 @@ exampleQueries:
   - Put the Zoom app onto my phone
   - Add an app
   - I haven’t got the app
+  - I haven’t got WhatsApp and would like to have it
+  - Get Zoom put on my phone
+  - How do I get the BBC app onto my mobile
+  - I was told to get the parking app but it isn’t on my phone
+  - Put the bank’s app on my new phone
+  - Get a solitaire game from the shop on the phone
+  - Get the NHS App onto my phone
+  - My phone did not come with the app that everyone uses
+  - Download a new app
+  - Install a new app
 counterexampleQueries:
   - Uninstall a game
   - Get a refund for an app I bought
@@ -63,6 +73,9 @@ counterexampleQueries:
   - Download an audiobook
   - Borrow an e-book
   - I can’t get into my bank’s app any more
+  - Stop apps installing by themselves
+  - Have a new boiler installed
+  - Delete the NHS App from my phone
 sourceReferences:
   - https://phonearena.com/news/google-play-store-search-gets-a-new-location-on-android-tablets-and-foldables_id163371
   - https://www.androidpolice.com/google-testing-search-tab-in-play-store/

@@ -35,6 +35,8 @@ exampleQueries:
   - Use the hotel’s wifi
   - Get on the internet at my son’s house
   - Log on to the free wifi in the café
+  - The cafe has given me a password for their internet
+  - Turn the wifi on
 counterexampleQueries:
   - Pay my broadband bill
   - Connect my hearing aids by Bluetooth
@@ -43,6 +45,11 @@ counterexampleQueries:
   - My internet is very slow
   - Set up roaming for my holiday
   - Set up Alexa
+  - How do I turn the wifi off
+  - The router keeps dropping out
+  - The wifi does not reach the bedroom
+  - Join a choir or a club
+  - Turn off the wifi
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-android.md
   - https://everydaytech.org/internet-networking/wifi-setup-troubleshooting/how-do-i-connect-to-wifi

@@ -41,6 +41,7 @@ exampleQueries:
   - Where is the answerphone on my Motorola
   - Hear what the caller said after the beep
   - Retrieve a recorded message
+  - A text says to dial 121 for a new message
 counterexampleQueries:
   - turn voicemail off
   - play a WhatsApp voice note

@@ -42,6 +42,9 @@ exampleQueries:
   - How do I phone people
   - Call someone in my contacts
   - Telephone the shop
+  - Where are the numbers to press to ring out
+  - Call Graham
+  - How do I call Pauline
 counterexampleQueries:
   - ring someone on WhatsApp
   - record a phone call
@@ -49,6 +52,7 @@ counterexampleQueries:
   - connect a Bluetooth speaker
   - Set up speed dial
   - Ask Siri a question
+  - How many minutes have I got left
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

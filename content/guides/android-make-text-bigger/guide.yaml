@@ -35,6 +35,8 @@ exampleQueries:
   - I have to peer at everything on the screen
   - The print on the screen is too small
   - Bigger print on my phone
+  - The print on my phone is too small since my cataracts
+  - Make the writing on my phone bigger
 counterexampleQueries:
   - My screen is too dark
   - Send a text to my son
@@ -42,6 +44,9 @@ counterexampleQueries:
   - Borrow large print books
   - Change the language back to English
   - Print a document
+  - The writing has gone too big
+  - Print out a letter on my printer
+  - Get talking books or newspapers
 sourceReferences:
   - https://github.com/freee/a11y-guidelines/blob/2effe845c3b2824a779cd74bafdd1e2b765abf29/en/source/explanations/magnification.rst
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/HEAD/_sources/content/google_pixel/AndroidAccessibility/AndroidAccessibility.md

@@ -38,11 +38,13 @@ exampleQueries:
   - Where is the QR scanner
   - Is it safe to scan the code on this sign
   - The pub wants me to order from a square pattern on the table
+  - The poster has a square pattern that you point the phone at
 counterexampleQueries:
   - Make my own QR code
   - Scan my phone for viruses
   - Use the self scan at the supermarket
   - Take a picture of the family
+  - Create a QR code for a poster
 sourceReferences:
   - https://www.linked.codes/blog/how-to-scan-qr-code-iphone-android
   - https://ez-qr.com/blog/how-to-scan-qr-codes-2026

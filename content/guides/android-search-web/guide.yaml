@@ -43,6 +43,7 @@ exampleQueries:
   - Find information online
   - Open a web page
   - I want to look something up
+  - Where do you type a question to find something out
 counterexampleQueries:
   - My internet is not working
   - Search for an old email

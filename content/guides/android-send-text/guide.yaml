@@ -40,6 +40,8 @@ exampleQueries:
   - Text my daughter
   - Type a short note to a friend’s mobile
   - I have never texted anyone before
+  - Somebody has texted and I want to write back
+  - Send Joyce a text
 counterexampleQueries:
   - report a scam text
   - send money to someone
@@ -48,6 +50,7 @@ counterexampleQueries:
   - Autocorrect changes the words I type
   - Dictate instead of typing
   - Buy stamps
+  - My texts say not delivered
 sourceReferences:
   - https://gofixer.co.za/what-is-google-messages-and-how-to-use-it/
   - https://www.htc.com/uk/support/htc-desire-21-pro/howto/sending-a-text-message.html

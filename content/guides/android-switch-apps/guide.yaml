@@ -35,6 +35,9 @@ exampleQueries:
   - Look at a texted code without losing my page
   - See which apps are open
   - Change over to another app
+  - Go to and fro between two things on the phone
+  - Bring up all the open pages like a pack of cards
+  - Go back to the app I was in
 counterexampleQueries:
   - Switch to another bank
   - Delete an app

@@ -37,6 +37,7 @@ exampleQueries:
   - photograph a receipt
   - Work the camera
   - Photograph my meter
+  - I want to photograph the dog with the phone
 counterexampleQueries:
   - Delete old photos
   - Record a video
@@ -44,6 +45,8 @@ counterexampleQueries:
   - Get back a photo I deleted
   - Make a photo album
   - Use a photo as my background
+  - Turn the camera flash off
+  - See my pictures on the television
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://dev2.groovytek.com/tekfun/photo-taking-basics

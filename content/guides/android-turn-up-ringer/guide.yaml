@@ -36,11 +36,15 @@ exampleQueries:
   - The ring is too faint
   - Turn the bell up
   - Increase the ring volume
+  - It rings so softly that I don’t hear it from the kitchen
+  - It rings but not loudly enough
 counterexampleQueries:
   - put my phone on silent
   - make my alarm louder
   - book a hearing test
   - turn up the television
+  - My ringtone is too loud
+  - Get an amplified telephone
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://www.techbone.net/android/user-manual/allow-deny-calls-do-not-disturb

@@ -40,6 +40,7 @@ exampleQueries:
   - It wants to restart to finish an update
   - I pressed later and now I can’t find the update
   - A message keeps asking me to install an update
+  - Install the latest phone update
 counterexampleQueries:
   - Update my address with the bank
   - Undo the last update
@@ -48,6 +49,7 @@ counterexampleQueries:
   - My phone will not charge
   - Which phone should I buy
   - Make an iCloud backup
+  - Update the maps on my sat nav
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://technextportal.com.br/news/como-saber-se-meu-celular-vai-receber-atualizacao-do-android-16

@@ -69,6 +69,9 @@ exampleQueries:
   - Speak to the real bank safely
   - Someone has taken money from my account
   - I gave a caller my bank details
+  - What is the short number that puts you through to your bank
+  - There is a three digit number for when you are worried about fraud
+  - Check whether it was really my bank that rang
 counterexampleQueries:
   - What time does my bank open
   - Find my nearest bank branch
@@ -86,6 +89,11 @@ counterexampleQueries:
   - Tell the bank that someone has died
   - Tell the bank I am going abroad
   - Register a power of attorney with the bank
+  - When does the travelling bank visit our town
+  - Find a banking hub
+  - Set up telephone banking
+  - Arrange to see someone at the branch
+  - Take a complaint to the ombudsman
 sourceReferences:
   - https://online.flippingbook.com/view/304164899/9
   - https://coneyhallvillagera.org/2025/06/29/stop-bank-scams-dial-159

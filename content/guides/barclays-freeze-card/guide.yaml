@@ -41,6 +41,7 @@ counterexampleQueries:
   - My PIN is blocked after three tries
   - I have lost my supermarket loyalty card
   - Pay off what I owe on a credit card
+  - My phone is lost
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

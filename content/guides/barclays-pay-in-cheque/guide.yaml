@@ -54,6 +54,7 @@ counterexampleQueries:
   - Check for Premium Bond prizes
   - Pay in coins and notes at the Post Office
   - Cancel a cheque that I have posted
+  - Pay cash in over the counter
 sourceReferences:
   - https://www.barclays.co.uk/help/payments/cheques/pay-in-a-cheque-app-only/
   - https://barclays.co.uk/ways-to-bank/mobile-banking-services/mobile-cheque-imaging

@@ -42,6 +42,7 @@ counterexampleQueries:
   - Send money abroad
   - Switch to a different bank
   - Pay my gas and electricity
+  - Move money between my own accounts
 sourceReferences:
   - https://www.barclays.co.uk/videos/barclays-app-how-to-make-a-payment/
   - https://support.truelayer.com/hc/en-us/articles/4908423283473-How-can-I-add-a-new-payee-in-Barclays-

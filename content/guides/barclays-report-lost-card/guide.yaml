@@ -38,11 +38,15 @@ exampleQueries:
   - I froze my card last week and still haven’t found it
   - My card went down the drain and I can’t get it back
   - I think I threw my bank card out with the rubbish
+  - A thief had my purse with my cards in it
+  - report my bank card stolen
 counterexampleQueries:
   - My phone has been stolen
   - Someone has taken my Blue Badge
   - Report a burglary to the police
   - My card is about to expire
+  - My debit card runs out at the end of the month
+  - My bin has been stolen
 sourceReferences:
   - https://barclays.co.uk/help/contact-us/lost-and-stolen-debit-card
   - https://www.barclays.co.uk/help/cards/debit-card/lost-stolen/

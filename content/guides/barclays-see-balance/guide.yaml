@@ -39,6 +39,8 @@ counterexampleQueries:
   - How much credit is left on my phone
   - What is the best savings rate
   - Register for internet banking
+  - How much do I still owe on my loan or mortgage
+  - Check the value of my shares
 sourceReferences:
   - https://www.barclays.co.uk/help/cards/debit-card/visa-debit-card-problem/
   - https://www.barclays.co.uk/help/payments/payment-information/unrecognised-transaction/faq/

@@ -62,6 +62,12 @@ exampleQueries:
   - When does the number 7 come
   - First bus in the morning
   - Is the bus late
+  - When is the next number 9 due
+  - What time does the 36 leave our stop
+  - How long must I wait at the stop
+  - When does the last bus home go
+  - What time is the 159 bus
+  - What time is the bus
 counterexampleQueries:
   - When is the next train
   - Get a pensioner’s bus pass

@@ -40,6 +40,8 @@ counterexampleQueries:
   - My card was declined in the shop
   - Add my bank card to my phone’s wallet
   - Change my contactless limit
+  - Ask for an accessible card with large print or raised dots
+  - My bank card has expired
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/card-support/lost-stolen-damaged/
 steps:

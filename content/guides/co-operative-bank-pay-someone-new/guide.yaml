@@ -41,6 +41,7 @@ counterexampleQueries:
   - Top up my phone credit
   - What are my own sort code and account number
   - Get back a payment I sent
+  - Raise my daily payment limit
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/ways-to-bank/mobile-banking/how-to-make-a-payment-to-someone-new-in-the-app/
   - https://www.co-operativebank.co.uk/help-and-support/payments/money-transfer

@@ -39,6 +39,8 @@ counterexampleQueries:
   - I have forgotten my online banking password
   - Print out a statement
   - Add my wife to my account
+  - Move some money across to my savings
+  - Get a text alert when my balance is low
 sourceReferences:
   - https://www.co-operativebank.co.uk/help-and-support/ways-to-bank/home-banking/
   - https://www.co-operativebank.co.uk/help-and-support/your-words-in-action/pending-transactions/

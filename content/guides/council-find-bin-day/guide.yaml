@@ -57,6 +57,7 @@ exampleQueries:
   - I want to know when they take the glass and tins
   - Easter has put the rubbish collections all out
   - My green bin is full of grass cuttings and I need the next date
+  - When do the dustmen come after the bank holiday
 counterexampleQueries:
   - Order a new wheelie bin
   - My bin has been stolen
@@ -75,6 +76,15 @@ counterexampleQueries:
   - Book a slot at the recycling centre
   - Get pest control for rats
   - Have needles or clinical waste collected
+  - Buy a composter or a water butt from the council
+  - Where can I recycle batteries and light bulbs
+  - Can foil and plastic trays be recycled
+  - Ask for an assisted collection as I can’t manage the bin
+  - The bin men missed my bin
+  - Get more food waste bags or a new caddy
+  - Get rid of old paint
+  - Who takes away a sharps bin
+  - Have my wheelie bin cleaned
 sourceReferences:
   - https://www.gov.uk/rubbish-collection-day
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

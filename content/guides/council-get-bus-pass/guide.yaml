@@ -58,6 +58,9 @@ exampleQueries:
   - I would like an OAP pass for getting about on the bus
   - I have moved to a new area and need a bus pass from this council
   - At my age I should not be paying bus fares
+  - My friend shows the driver a card and rides for nothing
+  - I have given up driving and want the free ticket for older people
+  - Apply for a Freedom Pass in London
 counterexampleQueries:
   - What time is the next bus
   - Renew my railcard
@@ -70,6 +73,8 @@ counterexampleQueries:
   - Complain about a bus driver
   - Show my boarding pass
   - I have lost my bus pass
+  - Can I use my bus pass in Scotland or Wales
+  - My bus pass will not scan
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://www.gov.uk/apply-for-elderly-person-bus-pass

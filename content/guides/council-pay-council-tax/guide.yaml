@@ -59,6 +59,8 @@ exampleQueries:
   - I want to clear the balance on my council tax account
   - The rates demand has come through the door
   - I need to pay the community charge on my bungalow
+  - Pay the council tax on the internet
+  - The bill has come from the town hall and I want to settle it
 counterexampleQueries:
   - Pay my income tax
   - Tax my car
@@ -75,6 +77,10 @@ counterexampleQueries:
   - Contact my councillor or MP
   - Tell the council I am moving house
   - Rent an allotment
+  - Ask for a council tax rebate
+  - Which council tax band is my house in
+  - When does the council meet
+  - Ask the council’s consent to fell a tree
 sourceReferences:
   - https://www.gov.uk/pay-council-tax
   - https://github.com/alphagov/frontend/tree/f2f17e32f/app/views/local_transaction

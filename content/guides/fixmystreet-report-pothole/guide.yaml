@@ -64,6 +64,11 @@ exampleQueries:
   - The road surface is breaking up outside my house
   - A cyclist will come off in that hole
   - The tarmac needs mending
+  - The lamp outside our house has been out for weeks
+  - A loose slab on the path will trip somebody up
+  - Report rubbish dumped in the lane
+  - The street light outside is not working
+  - report a blocked drain
 counterexampleQueries:
   - Report a missed bin collection
   - My kitchen sink is blocked
@@ -76,6 +81,10 @@ counterexampleQueries:
   - Are there roadworks on the motorway
   - My council flat needs a repair
   - My neighbour’s hedge is too high
+  - Apply to have the kerb dropped for a driveway
+  - Ask for a grit bin or a speed limit in our road
+  - Close the road for a party
+  - Report a barking dog
 sourceReferences:
   - https://www.fixmystreet.com/
   - https://github.com/mysociety/fixmystreet/tree/28d51a149f/templates/web/base

@@ -59,6 +59,8 @@ exampleQueries:
   - email back
   - The school sent the newsletter to my email
   - see what is in my mailbox
+  - Answer an email from my cousin
+  - The club secretary has emailed and wants a reply
 counterexampleQueries:
   - set up a new email address
   - delete old emails
@@ -72,6 +74,9 @@ counterexampleQueries:
   - track a Royal Mail parcel
   - add Outlook to my phone
   - what is my email address
+  - Get myself an email address
+  - My emails have stopped arriving
+  - Put my emails into folders
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

@@ -61,6 +61,7 @@ exampleQueries:
   - email someone for the first time
   - The builder gave me his email for the pictures of the roof
   - photo attachment
+  - Email a picture to my sister
 counterexampleQueries:
   - open an attachment someone sent me
   - save a photo from an email
@@ -73,6 +74,7 @@ counterexampleQueries:
   - order photo prints by post
   - delete photos
   - back up my photos
+  - Make myself a new email address
 sourceReferences:
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content
   - https://github.com/DropTheOrg/facil-guide/blob/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en/send-photo-email.md

@@ -74,6 +74,28 @@ exampleQueries:
   - Directions from home to the beach
   - How do I get to this address
   - How long will it take to get to the market by bus
+  - How do I get to the garden centre from here
+  - Where is the closest library to me
+  - Show me the way to the town hall
+  - Can I get to Ludlow by bus
+  - How would I travel by bus to the cathedral
+  - Walking directions to the museum
+  - Work out a bus journey from her house to mine
+  - Find the location of the nearest cafe
+  - Which bus goes into town
+  - Give me directions to an address
+  - How far away is the crematorium and how do I get there
+  - Which buses do I need and where do I change
+  - What is the quickest route to the shopping centre
+  - Bus to Ripon
+  - Is there a bus from Kendal to Keswick
+  - What buses will take me there
+  - I want directions to a place I have never been
+  - Can I take a bus to the seaside
+  - How do I get to the post office
+  - Is there a pub close to here
+  - Get directions on Google Maps
+  - Which bus goes to the infirmary
 counterexampleQueries:
   - Apply for my bus pass
   - Book a coach to Scotland
@@ -87,6 +109,11 @@ counterexampleQueries:
   - How much is the bus fare
   - Order an Uber
   - Plan a route for driving
+  - Arrange patient transport or a volunteer driver
+  - Is there a lunch club or day centre near me
+  - Clubs and classes near me
+  - Directions for driving to Whitby
+  - Object to the bus route being cut
 sourceReferences:
   - http://perkinselearning.org/technology/blog/setting-departure-time-google-maps
   - https://www.perkinselearning.org/technology/posts/google-maps-bus-and-train-stations

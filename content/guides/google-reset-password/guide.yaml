@@ -72,6 +72,11 @@ counterexampleQueries:
   - find the Wi-Fi password
   - see my saved passwords
   - forgot my Government Gateway password
+  - Shut down my Gmail account permanently
+  - Make a Google account
+  - change my Gmail picture
+  - forgot my Sky email password
+  - reset my work email password
 sourceReferences:
   - https://smartupworld.com/how-to-reset-and-change-your-gmail-password-if-youve-forgotten-it/
   - https://popwave.ai/technical-expert-baba/blog/recover-gmail-password

@@ -74,6 +74,10 @@ counterexampleQueries:
   - Renew my driving licence at 70
   - Get a key for disabled toilets
   - What do the blue ticks mean
+  - Where can I park with my blue badge
+  - Can I use my blue badge abroad
+  - Send back a blue badge after a death
+  - Renew my parking permit
 sourceReferences:
   - https://www.gov.uk/apply-blue-badge
   - https://github.com/uk-gov-dft/bluebadge-citizen-webapp/blob/e1784b33/src/main/resources/messages.properties

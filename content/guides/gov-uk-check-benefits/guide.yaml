@@ -67,6 +67,8 @@ exampleQueries:
   - I am struggling to make ends meet
   - Could I get a top-up to my pension
   - Use a benefits calculator
+  - Is there a top up for a small pension
+  - I am struggling to make ends meet and wonder what I am due
 counterexampleQueries:
   - My pension hasn’t been paid this week
   - How much is in my bank account
@@ -78,6 +80,11 @@ counterexampleQueries:
   - Tell the DWP I have moved
   - A text says I can claim an energy rebate
   - Switch to a cheaper electricity deal
+  - Arrange a lasting power of attorney for my money
+  - Get advice about my debts
+  - Release money from my house
+  - Apply for probate after a death
+  - Pay for a funeral plan
 sourceReferences:
   - https://www.gov.uk/check-benefits-financial-support
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/check_benefits_financial_support_flow.rb

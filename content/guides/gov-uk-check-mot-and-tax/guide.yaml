@@ -60,6 +60,15 @@ exampleQueries:
   - Find the details of a vehicle from its registration
   - MOT due date
   - Has the tax run out on my car
+  - When was the car last tested
+  - I have mislaid the certificate from the garage
+  - Look up a car’s MOT history
+  - Make a vehicle enquiry
+  - Is my car legal to be on the road
+  - Is my road tax up to date
+  - Online checker for car tax
+  - See the details held about a car
+  - Is my new car taxed
 counterexampleQueries:
   - Book the car in for its MOT
   - Pay for my road tax

@@ -58,6 +58,10 @@ exampleQueries:
   - Which birthday does my pension start from
   - How long until I am a pensioner
   - Look up the day I can stop work and draw my pension
+  - When do I start getting the State Pension
+  - At what age do I get my pension
+  - When will I get the State Pension
+  - What year will I get my State Pension
 counterexampleQueries:
   - How much State Pension will I get
   - My pension is late this month
@@ -72,6 +76,10 @@ counterexampleQueries:
   - Put in a claim for my State Pension
   - Get a pension forecast
   - Defer my pension
+  - Have my pension paid into another account
+  - How do I start claiming the State Pension
+  - Can I inherit my husband’s State Pension
+  - Get my pension if I live abroad
 sourceReferences:
   - https://www.gov.uk/state-pension-age
   - https://github.com/alphagov/smart-answers/blob/56eaa60227/app/flows/state_pension_age_flow.rb

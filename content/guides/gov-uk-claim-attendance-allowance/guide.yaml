@@ -78,6 +78,11 @@ counterexampleQueries:
   - Get a pendant alarm
   - Buy a mobility scooter
   - Who pays the care home fees
+  - Get a break from caring for my husband
+  - Ask social services for a care assessment
+  - Borrow a commode or a walking frame
+  - Find a cleaner or home help
+  - Stop my Attendance Allowance
 sourceReferences:
   - https://www.gov.uk/attendance-allowance/how-to-claim
   - https://github.com/dwp/attendance-allowance/tree/baf6e1a/views

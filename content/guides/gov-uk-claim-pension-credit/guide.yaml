@@ -72,6 +72,8 @@ counterexampleQueries:
   - Cash in my work pension
   - Make an insurance claim
   - Appeal a Pension Credit refusal
+  - Put some credit on my pay as you go phone
+  - Open a line of credit or a store account
 sourceReferences:
   - https://www.gov.uk/pension-credit/how-to-claim
   - https://github.com/dwp/pension-credit-apply-citizen-ui/tree/b65d61e/locales/en

@@ -77,6 +77,10 @@ counterexampleQueries:
   - Order a birth certificate
   - Make a will
   - Claim a tax refund from HMRC
+  - Delete my One Login
+  - Close a One Login that I no longer want
+  - Change the phone number on my One Login
+  - Reset my GOV.UK password
 sourceReferences:
   - https://home.account.gov.uk/
   - https://github.com/govuk-one-login/authentication-frontend/blob/8b190151/src/locales/en/translation.json

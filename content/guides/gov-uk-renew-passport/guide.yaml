@@ -58,6 +58,7 @@ exampleQueries:
   - Pay for a new passport
   - My travel document is no longer valid
   - Reapply for a UK passport
+  - My passport ran out years ago and the family want to take me abroad
 counterexampleQueries:
   - My passport has been stolen
   - Track my passport application
@@ -73,6 +74,9 @@ counterexampleQueries:
   - I can’t find my passport
   - Renew my health card for travel
   - Cancel a passport
+  - Change the name on my passport
+  - Countersign a passport for a neighbour
+  - Do I need a passport for Ireland
 sourceReferences:
   - https://www.gov.uk/renew-adult-passport
   - https://github.com/UKHomeOffice/passports-prototype-v3/tree/d7908b1/app

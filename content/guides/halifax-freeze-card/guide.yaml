@@ -35,10 +35,13 @@ exampleQueries:
   - It is probably in my other coat but I want the card stopped for now
   - My credit card isn’t where I usually keep it
   - cant find debit card
+  - Put a temporary stop on my card until it turns up
 counterexampleQueries:
   - The bank has frozen my account
   - My pipes have frozen
   - Pay my credit card bill
+  - The card reader from the bank has stopped working
+  - I have lost my railcard
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/card-freezes.html
   - https://www.halifax.co.uk/aboutonline/download-apps/card-freezes/?WT.ac=common/promotion/r2pr/serv/ban/s/rl/HxCrdCntlB

@@ -54,6 +54,7 @@ counterexampleQueries:
   - Where is the closest branch
   - Close an account at the bank
   - I have lost a cheque
+  - Put down a deposit on a holiday
 sourceReferences:
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits.html
   - https://www.halifax.co.uk/aboutonline/download-apps/cheque-deposits/faqs/default.asp

@@ -42,6 +42,7 @@ counterexampleQueries:
   - Move money from my savings to my current account
   - Buy Bitcoin
   - Find my IBAN
+  - Change the amount of a standing order
 sourceReferences:
   - https://www.halifax.co.uk/bankaccounts/help-guidance/online-banking-help/payment-types/pay-someone-new.html
 steps:

@@ -39,6 +39,8 @@ counterexampleQueries:
   - I keep losing my balance and falling
   - How much battery is left
   - Dispute a charge
+  - Get a certificate of the interest on my savings
+  - Find my bank account number
 sourceReferences:
   - https://halifax.co.uk/bankaccounts/help-guidance/guides/understanding-your-balance.html
 steps:

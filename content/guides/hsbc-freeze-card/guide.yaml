@@ -35,10 +35,12 @@ exampleQueries:
   - I have mislaid my debit card
   - I left my handbag at the cafe with my cards in it
   - stop my card working for a bit
+  - I can’t lay my hands on my debit card
 counterexampleQueries:
   - I have lost my bus pass
   - I have lost my driving licence
   - Use my card on holiday abroad
+  - I have mislaid my mobile
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
   - https://www.hsbc.co.uk/help/card-support/block-unblock/

@@ -41,6 +41,7 @@ counterexampleQueries:
   - Send money with PayPal
   - Delete an old payee
   - Where do I find my sort code
+  - Buy Premium Bonds
 sourceReferences:
   - https://hsbc.co.uk/help/banking-made-easy/making-payments
   - https://www.hsbc.co.uk/help/banking-made-easy/making-payments/

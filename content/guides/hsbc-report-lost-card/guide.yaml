@@ -36,11 +36,15 @@ exampleQueries:
   - report card stolen
   - A thief has got my contactless card
   - Who do I tell that my bank card is lost
+  - Somebody took my bank card
+  - I left my debit card on the train and want it cancelled
 counterexampleQueries:
   - My passport was stolen
   - My new card has not come in the post
   - Close my bank account
   - Activate the card that came today
+  - Start using the new debit card they sent
+  - My passport has been stolen
 sourceReferences:
   - https://servicing.hsbc.co.uk/help/card-support/lost-or-stolen
 steps:

@@ -39,6 +39,7 @@ counterexampleQueries:
   - I want a bigger overdraft
   - Go back to paper statements
   - How many Clubcard points have I got
+  - What interest does my ISA pay
 sourceReferences:
   - https://www.hsbc.co.uk/ways-to-bank/mobile/balance-after-bills/
   - http://www.hsbc.co.uk/1/2/mobileapp

@@ -39,6 +39,8 @@ exampleQueries:
   - Add a number to my iPhone
   - iPhone new contact
   - Put somebody in my list of names
+  - Keep the number of the person who just rang
+  - Put Hilda in my phone
 counterexampleQueries:
   - delete a contact
   - add a new payee at the bank
@@ -46,6 +48,8 @@ counterexampleQueries:
   - change my phone number at the surgery
   - I have the same contact twice
   - Think of a name for a pet
+  - Look up a number in the telephone directory
+  - Change my name by deed poll
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://everydaytech.org/devices-hardware/device-settings-management/how-to-add-a-contact-iphone

@@ -38,12 +38,14 @@ exampleQueries:
   - Slide to answer will not move
   - How do I answer my iPhone
   - I keep cutting people off when they ring
+  - The green circle will not slide across when someone phones
 counterexampleQueries:
   - I can’t hear it ringing
   - answer an email
   - divert my calls to another number
   - my touch screen is cracked and does not respond
   - Put a caller on hold
+  - Turn on call waiting
 sourceReferences:
   - https://www.bgr.com/2105430/why-iphone-decline-call-unlocked-screen-only/
   - https://pixelation.org/how-do-i-answer-my-phone-what-most-people-get-wrong-63u

@@ -68,6 +68,7 @@ counterexampleQueries:
   - report a blocked drain
   - Unblock my friend
   - Unblock a caller
+  - Block gambling payments on a card
 sourceReferences:
   - https://support.vodafone.co.uk/Account/Security-privacy/1720842652/How-do-I-block-a-number.htm
   - https://ui-transitions.com/how-to-block-numbers-on-iphone/

@@ -35,6 +35,7 @@ exampleQueries:
   - All my photos and messages look dark today
   - It is like looking at the phone through sunglasses
   - Outdoors in sunlight the display looks black
+  - Everything looks murky on my mobile
 counterexampleQueries:
   - Turn on the torch
   - The screen turns off too quickly
@@ -42,6 +43,8 @@ counterexampleQueries:
   - My television picture is too dark
   - The screen has gone black and white
   - Fit a screen protector
+  - Turn on the blue light filter
+  - The screen stays black and nothing happens
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://english.prasashan.com/why-does-my-iphone-screen-keep-dimming-by-itself/

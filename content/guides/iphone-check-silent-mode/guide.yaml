@@ -39,6 +39,8 @@ exampleQueries:
   - How do I take my phone off silent
   - My phone seems to be muted
   - It only shakes in my pocket
+  - It is stuck on silent
+  - Somebody has put my phone on silent and I want the sound back
 counterexampleQueries:
   - Put my phone on silent
   - I keep getting silent calls from strangers
@@ -46,6 +48,12 @@ counterexampleQueries:
   - Stop the keyboard clicking
   - Silence my phone for the theatre
   - Turn the phone right off at night
+  - Turn on silent mode
+  - Set the phone to vibrate only
+  - Silence the phone
+  - Turn the ringer off
+  - I don’t want it to ring in the concert
+  - Put phone on silent mode
 sourceReferences:
   - https://arekore.app/en/tips/ios/iphone-silent-mode-guide/
   - https://insiderexpect.com/2024/08/12/do-not-disturb-vs-silent-mode-on-iphone-the-difference-and-when-to-opt-for-each-setting/

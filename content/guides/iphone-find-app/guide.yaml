@@ -36,12 +36,17 @@ exampleQueries:
   - I dragged an app by accident and it went somewhere
   - Is there an A to Z of my apps
   - I installed it but can’t see it anywhere
+  - I have been through all the little squares and can’t spot the one I want
+  - Where has the NHS App gone on my phone
+  - I downloaded it but where did it go
 counterexampleQueries:
   - Find my lost phone
   - Find a photo
   - Which is the best app for crosswords
   - Go back to the last app I used
   - Tidy up my icons
+  - The clock has gone from my front screen
+  - Where is the torch
 sourceReferences:
   - https://github.com/jonbrownorg/jobrown.io/blob/8fe1c9866f9d915fca49f38e38255d521efe7c11/_posts/2020-12-04-Overwhelmed-by-Apps--Use-iOS-14s-App-Library-to-Manage-Your-Home-Screens.docx.md
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en

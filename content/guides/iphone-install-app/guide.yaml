@@ -74,6 +74,9 @@ counterexampleQueries:
   - Play music on my phone
   - Install a printer
   - Listen to a podcast or the radio
+  - Take an app off my phone
+  - Put an app on the television
+  - The app closes as soon as I open it
 sourceReferences:
   - https://github.com/elocitytechnologies/elocityapp/blob/HEAD/docs/UserGuide/GettingStarted/Download.md
   - https://github.com/LunarEclipseCode/engrc-3500-team2/blob/ab3a67ea83d452cf80949d12ec79076220160f78/_sources/content/iPhone/tutorial1-downloading-apps-iphone.md

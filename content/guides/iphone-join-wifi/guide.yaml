@@ -68,6 +68,10 @@ counterexampleQueries:
   - Switch the wifi off
   - Connect the smart TV to the internet
   - Make a hotspot
+  - Turn off the wireless at night
+  - The hub is showing an orange light
+  - Get broadband put in
+  - Become a member of the library
 sourceReferences:
   - https://support.apple.com/en-om/HT204070
   - https://github.com/DropTheOrg/facil-guide/blob/40295b11908577a2265f4fcb5574857ead198a8f/src/content/guides/en/connect-wifi-iphone.md

@@ -40,6 +40,8 @@ exampleQueries:
   - The chemist rang and left word but I can’t find the recording
   - Voicemail on my iPhone
   - There is a red dot on Voicemail
+  - Somebody left word when I did not pick up and I want to hear it
+  - On the house phone I dial 1571 to hear messages
 counterexampleQueries:
   - record a new voicemail greeting
   - make it ring longer before the answerphone cuts in

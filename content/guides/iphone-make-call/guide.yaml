@@ -41,6 +41,9 @@ exampleQueries:
   - Where is the iPhone dial pad
   - Call a number from a letter
   - Phone my son
+  - Phone a friend
+  - I need to telephone the gas people from this thing
+  - Phone Audrey
 counterexampleQueries:
   - make a video call
   - withhold my number when I ring
@@ -48,6 +51,7 @@ counterexampleQueries:
   - what is my own mobile number
   - Clear my call history
   - Cancel my phone contract
+  - Report a fault on my telephone line
 sourceReferences:
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en

@@ -67,6 +67,9 @@ counterexampleQueries:
   - The screen is zoomed in and stuck
   - Make the phone speak to me
   - My phone talks and reads everything aloud
+  - Put the letters back to a smaller size
+  - A word of nine letters for a crossword
+  - The phone alters my words as I type them
 sourceReferences:
   - https://github.com/jonbrownorg/jobrown.io/blob/161807b776eaedaf12ede97af8c893bf7fdba846/_posts/2020-08-20-Want-to-Make-Your-iPhone-and-Apple-Watch-Easier-to-Read-.rtf.md
   - https://github.com/DropTheOrg/facil-guide/blob/HEAD/src/content/guides/en/increase-text-size-iphone.md

@@ -37,11 +37,13 @@ exampleQueries:
   - The cafe has no paper menus, only a code
   - The waiting room has a code to scan
   - Read the speckled square on a leaflet
+  - A box of black dots on the leaflet is meant to open a website
 counterexampleQueries:
   - Scan a document to send by email
   - Get the results of my hospital scan
   - Scan a cheque into my bank
   - I have forgotten my phone’s passcode
+  - Scan a letter with my phone
 sourceReferences:
   - https://www.linked.codes/blog/how-to-scan-qr-code-iphone-android
   - https://www.frogfactoryblog.com/how-to-scan-a-qr-code-on-android-and-ios-digital-trends/

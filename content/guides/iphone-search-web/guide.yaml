@@ -43,6 +43,7 @@ exampleQueries:
   - Browse the net
   - Surf the web
   - Look a word up on Google
+  - I have been given a www address and want to look at it
 counterexampleQueries:
   - Connect to the wifi
   - Search my phone for an app

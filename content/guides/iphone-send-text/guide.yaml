@@ -39,6 +39,9 @@ exampleQueries:
   - Send an iMessage
   - Texting on my iPhone
   - Text somebody back
+  - Write a few words to my friend’s mobile
+  - Drop a line to my neighbour’s phone
+  - answer a text message
 counterexampleQueries:
   - make the text bigger
   - send a WhatsApp message
@@ -47,6 +50,7 @@ counterexampleQueries:
   - Add an emoji
   - Send flowers
   - The keyboard has disappeared
+  - Send one text to a whole group
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
   - https://github.com/cleoinitiative/website_backup/tree/1b85cb3faf62ce4523fe1ed6d87d43d231b4a7ef/rag/corpus/gcfglobal

@@ -37,12 +37,15 @@ exampleQueries:
   - I press the button and don’t know if it took
   - Get a picture of the garden
   - Which button takes the picture
+  - Get a picture of the new baby with my mobile
 counterexampleQueries:
   - Send a photo to my daughter
   - Take a screenshot
   - Find a photo from last year
   - Pay a speed camera fine
   - Film my grandchild’s concert
+  - Touch up or edit a picture
+  - Scan my old photographs and slides
 sourceReferences:
   - https://github.com/316140221/Hugo/tree/6f0b4374b35783fac5e125aca7d553bb95bd7b0e/content/en/tech
   - https://jonbrown.org/blog/the-hidden-controls-in-the-iphone-s-camera-app

@@ -54,6 +54,8 @@ counterexampleQueries:
   - people cannot hear me when I speak
   - connect my hearing aids to the phone
   - make it ring for longer before voicemail
+  - Make the ringer quieter
+  - Turn the ringing down
 sourceReferences:
   - https://arekore.app/en/tips/ios/fix-iphone-ringtone-not-ringing
   - https://everydaytech.org/devices-hardware/device-settings-management/how-to-adjust-sound-on-iphone

@@ -48,6 +48,8 @@ counterexampleQueries:
   - Install a new app
   - Wipe my old phone before I sell it
   - Get my phone repaired
+  - Update the apps on my phone
+  - Trade in or recycle my old mobile
 sourceReferences:
   - https://www.findarticles.com/ios-26-release-when-you-can-download-it
   - https://www.technobezz.com/how-to-update-iphone-16

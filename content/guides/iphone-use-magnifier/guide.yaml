@@ -50,6 +50,7 @@ counterexampleQueries:
   - What does the magnifying glass in the search box do
   - How many of my tablets should I take
   - I have mislaid my glasses
+  - Get help with the cost of glasses
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/tree/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en
 steps:

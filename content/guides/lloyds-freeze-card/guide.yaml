@@ -39,6 +39,7 @@ counterexampleQueries:
   - My railcard has gone missing
   - How do I activate my new bank card
   - Raise my credit limit
+  - Contactless has stopped working on my card
 sourceReferences:
   - https://lloydsbank.com/online-banking/card-and-pin-services/card-freezes.html?WT.ac=common%252Fpromotion%252Fr1pr%252Fnwft%252Ftil%252Fs%252Frl%252Fcardfreeze
   - https://www.lloydsbank.com/online-banking/card-and-pin-services/card-freezes.html?WT.ac=hub/guides/freeze-cards

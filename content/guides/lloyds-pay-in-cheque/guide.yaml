@@ -53,6 +53,8 @@ counterexampleQueries:
   - What time does the bank open
   - Change old banknotes
   - Shut the account of someone who has died
+  - How long does a cheque take to clear
+  - Have a cheque stopped
 sourceReferences:
   - https://lloydsbank.com/online-banking/mobile-banking/cheque-deposits/faqs.html
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-in-a-cheque.html

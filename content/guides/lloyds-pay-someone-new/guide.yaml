@@ -36,10 +36,12 @@ exampleQueries:
   - faster payment
   - I have never sent money with my phone before
   - Give a donation to the church by bank transfer
+  - The gardener has given me his sort code and account number
 counterexampleQueries:
   - Set up a standing order
   - Set up a new direct debit
   - The banking app won’t open
+  - Give to a charity appeal online
 sourceReferences:
   - https://www.lloydsbank.com/help-guidance/everyday-banking/payments-and-transfers/pay-someone-new.html?WT.ac=hub/guides/pay-new
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/pay-someone-new.html

@@ -39,6 +39,7 @@ counterexampleQueries:
   - Check my Oyster card balance
   - Change my address with the bank
   - Send a meter reading
+  - Shut my late wife’s account
 sourceReferences:
   - https://www.lloydsbank.com/online-banking/payments-and-transfers/cancel-direct-debit.html?WT.ac=hub/guides/cancel-dd
   - http://www.lloydsbank.com/online-banking/mobile-banking/mobile-app.asp

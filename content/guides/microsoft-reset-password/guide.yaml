@@ -72,6 +72,8 @@ counterexampleQueries:
   - forgot my PayPal password
   - reset my router
   - too much junk in my Hotmail
+  - Reset the password for my BT or TalkTalk email
+  - Windows will not start on my computer
 sourceReferences:
   - https://wehelp.dlsl.edu.ph/support/solutions/articles/69000857989-password-reset
   - https://support.exabytes.co.id/en/support/solutions/articles/14000146930-how-to-reset-forgotten-microsoft-account-password

@@ -65,6 +65,9 @@ exampleQueries:
   - When does the train get in
   - Is there an early service from my station
   - Look up the rail timetable
+  - Train to Truro
+  - Getting from Crewe to Carlisle by rail
+  - When is the next train
 counterexampleQueries:
   - Renew my Senior Railcard
   - Get a refund for a cancelled train
@@ -82,6 +85,13 @@ counterexampleQueries:
   - Rent a car
   - Book a cruise or a holiday
   - Is there traffic on the motorway
+  - Get my money back for a train that ran late
+  - Get a refund on a ticket I did not use
+  - Ask for a ramp and someone to help me at the station
+  - Can I take a dog or a bicycle on the train
+  - Is there a rail strike
+  - A day out on a steam railway
+  - An old film set on a train
 sourceReferences:
   - https://www.nationalrail.co.uk/journey-planner/
 steps:

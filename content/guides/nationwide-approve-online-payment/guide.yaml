@@ -49,6 +49,7 @@ exampleQueries:
   - Tell the bank that it really is me buying this
   - payments to approve
   - Allow a debit card purchase on the internet
+  - Approve a payment in my bank’s app
 counterexampleQueries:
   - A caller told me to approve a payment
   - Where is my parcel

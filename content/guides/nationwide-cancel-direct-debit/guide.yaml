@@ -43,6 +43,7 @@ counterexampleQueries:
   - Cancel a transfer that I have just sent
   - Start paying by direct debit
   - Arrange a direct debit
+  - Move my direct debits to a new bank
 sourceReferences:
   - https://www.nationwide.co.uk/help/payments/regular-payments/direct-debit-cancel
 steps:

@@ -37,10 +37,12 @@ exampleQueries:
   - move money from my account to someone else’s
   - My landlord wants this month’s rent sent to his bank
   - Can I pay the garage from my banking app
+  - Put some birthday money in my grandson’s account
 counterexampleQueries:
   - How can someone pay me
   - Order foreign currency
   - Cancel a transfer at my bank
+  - Pay off my mortgage early
 sourceReferences:
   - https://www.nationwide.co.uk/support/payments-and-transfers/payment-to-someone-elses-account
   - https://nationwide.co.uk/help/payments/send-money-to-another-account

@@ -39,6 +39,7 @@ counterexampleQueries:
   - How much State Pension will I get
   - Open a savings account
   - Withdraw cash
+  - Classes for strength and balance
 sourceReferences:
   - https://www.nationwide.co.uk/support/payments-and-transfers/pending-transactions
   - https://www.nationwide.co.uk/current-accounts/help/current-account-statements

@@ -44,6 +44,8 @@ counterexampleQueries:
   - Cancel my hospital appointment
   - Unsubscribe from emails
   - Start a new direct debit
+  - Reinstate a direct debit that I cancelled by mistake
+  - Cancel my Netflix or Prime
 sourceReferences:
   - https://supportcentre.natwest.com/Help-with-your-product/Current-Accounts/913230362/How-can-I-set-up-and-view-or-cancel-a-direct-debit.htm
   - https://www.natwestinternational.com/support-centre/help-with-your-product/current-accounts/how-can-i-set-up-and-view-or-cancel-a-direct-debit.html

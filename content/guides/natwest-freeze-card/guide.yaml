@@ -39,6 +39,7 @@ counterexampleQueries:
   - I can’t find my library card
   - My SIM card is locked
   - I have lost my glasses
+  - I have lost my hearing aid
 sourceReferences:
   - https://personal.natwest.com/support-centre/help-with-your-card/card-functionality/how-do-i-report-a-lost-stolen-or-damaged-debit-card-and-order-a-replacement.html
   - https://ulsterbank.co.uk/support-centre/banking-from-home/how-to-use-the-mobile-app/what-are-the-different-types-of-debit-card-transactions-i-can-controlfreeze-using-my-app.html

@@ -36,9 +36,11 @@ exampleQueries:
   - The hairdresser says I can do it by online banking
   - The electrician is waiting to be paid
   - How do I put a new person on my banking
+  - send money to someone
 counterexampleQueries:
   - I sent money to the wrong account
   - Pay my TV licence
+  - Pay the telephone or broadband bill
 sourceReferences:
   - https://supportcentre.natwest.com/Searchable/913207902/Can-I-make-a-payment-in-the-mobile-app-using-just-an-account-number-and-sort-code.htm
   - https://supportcentre.natwestinternational.com/Searchable/988082132/Can-I-make-a-payment-in-the-mobile-app-using-just-an-account-number-and-sort-code.htm

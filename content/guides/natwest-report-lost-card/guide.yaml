@@ -38,11 +38,13 @@ exampleQueries:
   - Stop my debit card for good
   - order a new debit card
   - My wallet was stolen on the train
+  - My debit card has been stolen
 counterexampleQueries:
   - Report a stolen car
   - Cancel a card payment I made by mistake
   - Replace my SIM card
   - When will the bank send my next card
+  - My store card is missing
 sourceReferences:
   - https://personal.natwest.com/support-centre/help-with-your-card/card-functionality/how-do-i-report-a-lost-stolen-or-damaged-debit-card-and-order-a-replacement.html
 steps:

@@ -39,6 +39,7 @@ counterexampleQueries:
   - How much is on my gift card
   - What is the balance on my gas meter
   - My banking app will not let me in
+  - Let my son manage my bank account
 sourceReferences:
   - https://supportcentre.natwest.com/Help-with-your-card/Transactions/Pending-Transactions/1289310342/Pending-Transactions.htm
 steps:

@@ -64,6 +64,8 @@ exampleQueries:
   - I know the digits for my card but not the order
   - Contactless was refused and I can’t recall the code
   - I need reminding of the number I key in to pay
+  - Find out what my PIN is
+  - Where can I look up the PIN for my new card
 counterexampleQueries:
   - I have forgotten the PIN to unlock my phone
   - My SIM card wants a PUK code

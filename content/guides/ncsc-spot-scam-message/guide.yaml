@@ -59,6 +59,12 @@ exampleQueries:
   - Is this email legit
   - A text says my bank account is locked and to tap here
   - how to avoid scams on my phone
+  - This message from my bank looks a bit odd
+  - A text says Hi Mum and that it is a new number
+  - I want to be sure about a message before I do anything
+  - It says I owe postage on a parcel but I have my doubts
+  - A text says I am due a council tax refund
+  - Is this text from the NHS a scam
 counterexampleQueries:
   - get my money back after a scam
   - is this builder trustworthy

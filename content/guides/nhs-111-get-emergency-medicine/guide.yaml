@@ -60,6 +60,9 @@ exampleQueries:
   - Request an emergency prescription
   - My insulin pen has finished
   - I need my regular tablets in a hurry
+  - I am nearly out of insulin
+  - I have no tablets left for tonight
+  - I have none of my medicine left
 counterexampleQueries:
   - Order next month’s tablets
   - I have taken an overdose

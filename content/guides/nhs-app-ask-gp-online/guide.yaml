@@ -68,6 +68,12 @@ exampleQueries:
   - Request a fit note from the surgery
   - Put a question to the GP
   - Message the practice
+  - Ask the doctor about a mole without ringing up
+  - I have a question for the GP and can never get through on the phone
+  - The receptionist told me to fill something in on the internet
+  - Tell the surgery what is wrong without the eight o’clock queue
+  - Write to the doctor instead of telephoning
+  - send a message to my GP surgery
 counterexampleQueries:
   - Has the doctor answered my form yet
   - Cancel my appointment with the GP

@@ -69,6 +69,14 @@ exampleQueries:
   - Get a slot at the surgery without phoning
   - I can’t get through to reception in the morning
   - Arrange to see the GP
+  - Make an appointment using the NHS App
+  - Get a slot with the doctor next week
+  - Pick a time with the doctor on the app instead of queuing on the phone
+  - Book a routine check-up
+  - Book a time to see the doctor
+  - Book an appointment at the doctor’s
+  - Book an appointment with my GP
+  - Make a new appointment with the doctor
 counterexampleQueries:
   - book a dentist appointment
   - I need an eye test at the optician
@@ -85,6 +93,12 @@ counterexampleQueries:
   - Book a table at a restaurant
   - Sign on with another practice after moving
   - Give blood
+  - Write a review of my GP practice
+  - Thank the doctors and nurses for their care
+  - What are the surgery’s opening hours
+  - Ask for a district nurse to call
+  - Have my ears syringed
+  - Get my feet seen to
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/nhsuk/nhsapp-prototype/tree/0683c61/app/views/pages

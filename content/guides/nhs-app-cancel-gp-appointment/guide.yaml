@@ -66,6 +66,14 @@ exampleQueries:
   - I would like to cancel my review and rebook for later
   - Let the doctor know that I shall not be there
   - I no longer need my slot at the surgery
+  - I can’t get to the doctor’s that day after all
+  - Give up the slot I booked so that someone else can have it
+  - Take my name off Tuesday’s list at the surgery
+  - I feel better and no longer need to see the doctor
+  - Undo a booking with the nurse
+  - Let the surgery know I won’t be coming
+  - Cancel my appointment with the GP
+  - I can’t come to my GP appointment
 counterexampleQueries:
   - Cancel my hospital appointment
   - I can’t get to the dentist on Friday
@@ -79,6 +87,11 @@ counterexampleQueries:
   - Cancel a subscription
   - Book a time to see the doctor
   - Book an appointment at the doctor’s
+  - Cancel a holiday or hotel reservation
+  - Cancel my booking at a restaurant
+  - Cancel a flight or a coach booking
+  - Cancel the flu jab that I booked
+  - Change or cancel a vaccination booking
 sourceReferences:
   - https://www.nhs.uk/nhs-app/help/appointments/managing-gp-appointments
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs

@@ -63,6 +63,7 @@ exampleQueries:
   - Has my prescription been issued
   - Do I need to ring the chemist to see if it’s done
   - still waiting for my repeat
+  - Has the pharmacy got my order ready
 counterexampleQueries:
   - Order some more tablets
   - I have none of my medicine left

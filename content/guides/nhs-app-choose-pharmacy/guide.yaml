@@ -61,6 +61,9 @@ exampleQueries:
   - Check the app has the right pharmacy
   - Redirect my electronic prescriptions
   - Can I have my scripts go to Tesco
+  - Change where my prescriptions are sent
+  - Change which chemist I use
+  - Send my prescriptions to a different chemist
 counterexampleQueries:
   - Which chemist is open now
   - Order more of my tablets
@@ -73,6 +76,7 @@ counterexampleQueries:
   - Choose which hospital I go to
   - Switch my gas supplier
   - The chemist gave me the wrong tablets
+  - Move to a different surgery near my new home
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

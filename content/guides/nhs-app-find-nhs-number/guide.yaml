@@ -62,6 +62,8 @@ exampleQueries:
   - I know my National Insurance but not my NHS number
   - The private physio needs my NHS reference number
   - I have never known what my national health number is
+  - The form asks for the number that the health service knows me by
+  - I have forgotten my NHS number
 counterexampleQueries:
   - What is my National Insurance number
   - What is my own mobile number

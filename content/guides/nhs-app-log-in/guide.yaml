@@ -63,6 +63,7 @@ exampleQueries:
   - I am having trouble logging in to the doctor’s app
   - The NHS App asks whether to trust this device when I sign in
   - The NHS App sent me a security code
+  - The NHS App was set up for me and now I want to get into it
 counterexampleQueries:
   - I have forgotten my NHS password
   - I have never had an NHS account
@@ -74,6 +75,12 @@ counterexampleQueries:
   - I can’t unlock my phone
   - Log in to Patient Access
   - Facebook has logged me out
+  - Let my son use the NHS App on my behalf
+  - Manage my wife’s NHS account for her
+  - Change the email address on my NHS login
+  - I can’t get into my bank’s app any more
+  - I can’t get into the bank’s app
+  - My banking app will not let me in
 sourceReferences:
   - https://github.com/NHSDigital/vaccinations-app/blob/3dd0630c/e2e/auth.ts
   - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views

@@ -70,6 +70,11 @@ exampleQueries:
   - Get my next lot of pills
   - My medicine is running low
   - Request my usual medication
+  - My tablets are running low
+  - I will be running out of pills next week
+  - Order more of my tablets
+  - Order next month’s tablets
+  - Order some more tablets
 counterexampleQueries:
   - I have no tablets left for tonight
   - I am nearly out of insulin
@@ -83,6 +88,11 @@ counterexampleQueries:
   - order hearing aid batteries
   - Repeat my supermarket order
   - The dog needs more tablets
+  - Have my pills put in a dosette box or weekly tray
+  - Set a reminder to take my tablets
+  - Do I get free prescriptions
+  - Can I drink alcohol with my medicine
+  - Dispose of unwanted tablets
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

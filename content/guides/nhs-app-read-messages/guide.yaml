@@ -66,6 +66,9 @@ exampleQueries:
   - Has the surgery written to me
   - Open a letter from my GP
   - The doctor has sent me something to read
+  - There is a message waiting for me in the NHS App
+  - The surgery has sent me a note through the app
+  - read a message from my GP in the NHS App
 counterexampleQueries:
   - Send a message to my doctor
   - Read a text from my son

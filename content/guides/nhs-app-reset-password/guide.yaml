@@ -72,6 +72,11 @@ counterexampleQueries:
   - I can’t get into Patient Access
   - Reset my GOV.UK password
   - I have forgotten the code that unlocks my phone
+  - Change the email address on my NHS login
+  - Choose a new password for my wifi
+  - Delete my NHS login
+  - I am locked out of my bank’s app
+  - I have forgotten my One Login password
 sourceReferences:
   - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views
   - https://github.com/NHSDigital/nhs-login-help-centre/tree/2f3e411/src/manage

@@ -63,6 +63,10 @@ exampleQueries:
   - When is my next oncology visit
   - Did I miss a hospital appointment
   - Check on my referral
+  - When am I due at cardiology
+  - Has the hospital given me a date after my referral
+  - Check my booking at the eye clinic
+  - When is my scan appointment
 counterexampleQueries:
   - Book an appointment with my GP
   - What are the hospital visiting hours
@@ -75,6 +79,10 @@ counterexampleQueries:
   - Should I go to A and E
   - When am I seeing the practice nurse
   - Complain about the hospital
+  - Visit a friend in hospital
+  - Pay for the television on the ward
+  - Borrow a hospital bed
+  - Send a message to my hospital consultant
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

@@ -68,6 +68,10 @@ exampleQueries:
   - What was my PSA level
   - Is my urine sample back
   - Were my thyroid readings normal
+  - See my latest diabetes reading
+  - What did my thyroid and kidney tests show
+  - Is my PSA level back yet
+  - Get the results of my hospital scan
 counterexampleQueries:
   - Book a blood test
   - football results
@@ -83,6 +87,9 @@ counterexampleQueries:
   - See my whole medical record
   - Did he pass his driving test
   - Become a blood donor
+  - Send for a bowel cancer screening kit
+  - Results of a driving theory test
+  - Test my smoke alarm
 sourceReferences:
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs
   - https://github.com/MaryHarmon-ID/nhsapp-prototype-care-plans/tree/be0fa61/app/views/pages

@@ -65,6 +65,9 @@ exampleQueries:
   - Setting up the medical app from scratch
   - Is it hard to get an NHS login
   - Sign up to use my doctor’s services on my phone
+  - Create an NHS login
+  - I have never had an NHS account
+  - I have never had an NHS login
 counterexampleQueries:
   - I have forgotten my NHS password
   - The NHS App has logged me out
@@ -78,6 +81,12 @@ counterexampleQueries:
   - Register with an NHS dentist
   - Set up Patient Access
   - Delete the NHS App from my phone
+  - Join the priority register with my energy company
+  - Can I get a wheelchair or a hearing aid on the NHS
+  - Opt out of sharing my NHS data
+  - Volunteer for the NHS
+  - Set up proxy access for a relative
+  - set up WhatsApp for the first time
 sourceReferences:
   - https://github.com/NHSDigital/nhs-login-prototype-registration/tree/5d15e96/app/views
   - https://github.com/NHSDigital/nhs-login-help-centre/blob/2f3e411/src/setupnhslogin.md

@@ -71,6 +71,12 @@ counterexampleQueries:
   - When did I last have a tetanus
   - I need a Wi-Fi booster
   - Book a blood test with the nurse
+  - Cancel the flu jab that I booked
+  - Cancel my Covid vaccination
+  - What is in the vaccine
+  - What are the side effects of the jab
+  - Vaccinations for my cat
+  - Change or cancel a vaccination booking
 sourceReferences:
   - https://github.com/NHSDigital/prevention-services-design-history/tree/93966042/app/book-a-vaccination
   - https://www.nhs.uk/nhs-services/vaccination-and-booking-services/book-flu-vaccination/

@@ -58,6 +58,8 @@ exampleQueries:
   - Look up dentists by postcode
   - How do I join a dental surgery
   - The dental practice has closed down
+  - Have a tooth filled on the National Health
+  - Find a dentist near me
 counterexampleQueries:
   - Find a doctor’s surgery
   - Where is the nearest chemist shop
@@ -70,6 +72,11 @@ counterexampleQueries:
   - Find a vet
   - Buy an electric toothbrush
   - Complain about my dentist
+  - Tell my dentist that I can’t come
+  - How should I clean my dentures
+  - How much does an NHS filling cost
+  - Have my teeth whitened
+  - When is my dental appointment
 sourceReferences:
   - https://www.nhs.uk/service-search/find-a-dentist
   - https://github.com/nhsuk/nhsapp-frontend/tree/e186ef2/docs

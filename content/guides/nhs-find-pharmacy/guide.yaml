@@ -58,6 +58,7 @@ exampleQueries:
   - Somewhere close by that sells medicines
   - Search the NHS website for a pharmacy
   - out of hours chemist
+  - Is there a Boots or a Superdrug round here
 counterexampleQueries:
   - Change where my prescriptions are sent
   - Order my repeat prescription
@@ -70,6 +71,9 @@ counterexampleQueries:
   - Buy medicine online
   - Find my lost phone
   - Where is the nearest optician
+  - Are the shops open on Sunday
+  - What time does the branch shut on Saturday
+  - What are the surgery’s opening hours
 sourceReferences:
   - https://www.nhs.uk/service-search/pharmacy/find-a-pharmacy/
   - https://github.com/nhsuk/connecting-to-services/tree/8f11f7c/app

@@ -75,6 +75,9 @@ counterexampleQueries:
   - Appeal a fine for the wrong registration
   - Change the car on my resident’s permit
   - Remove my old car from PayByPhone
+  - Hire a car on holiday
+  - Lease or buy a car
+  - My car will not start
 sourceReferences:
   - https://support.paybyphone.com/hc/en-001/articles/13527272044177-Vehicle-Management
 steps:

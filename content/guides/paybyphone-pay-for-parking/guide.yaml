@@ -67,6 +67,11 @@ exampleQueries:
   - I need to pay for a bay on the High Street
   - I have no coins for the parking meter
   - Buy a car park ticket with my phone
+  - You can only pay to leave the car by telephone now
+  - The machine takes no coins and the sign gives a location code
+  - Pay for station parking
+  - Pay for two hours of parking
+  - Start parking for the first time
 counterexampleQueries:
   - Pay a parking fine from the council
   - Appeal a parking charge notice
@@ -82,6 +87,9 @@ counterexampleQueries:
   - Find a charger for an electric car
   - Find cheap petrol
   - I forget where I parked
+  - Pay the penalty ticket left on my windscreen
+  - A walk in the park
+  - Where is the park and ride
 sourceReferences:
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010471757-Creating-and-Extending-a-Parking-Session-on-the-iOS-App
   - https://support.paybyphone.co.uk/hc/en-gb/articles/360010472877-Creating-and-Extending-a-Parking-Session-on-the-Android-App

@@ -42,6 +42,8 @@ counterexampleQueries:
   - Get a refund from a shop
   - My direct debit bounced
   - Create a direct debit
+  - Change the amount of my direct debit
+  - Cancel my television package
 sourceReferences:
   - https://personal.rbs.co.uk/personal/ways-to-bank/viewing-and-cancelling-a-direct-debit/viewing-and-cancelling-a-direct-debit-mobile.html
 steps:

@@ -39,6 +39,7 @@ counterexampleQueries:
   - I have lost my phone
   - I have lost my house keys
   - My Nectar or Boots card has gone
+  - Can I freeze leftovers
 sourceReferences:
   - https://www.rbs.co.uk/banking-with-royal-bank-of-scotland/how-to/report-lost-and-stolen-cards.html
 steps:

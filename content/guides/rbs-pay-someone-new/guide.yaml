@@ -39,6 +39,7 @@ exampleQueries:
 counterexampleQueries:
   - Pay with my phone in a shop
   - I can’t afford to pay my bills
+  - Pay my energy bill
 sourceReferences:
   - https://personal.rbs.co.uk/personal/ways-to-bank/paying-someone-new/paying-somone-new-mobile.html
 steps:

@@ -38,6 +38,7 @@ counterexampleQueries:
   - Open a new bank account
   - Where is the nearest cash machine
   - I am locked out of my bank’s app
+  - Sign up for mobile banking
 sourceReferences:
   - https://www.supportcentre-rbs.co.uk/Searchable/1013835172/What-is-the-difference-between-Balance-and-Available-in-the-mobile-app.htm
   - https://supportcentre.natwest.com/Help-with-your-card/Transactions/Pending-Transactions/1289310342/Pending-Transactions.htm

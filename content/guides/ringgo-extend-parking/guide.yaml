@@ -61,6 +61,9 @@ exampleQueries:
   - I need the car to stay there another day
   - Stop my parking expiring
   - Pay for a bit more parking from the cafe
+  - Extend my parking session
+  - I am held up and need another hour in the car park
+  - Extend my stay in the car park
 counterexampleQueries:
   - Pay a parking penalty
   - End my parking early and get money back
@@ -73,6 +76,9 @@ counterexampleQueries:
   - Extend my overdraft
   - Set up a Ring doorbell
   - Renew my parking permit
+  - Top up a pay as you go SIM
+  - Top up my gas or electricity meter
+  - The time on my phone is wrong by an hour
 sourceReferences:
   - https://support.ringgo.co.uk/hc/en-us/articles/16808637321884-How-Do-I-Extend-Parking
   - https://bromley.gov.uk/parking/RingGo-frequently-asked-questions

@@ -38,12 +38,17 @@ exampleQueries:
   - Add a contact on my Samsung
   - Store a number on my Galaxy
   - Keep the plumber’s number for next time
+  - Can it show who is ringing and not only their number
+  - Get the phone to say who it is when the surgery rings
+  - Save Trevor’s number
 counterexampleQueries:
   - move my contacts to a new phone
   - order contact lenses
   - keep my number when I change network
   - save a photo
   - Put a photo on a contact
+  - Remove somebody who has died from my contacts
+  - Copy my numbers off the old SIM card
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

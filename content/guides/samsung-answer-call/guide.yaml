@@ -44,6 +44,7 @@ counterexampleQueries:
   - make the phone answer by itself
   - my landline is not taking calls
   - Set up call forwarding
+  - See a list of my missed calls
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

@@ -37,12 +37,15 @@ exampleQueries:
   - Ban a phone number
   - Stop this number getting through
   - The same firm rings every teatime
+  - stop a number from ringing me
 counterexampleQueries:
   - my card has been blocked
   - hide my number when I ring someone
   - stop adverts popping up
   - find out who owns a phone number
   - Stop salesmen knocking at the door
+  - Register with the Telephone Preference Service
+  - Stop the marketing texts from a shop
 sourceReferences:
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf

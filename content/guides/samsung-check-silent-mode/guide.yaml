@@ -40,12 +40,21 @@ exampleQueries:
   - It just vibrates when people ring me
   - Put the sound back on
   - I silenced it at church and can’t undo it
+  - Turn silent off
+  - There is a little moon at the top and no calls come through
 counterexampleQueries:
   - Change my ringtone
   - The other person can’t hear me
   - Mute a WhatsApp group
   - My landline does not ring
   - Switch the phone off completely
+  - How do I put it on silent
+  - Turn silent on
+  - Mute my phone
+  - Make my phone silent
+  - Turn the sound off
+  - I want to put the phone on silent
+  - How do I silence it
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

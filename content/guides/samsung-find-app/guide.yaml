@@ -36,12 +36,17 @@ exampleQueries:
   - An app has gone into a folder and I can’t see it
   - The weather button has gone missing
   - Where is the NHS App on my phone
+  - They say the app is already on here somewhere
+  - I can’t see the WhatsApp symbol any more
+  - Where has my app gone
 counterexampleQueries:
   - Delete an app
   - Find a dentist
   - Update my apps
   - Find an old text message
   - Open the calculator and do a sum
+  - Find the settings for notifications
+  - Rearrange the icons on my home screen
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

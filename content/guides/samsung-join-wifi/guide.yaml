@@ -34,6 +34,8 @@ exampleQueries:
   - TalkTalk have replaced our router
   - Where do I type the network password
   - Hook up to the new hub
+  - Where do I type the code from the back of the hub
+  - Get my mobile on to my daughter’s broadband while I stay with her
 counterexampleQueries:
   - Switch to a cheaper broadband deal
   - Connect my printer to the wifi
@@ -42,6 +44,10 @@ counterexampleQueries:
   - Turn on mobile data
   - Pair my headphones
   - Disconnect from a wifi network
+  - My broadband has stopped working
+  - Choose a new password for my wifi
+  - Cancel my broadband
+  - Connect my phone to the car
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

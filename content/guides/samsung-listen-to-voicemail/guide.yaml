@@ -40,6 +40,7 @@ exampleQueries:
   - Samsung voicemail
   - Hear answerphone messages on my Galaxy
   - Pick up my voice messages
+  - There is a little tape symbol at the top
 counterexampleQueries:
   - I have forgotten my voicemail PIN
   - send a voice message

@@ -41,12 +41,16 @@ exampleQueries:
   - Give my sister a ring
   - Ring out on this mobile
   - Make an outgoing call
+  - Give my neighbour a ring on the mobile
+  - Ring Sheila
+  - I want to ring Derek on this
 counterexampleQueries:
   - set up a conference call
   - how much does it cost to ring abroad
   - find the phone number of a plumber
   - see my phone bill
   - Pay my mobile phone bill
+  - Ring abroad with the country code
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

@@ -33,6 +33,9 @@ exampleQueries:
   - The words in the menus are too small for me
   - Since my eye operation I need larger words on the screen
   - Increase the size of the letters
+  - I need a magnifying glass to read the screen
+  - I squint at everything on the screen
+  - The writing is too small
 counterexampleQueries:
   - Have my messages read out loud
   - Enlarge a photo for printing
@@ -40,6 +43,8 @@ counterexampleQueries:
   - Make the sound louder
   - Change the date and time
   - Turn off VoiceOver or TalkBack
+  - Register as sight impaired
+  - Type a capital letter
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

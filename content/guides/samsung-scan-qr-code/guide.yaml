@@ -37,6 +37,7 @@ exampleQueries:
   - They told me to hold my phone over the square
   - use a Q R code
   - Open the link in a square barcode
+  - The pub has no menus, only a squiggly square on the table
 counterexampleQueries:
   - My security code has not arrived
   - Find my sort code

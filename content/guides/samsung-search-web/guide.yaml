@@ -43,6 +43,7 @@ exampleQueries:
   - How do I use Google
   - Find out about something on the internet
   - Can I google it on this phone
+  - Search Google for a recipe
 counterexampleQueries:
   - Clear my search history
   - I have forgotten my Google password

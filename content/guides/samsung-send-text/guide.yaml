@@ -40,6 +40,9 @@ exampleQueries:
   - Write a message on my Galaxy
   - Answer a text that I received
   - Let my son know by text that I am home
+  - Let my son know I will be late without ringing him
+  - Text Norman
+  - Read a text from my son
 counterexampleQueries:
   - send an email
   - delete old text messages
@@ -48,6 +51,7 @@ counterexampleQueries:
   - Copy and paste some words
   - Post a letter
   - Make the text smaller
+  - Send a card or a present by post
 sourceReferences:
   - https://gofixer.co.za/what-is-google-messages-and-how-to-use-it/
   - https://www.htc.com/uk/support/htc-desire-21-pro/howto/sending-a-text-message.html

@@ -35,6 +35,9 @@ exampleQueries:
   - Go from one app to the other without closing it
   - Flip between two things
   - Get back to where I was before
+  - Flick from one app to the other without losing my place
+  - Change over from one app to another
+  - Go back to the last app I used
 counterexampleQueries:
   - Move my apps to a new phone
   - Download a new app

@@ -36,12 +36,16 @@ exampleQueries:
   - Show me how to point and shoot
   - Capture the view from my window
   - Take a picture of myself
+  - Photograph my roses
+  - The insurers want me to photograph the damage
 counterexampleQueries:
   - Print my photos
   - Scan a QR code with the camera
   - Get a passport photo
   - Turn my camera on in Zoom
   - Free up space on my phone
+  - My photos come out blurred
+  - Have a picture framed
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
 steps:

@@ -36,11 +36,14 @@ exampleQueries:
   - I am a bit deaf and miss it ringing
   - More noise when someone telephones
   - I can’t hear it from the next room
+  - I want it to ring good and loud
 counterexampleQueries:
   - the caller’s voice is too quiet during a call
   - turn up the sound on a video
   - I have ringing in my ears
   - my doorbell is too quiet
+  - Turn down the beeps when I type
+  - How do I turn the ringer down
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

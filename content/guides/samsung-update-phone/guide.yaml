@@ -47,6 +47,7 @@ counterexampleQueries:
   - Back up my photos
   - My phone is running slowly
   - Update my will
+  - What is the latest news
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/LunarEclipseCode/engrc-3500-team2/tree/e4fa768a562d19b48b837a23a5e8458c2d02f4d8/content

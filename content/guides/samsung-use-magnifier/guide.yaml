@@ -49,6 +49,7 @@ counterexampleQueries:
   - Turn on the torch
   - Translate a label into English
   - Zoom in on a photo I was sent
+  - Read books on a Kindle or a phone
 sourceReferences:
   - https://github.com/enzoribeirodev/riza/blob/a23cdef356cc05dd98d2bf45197f43176fa1152b/data/raw/galaxy_z_flip_7.pdf
   - https://github.com/shazaelmorsh/ai-rag-assistant-samsung-manual/blob/d4994e2b29e340c4a0f1f83265dde6dd945dbef6/langchain_documents.jsonl

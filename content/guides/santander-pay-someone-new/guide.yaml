@@ -39,6 +39,7 @@ exampleQueries:
 counterexampleQueries:
   - Transfer my photos to a new phone
   - Put money in my ISA
+  - What is that in old money
 sourceReferences:
   - https://santander.co.uk/mobiledemo/making-a-payment-and-adding-a-new-payee
   - https://www.santander.co.uk/personal/support/ways-to-bank/payments-and-transfers

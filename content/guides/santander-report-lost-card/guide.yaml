@@ -36,10 +36,14 @@ exampleQueries:
   - My purse has been nicked
   - I have lost my card for good and need another
   - I have been robbed of my cards
+  - My card is gone for good and I need it stopped and replaced
+  - Someone has taken my card
 counterexampleQueries:
   - I need to replace my lost bus pass
   - I want to apply for a credit card
   - Send a birthday card
+  - My bank card is cracked and worn out
+  - Change the name on my card
 sourceReferences:
   - https://www.santander.co.uk/mobiledemo/report-lost-or-stolen-cards
   - https://www.santander.co.uk/business/support/ways-to-bank/mobile-banking/mobiledemo/report-lost-stolen-or-damaged-cards/

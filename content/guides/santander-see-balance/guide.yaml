@@ -38,6 +38,7 @@ counterexampleQueries:
   - How much data have I got left
   - What do I owe on my mortgage
   - I can’t sign in to internet banking
+  - Download a copy of last year’s statements
 sourceReferences:
   - https://www.santander.co.uk/personal/support/payment-support/unrecognised-transactions
 steps:

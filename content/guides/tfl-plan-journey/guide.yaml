@@ -73,6 +73,7 @@ counterexampleQueries:
   - Driving directions to London
   - Buy theatre tickets
   - Renew my Freedom Pass
+  - Find a country walk or a towpath route
 sourceReferences:
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/PlanAJourney.cs
   - https://github.com/kawaljitgulati/TFL/blob/420238013679f03541883f0a1f3c87932ffc1f7f/TFL/Pages/JourneyResults.cs

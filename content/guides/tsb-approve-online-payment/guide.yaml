@@ -49,6 +49,7 @@ exampleQueries:
   - I ordered a present and it says awaiting authorisation
   - The checkout asks how I want to be verified
   - My supermarket delivery needs the payment confirming
+  - The website says open your banking app to confirm
 counterexampleQueries:
   - How do I order my shopping online
   - Return something I bought online

@@ -42,6 +42,7 @@ counterexampleQueries:
   - Stop junk mail coming through the door
   - Cancel a train ticket
   - Restart a direct debit that was stopped
+  - Get a refund under the Direct Debit Guarantee
 sourceReferences:
   - https://www.tsb.co.uk/help/mobile-app/faqs/
   - https://www.tsb.co.uk/help/mobile-app/cancel-direct-debit/

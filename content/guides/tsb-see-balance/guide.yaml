@@ -38,6 +38,7 @@ counterexampleQueries:
   - Apply for a loan
   - Close my account at the bank
   - My bank’s app is not working
+  - How much is my electricity bill
 sourceReferences:
   - https://www.tsb.co.uk/help/mobile-banking-app/faqs/
 steps:

@@ -67,6 +67,9 @@ exampleQueries:
   - I can do an ordinary call but not the sort with video
   - I promised to ring on the camera so we can have a natter
   - Can I see my sister on a call if we have different makes of phone
+  - Ring my brother and see his face
+  - See the grandchildren while we talk
+  - Do the face to face call on the green app
 counterexampleQueries:
   - record a video
   - send a video clip to my son

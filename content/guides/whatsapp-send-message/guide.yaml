@@ -63,6 +63,7 @@ exampleQueries:
   - The church group sends messages and I would like to reply
   - send a few words to my grandson on WhatsApp
   - chat with my friends on the green speech bubble one
+  - WhatsApp Pamela
 counterexampleQueries:
   - delete a WhatsApp message
   - leave a WhatsApp group

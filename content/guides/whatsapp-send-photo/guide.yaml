@@ -64,6 +64,9 @@ exampleQueries:
   - I took a selfie and want to WhatsApp it
   - The choir want my pictures from the outing
   - I baked a cake and want to show them a photo
+  - Put a picture on WhatsApp for the family
+  - Send Colin a picture
+  - forward a photo to a friend
 counterexampleQueries:
   - delete a photo I sent by mistake
   - save a picture that someone sent me
@@ -76,6 +79,7 @@ counterexampleQueries:
   - photos are filling up my phone
   - the picture they sent will not open
   - put a photo on my home screen
+  - Put a photo on a contact
 sourceReferences:
   - https://tinygrab.com/how-to-send-many-pictures-on-whatsapp
   - https://thedroidguy.com/how-to-send-multiple-photos-on-whatsapp-1262211

@@ -66,6 +66,7 @@ exampleQueries:
   - My son set up a Zoom for my birthday
   - I am stuck in the waiting room on Zoom
   - go to a meeting on my phone
+  - I have been sent a meeting ID and a passcode
 counterexampleQueries:
   - zoom in on a photo
   - my screen is stuck zoomed in
@@ -79,6 +80,8 @@ counterexampleQueries:
   - forgot my Zoom password
   - join a gym
   - put a meeting in my calendar
+  - Join a rambling group
+  - Arrange a meeting at the bank
 sourceReferences:
   - https://github.com/DropTheOrg/facil-guide/blob/802a6bafee7f61dc06089a2a2eb7942087c9d61a/src/content/guides/en/zoom-video-call.md
   - https://fix.masbear.com/2026/02/zoom-app-audio-not-working-when-joining.html

@@ -1,8 +1,8 @@
 from assistant.selectors import get_guide_index
 
 # Tuned on benchmarks/ask_queries/tuning.csv; docs/search.md has the method.
-MIN_SCORE = 0.35
-MIN_SCORE_RATIO = 0.75
+MIN_SCORE = 2.25
+MIN_SCORE_RATIO = 0.65
 
 
 class MatcherAssistant:

@@ -7,6 +7,7 @@ from assistant.matcher.brands import BRAND_NAMES, find_brands
 from assistant.matcher.guide_task import GuideTask, IndexedGuide
 from assistant.matcher.scoring import TaskScorer, TaskTexts
 from assistant.matcher.spelling import correct_spelling
+from assistant.matcher.terms import TERMS_BY_PHRASE
 from assistant.words import split_words
 from catalogue.models import Guide
 
@@ -30,7 +31,8 @@ def build_vocabulary(texts: TaskTexts) -> list[str]:
     all_texts = sorted(texts.key_phrases | texts.examples | texts.counterexamples)
     word_counts = Counter(split_words(" ".join(all_texts)))
     phrases = sorted(" ".join(split_words(phrase)) for phrase in texts.key_phrases)
-    return [word for word, _count in word_counts.most_common()] + phrases + BRAND_NAMES
+    words = [word for word, _count in word_counts.most_common()]
+    return [*words, *phrases, *BRAND_NAMES, *TERMS_BY_PHRASE]
 
 
 class GuideIndex:
@@ -43,9 +45,10 @@ class GuideIndex:
             title: GuideTask(title, [build_indexed_guide(guide) for guide in task_guides])
             for title, task_guides in guides_by_title.items()
         }
-        self.scorer = TaskScorer(
-            {title: collect_texts(task_guides) for title, task_guides in guides_by_title.items()}
-        )
+        texts_by_title = {
+            title: collect_texts(task_guides) for title, task_guides in guides_by_title.items()
+        }
+        self.scorer = TaskScorer(texts_by_title)
         self.vocabulary = build_vocabulary(collect_texts(guides))
 
     def correct_query(self, query: str) -> str:

@@ -1,30 +1,31 @@
-"""Scores each task for a query: evidence * coverage / penalty. docs/search.md explains each."""
+"""Scores each task for a query: evidence * coverage * resemblance. See docs/search.md."""
 
-import itertools
 import math
 from collections import Counter
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache
+from statistics import fmean
 
+from assistant.matcher.similarity import SimilarityIndex
 from assistant.matcher.spelling import load_english_dictionary
 from assistant.matcher.terms import parse_terms
-
-# One term, or two adjacent terms in either order.
-Feature = frozenset[str]
+from assistant.words import split_words
 
 # A title or keyword counts as this many example queries.
-KEY_PHRASE_WEIGHT = 3
-# The number of texts at which a feature reaches half of its greatest weight.
+KEY_PHRASE_WEIGHT = 2
+# The number of texts at which a term reaches half of its greatest weight.
 HALF_WEIGHT_TEXT_COUNT = 3
 SPECIFICITY_EXPONENT = 0.3
 # Specificity compares a task with the other tasks plus this many words of general English.
 BACKGROUND_WORD_COUNT = 200_000
 BACKGROUND_VOCABULARY_SIZE = 3000
-PAIR_WEIGHT = 0.5
-COVERAGE_EXPONENT = 0.7
-PENALTY_WEIGHT = 1.2
-MIN_COUNTEREXAMPLE_SIMILARITY = 0.5
+# Resemblance weighs the mean similarity of the nearest examples against the nearest counterexample.
+NEAREST_EXAMPLE_COUNT = 3
+EXAMPLE_WEIGHT = 4
+COUNTEREXAMPLE_WEIGHT = 1.75
+# A task scores 0 if its own counterexample is more similar than this, and than every example.
+EXCLUSION_THRESHOLD = 0.35
 
 
 @dataclass(frozen=True)
@@ -34,90 +35,90 @@ class TaskTexts:
     counterexamples: set[str]
 
 
-def extract_features(terms: Sequence[str]) -> set[Feature]:
-    return {frozenset([term]) for term in terms} | set(map(frozenset, itertools.pairwise(terms)))
-
-
-def count_features(term_lists: Iterable[Sequence[str]]) -> Counter[Feature]:
-    return Counter(feature for terms in term_lists for feature in extract_features(terms))
-
-
 @cache
-def count_background_features() -> Counter[Feature]:
+def count_background_terms() -> Counter[str]:
     """Returns how often each common term occurs in BACKGROUND_WORD_COUNT words of English."""
     dictionary = load_english_dictionary()
     word_counts = Counter(dictionary.word_frequency.dictionary)
-    counts: Counter[Feature] = Counter()
+    term_counts: Counter[str] = Counter()
     for word, _count in word_counts.most_common(BACKGROUND_VOCABULARY_SIZE):
-        expected_count = BACKGROUND_WORD_COUNT * dictionary.word_usage_frequency(word)
-        counts[frozenset(parse_terms(word))] += round(expected_count)
-    return counts
-
-
-def compute_max_similarity(terms: set[str], term_lists: Iterable[Sequence[str]]) -> float:
-    """Returns the greatest Jaccard index of the non-empty `terms` with one of `term_lists`."""
-    similarities = (
-        len(terms.intersection(other)) / len(terms.union(other)) for other in term_lists
-    )
-    return max(similarities, default=0)
+        for term in parse_terms(word):
+            term_counts[term] += round(
+                BACKGROUND_WORD_COUNT * dictionary.word_usage_frequency(word)
+            )
+    return term_counts
 
 
 class TaskProfile:
-    """One task's texts, as terms and feature counts."""
-
     def __init__(self, texts: TaskTexts) -> None:
-        key_phrases = [parse_terms(text) for text in texts.key_phrases]
-        examples = [parse_terms(text) for text in texts.examples]
-        self.examples = key_phrases + examples
-        self.counterexamples = [parse_terms(text) for text in texts.counterexamples]
-        self.feature_counts = count_features(key_phrases * KEY_PHRASE_WEIGHT + examples)
+        self.examples = [*texts.key_phrases] * KEY_PHRASE_WEIGHT + [*texts.examples]
+        self.term_counts = Counter(term for text in self.examples for term in parse_terms(text))
+        # The terms that no example has: "passport", in a stolen card's "my passport was stolen".
+        self.distinct_terms_by_counterexample = {
+            text: parse_terms(text) - self.term_counts.keys() for text in texts.counterexamples
+        }
 
-    def matches_counterexample(self, terms: set[str]) -> bool:
-        similarity = compute_max_similarity(terms, self.counterexamples)
-        if similarity < MIN_COUNTEREXAMPLE_SIMILARITY:
-            return False
-        return similarity > compute_max_similarity(terms, self.examples)
+    def find_example_similarities(self, similarities: Mapping[str, float]) -> list[float]:
+        """Returns the similarities of the nearest examples, greatest first."""
+        values = sorted((similarities.get(text, 0) for text in self.examples), reverse=True)
+        return values[:NEAREST_EXAMPLE_COUNT]
+
+    def find_counterexample_similarity(
+        self, similarities: Mapping[str, float], query_terms: set[str]
+    ) -> float:
+        """Skips each counterexample whose distinct terms are all absent from `query_terms`."""
+        values = (
+            similarities.get(text, 0)
+            for text, distinct_terms in self.distinct_terms_by_counterexample.items()
+            if not distinct_terms or distinct_terms & query_terms
+        )
+        return max(values, default=0)
 
 
 class TaskScorer:
     def __init__(self, texts_by_title: Mapping[str, TaskTexts]) -> None:
         self.profiles = {title: TaskProfile(texts) for title, texts in texts_by_title.items()}
-        self.example_counts: Counter[Feature] = Counter()
-        self.counterexample_counts: Counter[Feature] = Counter()
+        self.similarity_index = SimilarityIndex(
+            {
+                text
+                for texts in texts_by_title.values()
+                for text in texts.key_phrases | texts.examples | texts.counterexamples
+            }
+        )
+        self.total_term_counts = count_background_terms().copy()
         for profile in self.profiles.values():
-            self.example_counts.update(profile.feature_counts)
-            self.counterexample_counts.update(count_features(profile.counterexamples))
+            self.total_term_counts.update(profile.term_counts)
 
-    def compute_weight(self, feature: Feature, task_count: int) -> float:
+    def compute_weight(self, term: str, profile: TaskProfile) -> float:
         """Nears 1 for a term that is in many of one task's texts, and rare elsewhere."""
-        frequency = task_count / (task_count + HALF_WEIGHT_TEXT_COUNT)
-        total_count = self.example_counts[feature] + count_background_features()[feature]
-        specificity = math.pow(task_count / total_count, SPECIFICITY_EXPONENT)
-        return frequency * specificity * (PAIR_WEIGHT if len(feature) > 1 else 1)
-
-    def compute_counterexample_ratio(self, feature: Feature) -> float:
-        """Nears 1 for a feature that is in many counterexamples and in no task's examples."""
-        counterexample_count = self.counterexample_counts[feature]
-        return counterexample_count / (counterexample_count + self.example_counts[feature] + 1)
+        text_count = profile.term_counts[term]
+        frequency = text_count / (text_count + HALF_WEIGHT_TEXT_COUNT)
+        specificity = math.pow(text_count / self.total_term_counts[term], SPECIFICITY_EXPONENT)
+        return frequency * specificity
 
     def compute_scores(self, query: str) -> dict[str, float]:
-        term_list = parse_terms(query)
-        terms, features = set(term_list), extract_features(term_list)
-        scores = dict.fromkeys(self.profiles, 0.0)
-        if not terms:
-            return scores
-        ratio_sum = sum(map(self.compute_counterexample_ratio, features))
-        # The square root allows for a long query having more counterexample features by chance.
-        penalty = math.exp(PENALTY_WEIGHT * ratio_sum / math.sqrt(len(terms)))
+        terms = parse_terms(query)
+        word_count = len(split_words(query))
+        similarities = self.similarity_index.compute_similarities(query)
+        counterexample_similarities = {
+            title: profile.find_counterexample_similarity(similarities, terms)
+            for title, profile in self.profiles.items()
+        }
+        # Any task's counterexample counts against all, as most name a need that has no guide.
+        penalty = COUNTEREXAMPLE_WEIGHT * max(counterexample_similarities.values(), default=0)
 
+        scores = dict.fromkeys(self.profiles, 0.0)
         for title, profile in self.profiles.items():
-            counts = profile.feature_counts
-            matched_features = features & counts.keys()
-            if not matched_features or profile.matches_counterexample(terms):
+            matched_terms = terms & profile.term_counts.keys()
+            if not matched_terms:
                 continue
-            evidence = sum(
-                self.compute_weight(feature, counts[feature]) for feature in matched_features
-            )
-            coverage = sum(len(feature) == 1 for feature in matched_features) / len(terms)
-            scores[title] = evidence * math.pow(coverage, COVERAGE_EXPONENT) / penalty
+            example_similarities = profile.find_example_similarities(similarities)
+            if counterexample_similarities[title] > max(EXCLUSION_THRESHOLD, *example_similarities):
+                continue
+            weight_sum = sum(self.compute_weight(term, profile) for term in matched_terms)
+            # word_count offsets the lower coverage and similarity of a query with a long preamble.
+            evidence = math.sqrt(weight_sum * word_count)
+            coverage = len(matched_terms) / len(terms)
+            resemblance = math.exp(EXAMPLE_WEIGHT * fmean(example_similarities) - penalty)
+            scores[title] = evidence * coverage * resemblance
         return scores

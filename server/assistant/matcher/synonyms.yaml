@@ -73,9 +73,11 @@ cancel: [call off, cant make, cannot make, cant attend, cannot attend]
 pain: [ache, hurt, sore]
 x ray: [xray]
 jab: [vaccine, vaccination, vaccinated, booster, immunisation, inoculation]
-chemist: [pharmacy]
+chemist: [pharmacy, farmacy]
 dentist: [dental]
 tooth: [teeth]
+clinic: [audiology, cardiology, dermatology, oncology, orthopaedics, rheumatology, urology]
+cholesterol: [hba1c, psa, thyroid, egfr]
 log in:
   [
     login,
@@ -92,12 +94,12 @@ log in:
 
 # Council and government
 bin: [dustbin, wheelie bin, rubbish, garbage, trash, binmen, binman, dustmen, dustman, dustcart]
-council tax: [poll tax]
+council tax: [poll tax, counsel tax]
 pensioner: [oap, senior citizen, elderly, older person, old person, older people]
 pothole: [pot hole, hole in the road, crater]
 pavement: [footpath, paving, kerb]
 street light: [streetlight, lamp post, lamppost, street lamp]
-car: [vehicle, motor, van]
+car: [vehicle, motor, van, fiesta, corsa, micra, yaris, skoda, toyota, vauxhall, volvo]
 mot: [m o t]
 details: [info, information]
 registration: [reg, numberplate, number plate, licence plate]
@@ -121,17 +123,18 @@ by bus: [on the bus, take the bus, take a bus, catch a bus, catch the bus]
 walk: [on foot, by foot]
 tube: [underground, subway, metro]
 railcard: [rail card, railway card, train card]
-train: [railway, rail]
+train: [railway, rail, trane]
 bus: [buses, buss]
 expire: [expiry, out of date, lapse]
 
 # Phones
-phone: [mobile, telephone, smartphone, handset]
+phone: [mobile, telephone, smartphone, handset, fone]
 make a call: [make calls, make a phone call, make phone calls, make a telephone call]
 landline: [my landline, the landline, home phone, house phone]
 apple: [apple id, icloud]
 microsoft: [hotmail, outlook, msn]
-email: [e mail]
+email: [e mail, emale]
+app: [ap]
 text: [sms, txt, text message]
 voicemail: [voice mail, answerphone, answer phone, answering machine, answer machine]
 facetime: [face time]
@@ -180,3 +183,7 @@ family:
     dad,
     cousin,
   ]
+
+# Days
+weekday: [monday, tuesday, wednesday, thursday, friday]
+weekend: [saturday, sunday]

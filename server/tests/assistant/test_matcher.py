@@ -58,6 +58,17 @@ def test_counterexample_does_not_affect_guide_for_that_need(api_client):
     assert fetch_suggested_slugs(api_client, "renew my passport") == ["passport"]
 
 
+def test_counterexample_needs_its_distinct_term_in_query(api_client):
+    GuideFactory(
+        slug="card",
+        title="Report a stolen card",
+        keywords=["stolen card"],
+        counterexample_queries=["my library card was stolen"],
+    )
+
+    assert fetch_suggested_slugs(api_client, "my card was stolen") == ["card"]
+
+
 def test_edit_applies_to_next_query(api_client):
     fetch_suggested_slugs(api_client, "compost")
 

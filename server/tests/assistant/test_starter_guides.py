@@ -64,6 +64,7 @@ def test_held_out_accuracy_meets_floor(starter_guides, kind, min_accuracy):
     ("query", "expected_slugs"),
     [
         ("I want to see a doctor", ["nhs-app-book-gp-appointment"]),
+        ("See a doctor", ["nhs-app-book-gp-appointment"]),
         ("pay in a cheque at Lloyds", ["lloyds-pay-in-cheque"]),
         ("pay in a cheque at NatWest", []),
         ("set up a direct debit", []),
@@ -76,6 +77,25 @@ def test_suggests_only_guides_for_the_need(starter_guides, query, expected_slugs
     guide_ids = [suggestion.guide_id for suggestion in suggest_guides(query)]
 
     assert [guide.slug for guide in Guide.objects.filter(pk__in=guide_ids)] == expected_slugs
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_titles"),
+    [
+        ("Check my bank balance", ["See your balance"]),
+        ("Is this message a scam?", ["Check if a message is a scam"]),
+        ("Make the writing bigger", ["Make text bigger"]),
+        ("my mobile is on silent", ["Turn off silent mode"]),
+        ("put phone on silent", []),
+        ("ring Doreen", ["Make a call"]),
+        ("bus to Harrogate", ["Get bus directions"]),
+        ("I am 84 and have trouble with all this, how do I pay in a cheque", ["Pay in a cheque"]),
+    ],
+)
+def test_suggests_only_tasks_for_the_need(starter_guides, query, expected_titles):
+    guides = [Guide.objects.get(pk=suggestion.guide_id) for suggestion in suggest_guides(query)]
+
+    assert [guide.title for guide in guides] == expected_titles
 
 
 def test_each_title_is_its_own_first_suggestion(starter_guides):
