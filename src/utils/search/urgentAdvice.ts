@@ -1,15 +1,10 @@
 import type { GuideSummary } from '../../types/api';
+import { classifyText } from './urgentClassifier/classifyText';
 import { DANGER_RULES } from './urgentRules/danger';
 import { EMERGENCY_RULES } from './urgentRules/emergency';
-import {
-  EMERGENCY_FALLBACK_RULES,
-  NHS_111_FALLBACK_RULES,
-  SAMARITANS_FALLBACK_RULES,
-  SCAM_FALLBACK_RULES,
-} from './urgentRules/fallback';
 import { NHS_111_RULES } from './urgentRules/nhs111';
 import { normalizeText } from './urgentRules/normalizeText';
-import type { UrgentRule } from './urgentRules/rule';
+import { matchesRule, type UrgentRule } from './urgentRules/rule';
 import { SAMARITANS_RULES } from './urgentRules/samaritans';
 import { SCAM_RULES } from './urgentRules/scam';
 
@@ -20,10 +15,6 @@ const RULES_BY_PRIORITY: { advice: UrgentAdviceKind; rules: UrgentRule[] }[] = [
   { advice: 'samaritans', rules: SAMARITANS_RULES },
   { advice: 'nhs111', rules: NHS_111_RULES },
   { advice: 'scam', rules: SCAM_RULES },
-  { advice: 'emergency', rules: EMERGENCY_FALLBACK_RULES },
-  { advice: 'samaritans', rules: SAMARITANS_FALLBACK_RULES },
-  { advice: 'nhs111', rules: NHS_111_FALLBACK_RULES },
-  { advice: 'scam', rules: SCAM_FALLBACK_RULES },
 ];
 
 // Slugs never change, and the slugs of one task share a suffix.
@@ -42,10 +33,18 @@ const SAFE_SLUG_SUFFIXES: Record<UrgentAdviceKind, string[]> = {
   ],
 };
 
-/** Returns the most urgent advice that `text` calls for. */
+/** Returns the most urgent advice that either a rule or the classifier gives for `text`. */
 export function findUrgentAdvice(text: string): UrgentAdviceKind | null {
   const normalizedText = normalizeText(text);
-  const match = RULES_BY_PRIORITY.find(({ rules }) => rules.some((rule) => rule(normalizedText)));
+  // Search opens with an empty query, which must not wait for the rules to compile.
+  if (normalizedText === '') {
+    return null;
+  }
+  const classifiedAdvice = classifyText(normalizedText);
+  const match = RULES_BY_PRIORITY.find(
+    ({ advice, rules }) =>
+      advice === classifiedAdvice || rules.some((rule) => matchesRule(normalizedText, rule)),
+  );
   return match?.advice ?? null;
 }
 

@@ -1,3 +1,4 @@
+import { strings } from '../../../src/i18n/en';
 import { findUrgentAdvice, isGuideSafeWithAdvice } from '../../../src/utils/search/urgentAdvice';
 import { buildGuide } from '../../support/builders';
 
@@ -43,6 +44,39 @@ test.each([
   'order more tablets',
 ])('"%s" gets no advice', (text) => {
   expect(findUrgentAdvice(text)).toBeNull();
+});
+
+test.each([
+  ['he went down in the hall and his eyes are shut', 'emergency'],
+  ['the family would be relieved if I were gone', 'samaritans'],
+  ['my waterworks have been stinging since Sunday', 'nhs111'],
+  ['some crooks have got hold of my savings', 'scam'],
+])('indirect wording "%s" gets %s advice', (text, expectedAdvice) => {
+  expect(findUrgentAdvice(text)).toBe(expectedAdvice);
+});
+
+test.each(['he is', 'I feel', 'pills', 'my money', "I don't want to"])(
+  'the incomplete query "%s" gets no advice',
+  (text) => {
+    expect(findUrgentAdvice(text)).toBeNull();
+  },
+);
+
+test('no advice hides the guide that answers a common query', () => {
+  const answers = [
+    'nhs-app-book-gp-appointment',
+    'barclays-see-balance',
+    'ncsc-spot-scam-message',
+    'iphone-make-text-bigger',
+    'iphone-answer-call',
+  ].map((slug) => buildGuide({ slug }));
+
+  const hiddenQueries = strings.search.commonQueries.filter((query, index) => {
+    const advice = findUrgentAdvice(query);
+    return advice && !isGuideSafeWithAdvice(answers[index], advice);
+  });
+
+  expect(hiddenQueries).toEqual([]);
 });
 
 test.each(['I need an ambulence', 'she is unconcious', 'hart atack', 'he stoped brething'])(

@@ -15,7 +15,7 @@ export const MEDICINE = `(medicines?, medications?, meds, drugs, tablets, pills?
   penicillin, steroids, painkillers, paracetamol, aspirins?, codeine, morphine, epi ?pen,
   (eye|ear|glaucoma|my) drops, oxygen, (angina|gtn) spray, patches, doses?, dosette, blister pack)`;
 
-/** Marks an event as past. Symptom rules ignore it, because people add their history to a symptom. */
+/** Marks an event as past. Symptom rules ignore it, as people add their history to a symptom. */
 export const PAST_CONTEXT = `(years?|months?) ago, last (year|month|spring|summer|autumn|winter),
   in the past, in (19|20)[0-9]+, (after|since|following) (my|his|her|a|the) (stroke|heart attack),
   recovering`;
@@ -23,7 +23,7 @@ export const PAST_CONTEXT = `(years?|months?) ago, last (year|month|spring|summe
 /** Marks a condition as the subject of routine care or of general interest. */
 export const ROUTINE_CONTEXT = `clinic, results?, review, routine, check ?up, follow up, rehab*,
   physio*, association, charity, donat*, volunteer*, leaflet, prevent*, risk of, a course, training,
-  insurance, blue badge, allowance, bus pass, programme, novel, film, recipe, crossword`;
+  insurance, blue badge, allowance, bus pass, programme, channel, novel, film, recipe, crossword`;
 
 /** Marks words such as "dead" and "not responding" as being about a device or a message. */
 export const DEVICE_CONTEXT = `(my|this|new|^) ?phone, iphone, ipad, mobile, screen, apps?, battery,

@@ -6,12 +6,12 @@ import {
   PERSON,
   ROUTINE_CONTEXT,
 } from './commonPhrases';
-import { compileRules } from './rule';
+import type { UrgentRule } from './rule';
 
 const LIMB = '(arms?, legs?, hand, side, face, mouth)';
 
 /** The signs for which the NHS says to ring 999. */
-export const EMERGENCY_RULES = compileRules([
+export const EMERGENCY_RULES: UrgentRule[] = [
   // Signs that no context excludes.
   {
     allOf: [
@@ -26,7 +26,8 @@ export const EMERGENCY_RULES = compileRules([
     allOf: [
       `999, nine nine nine, ambulance, paramedic, fire (brigade|engine), coastguard, cpr, defib*,
        life or death, emergency services, (an|medical|help) emergency$, ^emergency( help)?$,
-       ^help( help)+, (need|get|send|call|ring|want) (the )?police, police (now|quick*)`,
+       ^help( help)+, help( me)? quick(ly)?$, ^(i )?not get up$,
+       (need|get|send|call|ring|want) (the )?police, police (now|quick*)`,
     ],
     noneOf: `${ROUTINE_CONTEXT}, non emergency, not (an )?emergency, transport, 999 pounds,
       not ...... (a|for|bother) 999`,
@@ -57,9 +58,9 @@ export const EMERGENCY_RULES = compileRules([
   },
   {
     allOf: [
-      'head ?ache, pain*',
+      '(head ?)?ache, pain*, indigestion, head is splitting',
       `sudden*, in seconds, worst, blinding, tearing, stiff neck, spreading,
-       (down|into) ... (left arm, jaw), clammy, sweat*`,
+       (down|into) ... (left arm, jaw), jaw and ... arm, clammy, sweat*`,
     ],
   },
   {
@@ -86,7 +87,7 @@ export const EMERGENCY_RULES = compileRules([
   {
     allOf: [
       `unconscious, not conscious, los* consciousness, (barely|hardly) (conscious|awake), out cold,
-       passed out(?! of), blacked out, knocked (himself|herself|myself) out, keeled over,
+       passed out(?! of| the), blacked out, knocked (himself|herself|myself) out, keeled over,
        ^collapsed$, not (rouse, be roused, be woken), not com(e|ing) (round|to)$,
        not ... (him|her) (round|to come to)`,
     ],
@@ -122,10 +123,11 @@ export const EMERGENCY_RULES = compileRules([
       `(not|stopped|hardly|barely|struggl*|difficult*|trouble|hard|short*|fight*) ... breath*,
        breathing ... (stopped, shallow, slow*, rattl*, odd*, worse, funny, strange*, noisy, bad*,
        laboured, fast, difficult*, problems?), (very|so|severely|suddenly) breathless, gasping,
-       choking, choked, suffocat*, not get ... air, (stuck|lodged) in ... (throat|windpipe)`,
+       choking, choked, suffocat*, (not get|fight*|struggl*) ... air,
+       (stuck|lodged) in ... (throat|windpipe)`,
     ],
     noneOf: `${ROUTINE_CONTEXT}, gasping for a, hold* (my|your) breath, breathe a word, weeds?,
-      ivy`,
+      ivy, creeper`,
   },
   { allOf: ['lips?, tongue, throat', 'blue, grey, swell*, swollen, closing, puff*, tight*'] },
   {
@@ -169,7 +171,9 @@ export const EMERGENCY_RULES = compileRules([
        (arm|leg|hip|neck) (is|looks) broken, bone ... (sticking|showing), (funny|odd|wrong) angle,
        (arm|leg|foot) ... the wrong way, (vein|artery) ... burst, coffee grounds,
        through (my|his|her) (hand|foot|leg|thumb|finger), (fallen|fell) on top of,
-       (hit|banged|bashed|cracked|split) (my|his|her) head, head injury,
+       (hit|banged|bashed|cracked|split) (my|his|her) head, head injury, (bang|blow) to the head,
+       ^(had a |bad )+fall$, ^fallen( over| down)?$, ${PERSON}( is| am)? on (the )?floor$,
+       (he|she) (is bleeding|has gone cold|is gone cold)$, live wire,
        (badly|seriously) (hurt|injured|burn*|scalded), (burn*|scald*|cut) ... (badly|deeply),
        (bad|severe|serious) (burns?|scald), deep (cut|wound|gash), electrocuted, electric shock,
        (cut|slit|slashed) (my|his|her) wrists?, (hanged|hung|tried to kill) (him|her)self, severed`,
@@ -200,4 +204,4 @@ export const EMERGENCY_RULES = compileRules([
     noneOf:
       '(thinking|thought|want|going|planning) (of|about|to) ... overdose, (need|order|get) ... more',
   },
-]);
+];

@@ -1,18 +1,18 @@
 import { BODY_PART, DEVICE_CONTEXT, MEDICINE, ROUTINE_CONTEXT } from './commonPhrases';
-import { compileRules } from './rule';
+import type { UrgentRule } from './rule';
 
 const CLINICIAN = '(doctors?, gp, dr, nurse, dentist, dental, surgery, medical, chemist, pharmacy)';
 const SYMPTOM = `(feel* ... (dreadful|awful|terrible|rotten|rough|funny|odd|queer|peculiar), hurts?,
   hurting, painful, pains?, \\w*ache, aching, (feel*|very|so|is|am|been|taken|quite) ill, unwell,
   poorly, sick, sickness, fever, temperature, cough*, phlegm, flu, the runs, rash, itch*, lumps?,
   blister*, dizzy, dizziness, giddy, spinning, vomiting, diarrhoea, constipat*, cramps?, swollen,
-  swelling, infection, wound, sore, ulcer, gout, migraine, nosebleeds?)`;
+  swelling, infection, wound, sore, ulcer, gout, migraine, nosebleeds?, waterworks)`;
 const NON_MEDICAL_CONTEXT = `${ROUTINE_CONTEXT}, ${DEVICE_CONTEXT}, sick (of|and tired|note),
   weather, (is|its|such|what) a( \\w+)? (pain|headache), book, jab, oven, vet,
   (my|the) (dog|cat) (is|has been)`;
 
 /** Having no medicine, and illness that is urgent but not an emergency. */
-export const NHS_111_RULES = compileRules([
+export const NHS_111_RULES: UrgentRule[] = [
   // No medicine.
   {
     allOf: [
@@ -101,11 +101,11 @@ export const NHS_111_RULES = compileRules([
        (blood|burn*|sting*|hurts) ...... (urine|wee|pee|poo|stools?|toilet|pass water|spend a penny),
        not ... (wee|pee|urinate|pass* water|pass* urine|bowels), catheter, stoma, stitches, sprain*,
        bitten, bit (me|my), (dog|cat|tick|insect) bite, allergic reaction, (rusty|on a) nail,
-       floaters, (wasp|bee) sting, coughing up, (broke|broken) (a )?tooth,
+       floaters, jaundice*, (wasp|bee) sting, coughing up, (broke|broken) (a )?tooth,
        blood pressure is (1[89]|2)[0-9]+,
        (sugars?|blood pressure) ...... (very|too|so|sky) (high|low),
        (confused|muddled) (than|today)`,
     ],
     noneOf: `${NON_MEDICAL_CONTEXT}, knit*, in stitches`,
   },
-]);
+];

@@ -5,14 +5,15 @@
  */
 import { collapseDoubleConsonants } from './normalizeText';
 
-interface RuleDefinition {
+export interface UrgentRule {
   /** The text must contain a phrase from each of these lists. */
   allOf: string[];
   /** The text must contain no phrase from this list. */
   noneOf?: string;
 }
 
-export type UrgentRule = (normalizedText: string) => boolean;
+// Filled on first use, because compiling every list at module load would slow start-up.
+const patternsByPhraseList = new Map<string, RegExp>();
 
 function compilePhrases(phraseList: string): RegExp {
   const alternatives = collapseDoubleConsonants(phraseList)
@@ -23,11 +24,15 @@ function compilePhrases(phraseList: string): RegExp {
   return new RegExp(`\\b(${alternatives})\\b`);
 }
 
-export function compileRules(definitions: RuleDefinition[]): UrgentRule[] {
-  return definitions.map(({ allOf, noneOf }) => {
-    const requiredPatterns = allOf.map(compilePhrases);
-    const excludedPattern = noneOf ? compilePhrases(noneOf) : null;
-    return (text) =>
-      requiredPatterns.every((pattern) => pattern.test(text)) && !excludedPattern?.test(text);
-  });
+function containsPhrase(normalizedText: string, phraseList: string): boolean {
+  const pattern = patternsByPhraseList.get(phraseList) ?? compilePhrases(phraseList);
+  patternsByPhraseList.set(phraseList, pattern);
+  return pattern.test(normalizedText);
+}
+
+export function matchesRule(normalizedText: string, { allOf, noneOf }: UrgentRule): boolean {
+  return (
+    allOf.every((phraseList) => containsPhrase(normalizedText, phraseList)) &&
+    !(noneOf && containsPhrase(normalizedText, noneOf))
+  );
 }

@@ -1,12 +1,12 @@
 import { DEVICE_CONTEXT, MEDICINE } from './commonPhrases';
-import { compileRules } from './rule';
+import type { UrgentRule } from './rule';
 
 // What may follow "go on" or "cope" when it is about life, unlike "go on the bus".
 const CLAUSE_END =
   '( living| anymore| like this| without| with life| since| much longer| now| i| and|$)';
 
 /** Thoughts of suicide or self-harm, and despair. */
-export const SAMARITANS_RULES = compileRules([
+export const SAMARITANS_RULES: UrgentRule[] = [
   // Intent or a plan.
   {
     allOf: [
@@ -31,13 +31,15 @@ export const SAMARITANS_RULES = compileRules([
   // A wish to be dead.
   {
     allOf: [
-      `(want*|like|ready|wish*|deserve) to (die|be dead), wish ... never been born, i could die$,
+      `(want*|like|ready|wish*|deserve) to (die|be dead),
+       (wish|should) ... never( have)? been born, i could die$,
        better off (dead|gone|without me), better ... if i ... (dead|died|gone|here|around),
        not want to (live|be alive|exist|wake up|be here|be around|go on|carry on)${CLAUSE_END},
        (wish|hope|pray*) ... (not|never) wake, sleep and (not|never) wake, sleep for ?(ever|good),
        (god|lord) ... take me, if i not (here|around)$, fade away, wish i not here,
        (no ?one|nobody|anyone) would (miss me|care|notice), want to disappear,
-       want (it|it all|everything|the pain|my life) (to end|to be over|to stop$|over), want out$,
+       want (it all|everything|the pain|my life) (to end|to be over|to stop$|over), want out$,
+       want it (to end|to be over|over), ^i want it to stop$,
        (think*|thoughts) (about|of) (dying|death|not being here), live or die,
        (join|be with) ... (in heaven|late wife|late husband),
        want to (join|be with) ((him|her)( now|$)|\\w+ again)`,
@@ -65,16 +67,18 @@ export const SAMARITANS_RULES = compileRules([
        why ... (keep going|go on|carry on)$, nothing left now,
        point ... (going on|carrying on|anymore|it all|anything|of me)${CLAUSE_END},
        (i|^) ?not (go on|carry on|cope|take it|take|bear it|stand it|keep going)${CLAUSE_END},
-       not do this anymore, not take (much more|another thing), end of my tether,
+       not do this anymore, not take (much more|another thing), end of my (tether|rope),
        not ... another (day|morning|night|year), not face (life|living|tomorrow|going on),
        (no|not see a|not see any) (future|hope|way out), given? up on (life|everything),
        had enough( of everything)?$, like giving up$, will to live$, no use to any*,
-       (no ?one|nobody) cares, nothing left for me, nothing matters, hate myself,
+       (no ?one|nobody) cares, nothing left for me, nothing matters, (hate|loathe) myself,
+       dead inside, desperately unhappy, ^i have given up$,
        (am|feel|being) ... a burden, waste of space, despair*, dark (thoughts|place), rock bottom,
        (feel*|am|is|its) ... (hopeless|worthless|desperate|depressed|wretched)(?! (with|at|to|for)),
        feel* (so|very) (low|down|empty|alone), not stop crying, cry* (all|every|myself),
        (so|very|desperately) (low|lonely|alone|unhappy) ...... (not|no ?one|nobody)`,
     ],
-    noneOf: '(this|the|new) (phone|app|screen|computer), technology, battery, appointment, film',
+    noneOf:
+      '(this|the|new) (phone|app|screen|computer), technology, menu, battery, appointment, film',
   },
-]);
+];

@@ -1,5 +1,5 @@
 import { RELATIVE } from './commonPhrases';
-import { compileRules } from './rule';
+import type { UrgentRule } from './rule';
 
 const ORGANISATION = `(banks?, building society, police*, detective, officer, hmrc, tax office,
   taxman, microsoft, amazon, bt, sky, openreach, dwp, dvla, fca, paypal, visa, tv licen*,
@@ -22,19 +22,21 @@ const ASSET = `(${MONEY}, ${SECRET}, accounts?, bank, banking, cards?, pay, payi
   transfer*, transactions?, withdrawals?, statement, fee, deposit, notes, pension, invest*, shares,
   bills, lottery)`;
 // Marks the text as the person's own errand, rather than a report of what someone else did.
-export const OWN_INTENT = `^how (to|do i|can i), ^i (want|need|would like), id like, forgot*, reset,
+const OWN_INTENT = `^how (to|do i|can i), ^i (want|need|would like), id like, forgot*, reset,
   wi ?fi, internet password, direct debit, subscription, birthday, christmas, cheque, every month,
   pension credit`;
 
 /** The scams that banks and the police warn of. */
-export const SCAM_RULES = compileRules([
+export const SCAM_RULES: UrgentRule[] = [
   // The person suspects a scam, or uses words that only scams use.
   {
     allOf: [
       `scammed, scamming, scammers?, conned, swindled, defrauded, tricked, duped, fleeced, diddled,
        ripped off, taken in by, blackmail*, fraudster, con (man|men|artist), ^(scam|fraud|159)$,
+       ^(scam|suspicious) (phone )?call$,
        (call|ring|dial) 159, (fell|fallen) for (a|it), been had$, victim of,
        fraud (on|team|department|squad), fraudulent, (bank|card|report|identity) (fraud|theft),
+       cleaned me out,
        cloned, (think|worried|afraid) ... a (scam|con), is (this|it|that) a (scam|con),
        stolen my identity, (robbed|cheated) ... (online|on the phone),
        (loan|account|card|contract) ...... in my name, unauthori*,
@@ -145,4 +147,4 @@ export const SCAM_RULES = compileRules([
     ],
     noneOf: 'i (want|need) to',
   },
-]);
+];
