@@ -60,15 +60,15 @@ class TaskProfile:
 
     def find_example_similarities(self, similarities: Mapping[str, float]) -> list[float]:
         """Returns the similarities of the nearest examples, greatest first."""
-        values = sorted((similarities.get(text, 0) for text in self.examples), reverse=True)
-        return values[:NEAREST_EXAMPLE_COUNT]
+        values = [similarities.get(text, 0.0) for text in self.examples]
+        return sorted(values, reverse=True)[:NEAREST_EXAMPLE_COUNT]
 
     def find_counterexample_similarity(
         self, similarities: Mapping[str, float], query_terms: set[str]
     ) -> float:
         """Skips each counterexample whose distinct terms are all absent from `query_terms`."""
         values = (
-            similarities.get(text, 0)
+            similarities.get(text, 0.0)
             for text, distinct_terms in self.distinct_terms_by_counterexample.items()
             if not distinct_terms or distinct_terms & query_terms
         )
