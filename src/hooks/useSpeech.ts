@@ -19,8 +19,8 @@ export interface Speech {
   toggleSpeech(): void;
 }
 
-/** Speaks `text` on request. Stops when `text` changes, and on blur. */
-export function useSpeech(text: string): Speech {
+/** Speaks `text` on request. Stops when `resetKey` changes, and on blur. */
+export function useSpeech(text: string, resetKey = text): Speech {
   const { speechEngine, logError } = useDevice();
   const rate = useSettings().speechRate;
   const utteranceRef = useRef<Utterance | null>(null);
@@ -55,7 +55,7 @@ export function useSpeech(text: string): Speech {
 
   useFocusEffect(useCallback(() => () => stopSpeech('idle'), [stopSpeech]));
 
-  useEffect(() => () => stopSpeech('idle'), [stopSpeech, text]);
+  useEffect(() => () => stopSpeech('idle'), [stopSpeech, resetKey]);
 
   useAppStateListener('background', () => {
     // Android finishes the utterance in the background. iOS would suspend it part-way.

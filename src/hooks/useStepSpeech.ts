@@ -9,16 +9,16 @@ import { type Speech, useSpeech } from './useSpeech';
 
 interface StepSpeech {
   speech: Speech;
-  /** True from the first Read aloud press until the step changes. */
+  /** True on the step where Read aloud was first pressed. */
   isAutoReadOffered: boolean;
 }
 
-/** Reads the step on mount if the setting is on, so the caller must be keyed by `step.id`. */
+/** Also reads each step as it opens, if that setting is on. */
 export function useStepSpeech(step: Step): StepSpeech {
   const { isScreenReaderEnabled } = useDevice();
   const { isAutoReadEnabled, wasAutoReadOffered, changeDeviceSettings } = useSettings();
-  const speech = useSpeech(getFullStepText(step));
-  const [isAutoReadOffered, setIsAutoReadOffered] = useState(false);
+  const speech = useSpeech(getFullStepText(step), step.id);
+  const [offerStepId, setOfferStepId] = useState<string | null>(null);
 
   const readAutomatically = useEffectEvent((hasScreenReader: boolean) => {
     // In the background, the notification's press handler reads the step.
@@ -33,15 +33,15 @@ export function useStepSpeech(step: Step): StepSpeech {
     return () => {
       isMounted = false;
     };
-  }, [isScreenReaderEnabled]);
+  }, [isScreenReaderEnabled, step.id]);
 
   function toggleSpeech(): void {
     if (!isAutoReadEnabled && !wasAutoReadOffered) {
-      setIsAutoReadOffered(true);
+      setOfferStepId(step.id);
       changeDeviceSettings({ wasAutoReadOffered: true });
     }
     speech.toggleSpeech();
   }
 
-  return { speech: { ...speech, toggleSpeech }, isAutoReadOffered };
+  return { speech: { ...speech, toggleSpeech }, isAutoReadOffered: offerStepId === step.id };
 }

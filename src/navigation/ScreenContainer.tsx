@@ -15,7 +15,7 @@ export function ScreenContainer({ children }: PropsWithChildren): ReactNode {
   return (
     <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
       {children}
-      {isLocked && (
+      {isLocked && isFocused && (
         <View
           collapsable={false}
           onTouchStart={() => guardPress()}

@@ -89,8 +89,8 @@ export function StepContent({ guide, step, notice, modals }: StepContentProps): 
         {openableApp && step.linkUrl === null && step.branch === null && (
           <TargetAppButton app={openableApp} />
         )}
-        <StepToolbar step={step} modals={modals} {...layout} />
       </Fragment>
+      <StepToolbar step={step} modals={modals} {...layout} />
       {!isImageFirst && title}
     </View>
   );
