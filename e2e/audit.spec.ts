@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './support/app';
+import { ALL_AXE_RULES, CONTRAST_AXE_RULES, findAxeViolations } from './support/axe';
 import { findLayoutProblems } from './support/layoutProblems';
 import { tourScreens } from './support/screenTour';
 
@@ -13,16 +13,8 @@ const VIEWPORTS = {
 };
 const TEXT_SIZES = { default: {}, largest: { fontScale: 3.571, textBoost: 'Extra large' } };
 // Only colours differ in the dark scheme.
-const AXE_OPTIONS_BY_SCHEME = {
-  dark: { runOnly: ['color-contrast', 'color-contrast-enhanced'] },
-  light: { rules: { 'color-contrast-enhanced': { enabled: true } } },
-};
+const AXE_OPTIONS_BY_SCHEME = { dark: CONTRAST_AXE_RULES, light: ALL_AXE_RULES };
 const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
-
-async function findAxeViolations(page, options) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options(options).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 async function setColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { findAxeViolations } from './support/axe';
 import { API_ORIGIN } from './support/origins';
 
 const GUIDE_PATH = '/g/barclays-freeze-card';
@@ -13,13 +13,7 @@ for (const path of ['/', GUIDE_PATH, '/g/unknown', '/unknown', '/privacy']) {
       await page.emulateMedia({ colorScheme });
       await page.goto(path);
 
-      const rules = { 'color-contrast-enhanced': { enabled: true } };
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ rules })
-        .analyze();
-
-      expect(violations).toEqual([]);
+      expect(await findAxeViolations(page)).toEqual([]);
     });
   }
 

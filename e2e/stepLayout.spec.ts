@@ -14,6 +14,7 @@ import { SAFE_AREA_VIEWPORT } from './support/viewports';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
+  SAFE_AREA_VIEWPORT,
   { width: 390, height: 844 },
   { width: 844, height: 390 },
   { width: 360, height: 320 },

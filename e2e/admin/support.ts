@@ -21,8 +21,8 @@ export async function logIn(page) {
 export const test = baseTest.extend({
   viewport: { width: 1280, height: 900 },
   editorStorageState: [
-    async ({ browser }, provideFixture) => {
-      const page = await browser.newPage({ storageState: undefined });
+    async ({ browser }, provideFixture, { project }) => {
+      const page = await browser.newPage({ storageState: project.use.storageState });
       await page.goto(`${API_ORIGIN}/admin/`);
       await logIn(page);
       const storageState = await page.context().storageState();

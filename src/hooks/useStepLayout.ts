@@ -8,7 +8,7 @@ const MIN_HEIGHT_FOR_IMAGE_FIRST = 620;
 const MIN_HEIGHT_FOR_NOTICE_AND_IMAGE_FIRST = 700;
 const MIN_HEIGHT_FOR_TALL_TOOLBAR = 820;
 // At a text scale of 1.
-const MIN_WIDTH_FOR_SIDE_ICONS = 360;
+const MIN_WIDTH_FOR_SIDE_ICONS = 390;
 
 export interface StepLayout {
   /** The image precedes the instruction, and takes the height that the rest leaves. */

@@ -211,7 +211,7 @@ export const strings = {
     },
     imageCaveat: 'Yours may differ',
     enlarge: 'Enlarge',
-    imageLabel: (imageAlt: string) => `${imageAlt} Enlarge`,
+
     imageStatus: { loading: 'Getting the picture…', failed: 'The picture did not load.' },
     explain: 'Explain differently',
     // Keyed by the current boost; each describes the next press.

@@ -18,7 +18,7 @@ describe('screen-reader focus', () => {
   });
 
   test.each([
-    ['Description 1. Enlarge', 'Description 1.'],
+    ['Description 1. Drawing of the screen. Yours may differ. Enlarge', 'Description 1.'],
     ['Explain differently', 'Another way to say it'],
     ['I’m stuck', 'Let’s get you going again'],
   ])('moves into the modal that "%s" opens', async (buttonName, expectedLabel) => {
@@ -30,7 +30,7 @@ describe('screen-reader focus', () => {
   });
 
   test.each([
-    ['Description 1. Enlarge', 'Close'],
+    ['Description 1. Drawing of the screen. Yours may differ. Enlarge', 'Close'],
     ['Explain differently', 'Back to the step'],
     ['I’m stuck', 'Back to the step'],
   ])('returns to "%s" when its modal closes', async (buttonName, closeButtonName) => {

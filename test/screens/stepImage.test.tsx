@@ -18,7 +18,9 @@ function queryHighlight() {
 test('is labelled with imageAlt', async () => {
   await renderStepScreen();
 
-  expect(getButton('Description 1. Enlarge')).toBeOnTheScreen();
+  expect(
+    getButton('Description 1. Drawing of the screen. Yours may differ. Enlarge'),
+  ).toBeOnTheScreen();
 });
 
 test('draws the highlight at the bottom of the crop', async () => {

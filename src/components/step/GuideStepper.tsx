@@ -19,7 +19,7 @@ import { GuideUpdatedNotice } from '../guide/GuideUpdatedNotice';
 import { StepContent } from './StepContent';
 
 // The column width, at a text scale of 1, at which all three top bar buttons fit with their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
+const MIN_WIDTH_FOR_ICONS = 384;
 
 interface GuideStepperProps extends GuideProps {
   changeNotice: ReactNode;

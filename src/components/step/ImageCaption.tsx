@@ -34,24 +34,29 @@ function PositionMap({ highlight }: PositionMapProps): ReactNode {
   );
 }
 
+/** At large text sizes the caption is one word, which still says what kind of image it is. */
+export function useCaptionLines(step: Step): [kind: string, caveat?: string] {
+  const { word, phrase } = strings.step.imageKind[step.imageKind];
+  return useTextScale().isStacked ? [word] : [phrase, strings.step.imageCaveat];
+}
+
 interface ImageCaptionProps {
   step: Step;
 }
 
 export function ImageCaption({ step }: ImageCaptionProps): ReactNode {
-  const { isStacked } = useTextScale();
-  const { word, phrase } = strings.step.imageKind[step.imageKind];
+  const [kind, caveat] = useCaptionLines(step);
   return (
     <TextScaleLimit unscaledWidth={UNSCALED_SHORT_CAPTION_WIDTH}>
       <View style={styles.caption}>
         <PositionMap highlight={step.highlight} />
         <View style={styles.description}>
           <ScaledText variant="smallLabel" color="onHeader">
-            {isStacked ? word : phrase}
+            {kind}
           </ScaledText>
-          {!isStacked && (
+          {caveat !== undefined && (
             <ScaledText variant="detail" color="onHeader">
-              {strings.step.imageCaveat}
+              {caveat}
             </ScaledText>
           )}
         </View>

@@ -10,7 +10,7 @@ import { RetryButton } from '../common/RetryButton';
 import { ScaledText } from '../common/ScaledText';
 import { usePanelStyle } from '../common/SurfacePanel';
 import { TouchTarget } from '../common/TouchTarget';
-import { ImageCaption } from './ImageCaption';
+import { ImageCaption, useCaptionLines } from './ImageCaption';
 import { ImageViewport } from './ImageViewport';
 
 const MIN_FLEXIBLE_HEIGHT = 140;
@@ -33,6 +33,7 @@ export function StepImage({ step, nextStep, isFlexible, onPress, ref }: StepImag
   const window = useWindowDimensions();
   const uri = useImageUri(step.imageUrl);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const captionLines = useCaptionLines(step);
   const fixedHeight = Math.min(FIXED_HEIGHT, window.height * MAX_WINDOW_HEIGHT_RATIO);
 
   if (failedUri === uri) {
@@ -47,7 +48,7 @@ export function StepImage({ step, nextStep, isFlexible, onPress, ref }: StepImag
   return (
     <TouchTarget
       ref={ref}
-      aria-label={strings.step.imageLabel(step.imageAlt)}
+      aria-label={`${step.imageAlt} ${[...captionLines, strings.step.enlarge].join('. ')}`}
       onPress={onPress}
       style={[
         styles.frame,

@@ -16,7 +16,7 @@ import { SpeechButton } from './SpeechButton';
 import { SpeechStatus } from './SpeechStatus';
 
 // "Explain differently" needs more width than the other labels when its icon is beside it.
-const SIDE_ICON_COLUMN_WEIGHTS = [1.05, 1.28, 0.95];
+const SIDE_ICON_COLUMN_WEIGHTS = [1.04, 1.32, 0.98];
 
 interface StepToolbarProps extends StepLayout {
   step: Step;
