@@ -30,6 +30,9 @@ export function ScreenLayout({
   );
 }
 
+// The number of cards that fill a phone's window. The rest render after the first frame.
+const FIRST_SCREEN_ITEM_COUNT = 6;
+
 interface ListLayoutProps<Item> extends PropsWithChildren<ScreenFrameProps> {
   header?: ReactNode;
   items: Item[];
@@ -52,6 +55,7 @@ export function ListLayout<Item>({
       <View style={styles.listFrame}>
         <FlatList
           data={items}
+          initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
           keyExtractor={getKey}
           renderItem={({ item, index }) => (
             <View style={styles.listItem}>{renderItem(item, index)}</View>
