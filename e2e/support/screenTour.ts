@@ -131,6 +131,7 @@ async function tourSettings(page, visitState) {
 export async function tourScreens(page, { fontScale = 1, textBoost = 'Off' }, inspectState) {
   async function visitState(stateName, expectedText) {
     await getVisibleText(page, expectedText).first().waitFor();
+    await getVisibleText(page, 'Getting the picture').first().waitFor({ state: 'detached' });
     await inspectState(stateName);
   }
 

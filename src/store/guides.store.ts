@@ -208,8 +208,11 @@ export function createGuidesStore(dependencies: GuidesDependencies): PersistedSt
           setResult(slug, { failure, ...get().resultsBySlug.get(slug) });
           return;
         }
-        if (findEntry(slug)) {
+        const entry = findEntry(slug);
+        if (entry) {
           markRecent(slug);
+          // A running cache update must not delay these. The next one retries any that fail.
+          void Promise.allSettled(entry.imageUrls.map(downloadImage));
         }
         if (!matchesCatalogue(slug)) {
           dependencies.onCatalogueMismatch();

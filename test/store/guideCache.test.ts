@@ -95,6 +95,18 @@ describe('a later launch', () => {
   });
 });
 
+test("an opened guide's images do not wait for a slow background download", async () => {
+  device.network.delayResponses('GET /guides/guide-5', 5_000);
+  stores.memberGuides
+    .getState()
+    .saveGuide({ guide: guides[5], organisation: guides[5].organisation });
+  await flushPromises();
+
+  await openGuides([guides[0]]);
+
+  expect(device.imageStorage.countStepImages('guide-0')).toBe(6);
+});
+
 test('a corrupt index evicts nothing', async () => {
   await openGuides([guides[0]]);
   device.keyValueStorage.values.set('guideCache', '{');
