@@ -22,6 +22,13 @@ async function setColorScheme(page, colorScheme) {
   await expect(page.locator('[role=main]').last()).toHaveCSS('background-color', expectedColor);
 }
 
+/** axe compares a button's name with its visible text, which a half-scrolled caption would cut. */
+function revealImageCaption(page) {
+  return page.evaluate(() =>
+    document.querySelector('[aria-label$=Enlarge]')?.scrollIntoView({ block: 'end' }),
+  );
+}
+
 async function saveScreenshot(page, name) {
   await page.evaluate(() => document.querySelectorAll('div').forEach((div) => (div.scrollTop = 0)));
   await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
@@ -46,6 +53,7 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
 
       const problems = await collectProblems(page, textSize, async (stateName) => {
         const stateProblems = await findLayoutProblems(page);
+        await revealImageCaption(page);
         for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_SCHEME)) {
           await setColorScheme(page, colorScheme);
           stateProblems.push(...(await findAxeViolations(page, axeOptions)));
