@@ -31,10 +31,10 @@ describe.each([
     device.keyValueStorage.values.set(key, corruptValue);
 
     await renderApp(device);
-    await pressButtons(/^Freeze a lost card/);
+    // A corrupt settings value brings back the sheet that precedes a first step.
+    await pressButtons(/^Freeze a lost card/, ...(key === 'settings' ? ['Show me the step'] : []));
 
-    // A corrupt settings value brings back the first-step sheet, which covers the step.
-    expect(screen.getByText('Instruction 2.', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(getHeading(/^Step 2 of 6/)).toBeOnTheScreen();
     expectLoggedError(/is corrupt|Reading cached guide/);
   });
 
